@@ -1,0 +1,6 @@
+import type { KindTable } from '../kinds.ts';
+
+export const SHOPPING_BRANDS: KindTable = {
+  streaming: 'Netflix, Spotify',
+  marketplace: 'Amazon, Mercado Livre',
+};
