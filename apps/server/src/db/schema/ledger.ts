@@ -1,0 +1,137 @@
+import type { CategoryId } from '@pfa/core/categories';
+import type { AccountType, BillPayment, RowNature, RowRole, RowStatus } from '@pfa/core/ledger';
+import type { MerchantKind } from '@pfa/core/merchants';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { cents, instant, ownedBy, primaryId } from './columns.ts';
+import { consents } from './consents.ts';
+import { ownerId } from './users.ts';
+
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    institutionId: text().notNull(),
+    institutionName: text().notNull(),
+    externalId: text().notNull(),
+    type: text().$type<AccountType>().notNull(),
+    name: text().notNull(),
+    currency: text().notNull().default('BRL'),
+    balanceCents: cents(),
+    creditLimitCents: cents(),
+    availableLimitCents: cents(),
+    coveredFrom: date(),
+    coveredTo: date(),
+    syncedAt: instant().notNull(),
+    problem: text(),
+  },
+  (table) => [
+    unique('accounts_identity').on(table.userId, table.institutionId, table.type, table.externalId),
+    ownedBy(table.userId),
+  ],
+);
+
+export const accountId = () =>
+  uuid()
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
+
+/** An account outlives any one consent, and goes when none covers it. */
+export const consentAccounts = pgTable(
+  'consent_accounts',
+  {
+    userId: ownerId(),
+    consentId: uuid()
+      .notNull()
+      .references(() => consents.id, { onDelete: 'cascade' }),
+    accountId: accountId(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.consentId, table.accountId] }),
+    index().on(table.userId),
+    index().on(table.accountId),
+    ownedBy(table.userId),
+  ],
+);
+
+export const cardBills = pgTable(
+  'card_bills',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    accountId: accountId(),
+    externalId: text().notNull(),
+    closingDate: date(),
+    dueDate: date().notNull(),
+    totalCents: cents().notNull(),
+    payments: jsonb().$type<BillPayment[]>().notNull(),
+  },
+  (table) => [
+    unique().on(table.accountId, table.externalId),
+    index().on(table.userId),
+    ownedBy(table.userId),
+  ],
+);
+
+export const transactions = pgTable(
+  'transactions',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    accountId: accountId(),
+    externalId: text().notNull(),
+    status: text().$type<RowStatus>().notNull(),
+    postedAt: date().notNull(),
+    occurredAt: date().notNull(),
+    description: text().notNull(),
+    amountCents: cents().notNull(),
+    nature: text().$type<RowNature>().notNull(),
+    counterparty: text(),
+    mcc: integer(),
+    billExternalId: text(),
+    billPostDate: date(),
+    billForecastMonth: text(),
+    instalmentNumber: integer(),
+    instalmentCount: integer(),
+    merchant: text().notNull(),
+    merchantKind: text().$type<MerchantKind>(),
+    searchText: text().notNull(),
+    categoryId: text().$type<CategoryId>().notNull(),
+    categorySource: text({ enum: ['auto', 'rule', 'user'] }).notNull(),
+    ownTransferOverride: boolean(),
+    role: text().$type<RowRole>().notNull(),
+    pairedRowId: uuid(),
+    spentCents: cents().notNull(),
+    incomeCents: cents().notNull(),
+    billId: uuid(),
+    isRecurring: boolean().notNull().default(false),
+  },
+  (table) => [
+    index().on(table.userId, table.postedAt, table.id),
+    index().on(table.accountId),
+    ownedBy(table.userId),
+  ],
+);
+
+export const categoryRules = pgTable(
+  'category_rules',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    matchText: text().notNull(),
+    categoryId: text().$type<CategoryId>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.userId, table.matchText), ownedBy(table.userId)],
+);
