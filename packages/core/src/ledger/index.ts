@@ -1,0 +1,2 @@
+export type * from './bankData.ts';
+export * from './types.ts';
