@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/queue.ts';
+
+export const consentJobs: Job[] = [];

@@ -1,0 +1,19 @@
+import type { PgDatabase, PgQueryResultHKT, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type PgBoss from 'pg-boss';
+
+/** A database handle or a transaction. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+/** What differs between the embedded database and PostgreSQL. */
+export interface Engine {
+  /** Connected as the tables' owner, which row-level security does not restrict. */
+  db: Db;
+  /** What a read needs in order to see one moment across several statements. */
+  snapshot: PgTransactionConfig | undefined;
+  jobConnection: PgBoss.Db;
+  /** Runs `work` unless some process is running work under that key, and tells whether it ran. */
+  tryExclusive(key: string, work: () => Promise<void>): Promise<boolean>;
+  /** Reclaims space and refreshes the planner's statistics, where the engine does not do so itself. */
+  maintain(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,73 @@
+import PgBoss from 'pg-boss';
+import type { Engine } from '../db/engine.ts';
+import type { Logger } from '../log.ts';
+import type { Services } from '../services.ts';
+
+/** Payloads hold ids only, since finished jobs are kept for days. */
+export type JobPayload = Record<string, string>;
+
+/** What is owed lives in the tables and a sweep finds it again, so jobs are never retried and must be safe to repeat. */
+export interface Job<Payload extends JobPayload = JobPayload> {
+  name: string;
+  /** A sweep: runs on this schedule, and once when a worker starts. */
+  cron?: string;
+  concurrency?: number;
+  run(services: Services, payload: Payload): Promise<void>;
+}
+
+export interface JobQueue {
+  /** A job with the same payload that is still waiting is not queued twice. Call it outside any transaction. */
+  send<Payload extends JobPayload>(job: Job<Payload>, payload: Payload): Promise<void>;
+  work(job: Job, services: Services): Promise<void>;
+  schedule(job: Job): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({ db: engine.jobConnection });
+  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  await boss.start();
+
+  const declared = new Set<string>();
+  const localWorkers = new Map<string, string[]>();
+  const wake = (name: string) => localWorkers.get(name)?.forEach((id) => boss.notifyWorker(id));
+
+  async function declare(name: string) {
+    if (declared.has(name)) return;
+    await boss.createQueue(name, { name, policy: 'short', retryLimit: 0, expireInMinutes: 30 });
+    declared.add(name);
+  }
+
+  async function send({ name }: Job, payload: JobPayload) {
+    await declare(name);
+    await boss.send(name, payload, { singletonKey: Object.values(payload).join() || name });
+    wake(name);
+  }
+
+  return {
+    send,
+    async work(job, services) {
+      await declare(job.name);
+      const handle = async (batch: PgBoss.Job<JobPayload>[]) => {
+        // Caught here because the queue would store the error's message.
+        for (const { data } of batch) {
+          await job
+            .run(services, data)
+            .catch((err: unknown) => log.error({ err, job: job.name }, 'job failed'));
+        }
+        wake(job.name);
+      };
+      const polling = { pollingIntervalSeconds: job.cron ? 15 : 2 };
+      const workers = Array.from({ length: job.concurrency ?? 1 }, () =>
+        boss.work(job.name, polling, handle),
+      );
+      localWorkers.set(job.name, await Promise.all(workers));
+    },
+    async schedule(job) {
+      if (!job.cron) return;
+      await send(job, {});
+      await boss.schedule(job.name, job.cron, {}, { singletonKey: job.name, tz: 'America/Sao_Paulo' });
+    },
+    stop: () => boss.stop({ graceful: true, wait: true, timeout: 20_000 }),
+  };
+}
