@@ -72,6 +72,21 @@ CREATE TABLE "budgets" (
 );
 --> statement-breakpoint
 ALTER TABLE "budgets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "chat_exchanges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"question_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" text,
+	"question" text NOT NULL,
+	"calls" jsonb NOT NULL,
+	"reply" jsonb NOT NULL,
+	"account_ids" uuid[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_exchanges_userId_requestId_unique" UNIQUE("user_id","request_id")
+);
+--> statement-breakpoint
+ALTER TABLE "chat_exchanges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "consents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -213,6 +228,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "budget_lines" ADD CONSTRAINT "budget_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budget_lines" ADD CONSTRAINT "budget_lines_budget_id_budgets_id_fk" FOREIGN KEY ("budget_id") REFERENCES "public"."budgets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budgets" ADD CONSTRAINT "budgets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_bills" ADD CONSTRAINT "card_bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +247,7 @@ CREATE INDEX "invites_used_by_user_id_index" ON "invites" USING btree ("used_by_
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "budget_lines_user_id_index" ON "budget_lines" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_exchanges_user_id_position_index" ON "chat_exchanges" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "consents_user_id_index" ON "consents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consents_sync_due_at_index" ON "consents" USING btree ("sync_due_at");--> statement-breakpoint
 CREATE INDEX "card_bills_user_id_index" ON "card_bills" USING btree ("user_id");--> statement-breakpoint
@@ -244,6 +261,7 @@ CREATE POLICY "owner" ON "passkeys" AS PERMISSIVE FOR ALL TO "app_user" USING ("
 CREATE POLICY "owner" ON "sessions" AS PERMISSIVE FOR ALL TO "app_user" USING ("sessions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("sessions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "budget_lines" AS PERMISSIVE FOR ALL TO "app_user" USING ("budget_lines"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("budget_lines"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "budgets" AS PERMISSIVE FOR ALL TO "app_user" USING ("budgets"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("budgets"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "chat_exchanges" AS PERMISSIVE FOR ALL TO "app_user" USING ("chat_exchanges"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("chat_exchanges"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "consents" AS PERMISSIVE FOR ALL TO "app_user" USING ("consents"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("consents"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "accounts" AS PERMISSIVE FOR ALL TO "app_user" USING ("accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "card_bills" AS PERMISSIVE FOR ALL TO "app_user" USING ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
