@@ -24,3 +24,16 @@ export const selection = z.object({
   rowIds: z.array(id).max(100).optional(),
 });
 export type Selection = z.infer<typeof selection>;
+
+/** A selection as it travels in a query string. */
+export const selectionJson = z
+  .string()
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue('Seleção inválida');
+      return z.NEVER;
+    }
+  })
+  .pipe(selection);

@@ -4,6 +4,8 @@ import type { MerchantKind } from '../merchants/index.ts';
 import type { Cents } from '../money/index.ts';
 import type { AccountType, BankBill, BankRow } from './bankData.ts';
 
+export const ACCOUNT_TYPES = ['checking', 'savings', 'credit'] as const satisfies AccountType[];
+
 export const ROW_ROLES = [
   'spending',
   'income',
