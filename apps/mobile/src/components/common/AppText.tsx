@@ -1,0 +1,33 @@
+import { Text, type TextProps } from 'react-native';
+import { fonts, typeScale, type Tone } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+
+export type TextColor = Tone | 'text' | 'muted' | 'onBand' | 'onInk';
+
+export function useTextColor(color: TextColor): string {
+  const value = useTheme().colors[color];
+  return typeof value === 'string' ? value : value.ink;
+}
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  weight?: keyof typeof fonts;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+export function AppText({ variant = 'body', weight, color = 'text', align, style, ...rest }: Props) {
+  const ink = useTextColor(color);
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        typeScale[variant],
+        { color: ink, textAlign: align },
+        weight && { fontFamily: fonts[weight] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

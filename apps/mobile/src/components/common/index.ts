@@ -1,0 +1,17 @@
+export { AppText } from './AppText';
+export { Button, IconButton } from './Button';
+export { Card, Inset } from './Card';
+export { Chip } from './Chip';
+export { CrashBoundary } from './CrashBoundary';
+export { FlashHost } from './FlashHost';
+export { BandHeader, DetailHeader, ListHeader, SectionHeading } from './Headers';
+export { Icon, IconCircle, type IconName } from './Icon';
+export { Note } from './Note';
+export { ProgressBar } from './ProgressBar';
+export { PullToRefresh } from './Refresh';
+export { FactRow, MenuRow, Rule, RuledRows, SwitchRow } from './Rows';
+export { Screen } from './Screen';
+export { Column, Row } from './Stack';
+export { EmptyView, ErrorView, LoadingView, QueryView } from './States';
+export { StatusBadge } from './StatusBadge';
+export { Touchable } from './Touchable';

@@ -1,0 +1,3 @@
+export { FormField } from './FormField';
+export { SelectField } from './SelectField';
+export { TextField } from './TextField';

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { palettes, type Palette } from '../constants/theme';
+
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+const STORAGE_KEY = 'theme';
+
+const ThemeContext = createContext({
+  colors: palettes.light,
+  scheme: 'light' as keyof typeof palettes,
+  choice: 'system' as ThemeChoice,
+  choose: (_choice: ThemeChoice) => {},
+});
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [choice, setChoice] = useState<ThemeChoice>();
+
+  useEffect(() => {
+    AsyncStorage.getItem(STORAGE_KEY).then(
+      (saved) => setChoice(saved === 'light' || saved === 'dark' ? saved : 'system'),
+      () => setChoice('system'),
+    );
+  }, []);
+
+  const theme = useMemo(() => {
+    if (!choice) return null;
+    const scheme = choice === 'system' ? systemScheme : choice;
+    const choose = (next: ThemeChoice) => {
+      setChoice(next);
+      void AsyncStorage.setItem(STORAGE_KEY, next);
+    };
+    return { colors: palettes[scheme], scheme, choice, choose };
+  }, [choice, systemScheme]);
+
+  return theme && <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = () => use(ThemeContext);
+
+/** Turns a style sheet written against the palette into a hook. Each theme's sheet is built once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useTheme().scheme];
+  };
+}

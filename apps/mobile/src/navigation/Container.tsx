@@ -1,0 +1,55 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  getPathFromState,
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { CrashBoundary } from '../components/common';
+import { APP_NAME } from '../constants/identity';
+import { useTheme } from '../contexts/ThemeContext';
+
+interface Props<Routes extends object> {
+  /** Addresses on the web, which make reloading and the browser's back button work. */
+  paths: LinkingOptions<Routes>['config'];
+  initialState?: InitialState;
+}
+
+export function Container<Routes extends object>({
+  paths,
+  initialState,
+  children,
+}: PropsWithChildren<Props<Routes>>) {
+  const { colors, scheme } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { page: background, card, text, border, brand } = colors;
+
+  const linking = useMemo<LinkingOptions<Routes>>(
+    () => ({
+      enabled: Platform.OS === 'web',
+      prefixes: [],
+      config: paths,
+      // Parameters can hold amounts and bank text, which must stay out of the history and of server logs.
+      getPathFromState: (state, config) => getPathFromState(state, config).replace(/\?.*/, ''),
+    }),
+    [paths],
+  );
+
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background, card, text, border, primary: brand.ink } }}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}
+
+export const guardScreen = ({ children }: { children: ReactElement }) => (
+  <CrashBoundary>{children}</CrashBoundary>
+);

@@ -1,0 +1,4 @@
+// The package root would also bundle its SVG circles and pies.
+declare module 'react-native-progress/Bar' {
+  export { Bar as default } from 'react-native-progress';
+}
