@@ -1,10 +1,9 @@
 import type { AccountType, RowNature } from '../ledger/bankData.ts';
-import { findTerms, type Hit } from './findTerms.ts';
+import { cluesIn, isWordedAsTransfer, namesPerson, type Clue, type Strength } from './clues.ts';
 import { kindOfMcc } from './mcc.ts';
 import { readLine, type StatementLine } from './statementLine.ts';
 import { ofKind, SALARY, TRANSFER, UNKNOWN, type Categorisation } from './terms.ts';
-import { COMPANY_WORDS, PROCESSOR_KINDS, TRANSFER_WORDS } from './vocabulary/channels.ts';
-import { GIVEN_NAMES } from './vocabulary/givenNames.ts';
+import { COMPANY_WORDS, PROCESSOR_KINDS } from './vocabulary/channels.ts';
 
 interface Row {
   description: string;
@@ -24,62 +23,65 @@ const BY_NATURE: Partial<Record<RowNature, Categorisation>> = {
   cashback: UNKNOWN,
 };
 
-/** Types of row that the text may refine: a loan can be a mortgage, a deposit a salary. */
+/** Types of row that the text may refine: a deposit can be a salary. */
 const FALLBACK_BY_NATURE: Partial<Record<RowNature, Categorisation>> = {
-  loan: ofKind('loan'),
   deposit: TRANSFER,
   'salary-portability': TRANSFER,
   utility: { categoryId: 'moradia', merchantKind: null },
 };
 
-type Strength = 'sure' | 'likely' | 'hint';
+type Meanings = Partial<Record<Strength, Categorisation>>;
 
-function strengthOf({ term, exact, wordIndex }: Hit, line: StatementLine): Strength | undefined {
-  if (term.reach === 'hint') return 'hint';
-  if (term.reach === 'leading') return wordIndex === line.channel.length ? 'likely' : undefined;
-  return exact ? 'sure' : 'likely';
-}
+const isAccountCredit = ({ direction, accountType }: Row) => direction === 'in' && accountType !== 'credit';
 
 /** The first meaning of each strength: Portuguese names put the trade first, as in "Restaurante do Posto". */
-function readMeanings(line: StatementLine, canBeSalary: boolean): Partial<Record<Strength, Categorisation>> {
-  const meanings: Partial<Record<Strength, Categorisation>> = {};
-  for (const hit of findTerms([...line.channel, ...line.merchant, ...line.detail])) {
-    const { meaning } = hit.term;
-    const strength = strengthOf(hit, line);
-    if (meaning && strength && (meaning !== SALARY || canBeSalary)) meanings[strength] ??= meaning;
+function firstMeanings(clues: Clue[], row: Row): Meanings {
+  const meanings: Meanings = {};
+  for (const { term, strength } of clues) {
+    if (term.meaning && (term.meaning !== SALARY || isAccountCredit(row)))
+      meanings[strength] ??= term.meaning;
   }
   return meanings;
 }
 
-export function categorise({
-  description,
-  direction,
-  accountType,
-  nature = 'other',
-  mcc,
-}: Row): Categorisation {
-  const canBeSalary = direction === 'in' && accountType !== 'credit';
-  if (canBeSalary && (nature === 'salary' || nature === 'salary-portability')) return SALARY;
+function meaningsOf(row: Row, line: StatementLine, isTransfer: boolean): Meanings {
+  const meanings = firstMeanings(cluesIn(line, isTransfer), row);
+  if (meanings.sure) return meanings;
+  // Processors drop the spaces of a name but often keep its capitals: "BarDoZe".
+  const spaced = row.description.replace(/([a-z])([A-Z])/g, '$1 $2');
+  if (spaced === row.description) return meanings;
+  return { ...meanings, ...firstMeanings(cluesIn(readLine(spaced), isTransfer), row) };
+}
+
+/** For a row with no sure word: an exact merchant code beats a guess from the text, which beats a catch-all code. */
+function bestGuess({ mcc, nature = 'other' }: Row, line: StatementLine, { likely, hint }: Meanings) {
+  const code = kindOfMcc(mcc);
+  if (code && !code.generic) return ofKind(code.kind);
+  const kind = PROCESSOR_KINDS.get(line.processor ?? '') ?? code?.kind;
+  return likely ?? FALLBACK_BY_NATURE[nature] ?? hint ?? (kind && ofKind(kind));
+}
+
+export function categorise(row: Row): Categorisation {
+  const { nature = 'other', direction, accountType } = row;
+  if (isAccountCredit(row) && (nature === 'salary' || nature === 'salary-portability')) return SALARY;
   const settled = BY_NATURE[nature];
   if (settled) return settled;
 
-  const line = readLine(description);
-  const { sure, likely, hint } = readMeanings(line, canBeSalary);
+  const line = readLine(row.description);
+  // On a card, "Depósito" and "Trans" begin the names of shops.
+  const worded = accountType === 'credit' ? line.channel.includes('pix') : isWordedAsTransfer(line);
+  const isTransfer = nature === 'transfer' || worded;
+  const meanings = meaningsOf(row, line, isTransfer);
+  const { sure, likely } = meanings;
+
   if (nature === 'fee') return sure?.categoryId === 'outros' ? sure : ofKind('bank-fee');
-  if (nature === 'loan' && sure?.categoryId !== 'moradia') return ofKind('loan');
-  if (sure) return sure;
+  if (nature === 'loan') return sure?.categoryId === 'moradia' ? sure : ofKind('loan');
+  const isInterestEarned =
+    sure?.merchantKind === 'interest' && isAccountCredit(row) && line.merchant.includes('juros');
+  if (sure) return isInterestEarned && nature !== 'refund' ? TRANSFER : sure;
+  if (!isTransfer) return bestGuess(row, line, meanings) ?? UNKNOWN;
 
-  const isTransfer = nature === 'transfer' || line.channel.some((word) => TRANSFER_WORDS.has(word));
-  const isCompany = line.merchant.some((word) => COMPANY_WORDS.has(word));
-  if (isTransfer && !isCompany) {
-    const isPerson = line.merchant.length > 1 && GIVEN_NAMES.has(line.merchant[0] ?? '');
-    return (isPerson ? undefined : likely) ?? TRANSFER;
-  }
-
-  const code = kindOfMcc(mcc);
-  if (code && !code.generic)
-    return likely?.categoryId === ofKind(code.kind).categoryId ? likely : ofKind(code.kind);
-  const kind = PROCESSOR_KINDS.get(line.processor ?? '') ?? code?.kind;
-  const unnamed = isTransfer && direction === 'in' ? TRANSFER : UNKNOWN;
-  return likely ?? FALLBACK_BY_NATURE[nature] ?? hint ?? (kind ? ofKind(kind) : unnamed);
+  const isCompany = !namesPerson(line) && line.merchant.some((word) => COMPANY_WORDS.has(word));
+  if (!isCompany) return likely ?? TRANSFER;
+  return bestGuess(row, line, meanings) ?? (direction === 'in' ? TRANSFER : UNKNOWN);
 }

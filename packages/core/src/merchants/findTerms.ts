@@ -20,6 +20,7 @@ const MIN_WORD_PREFIX = 5;
 const MIN_WORD_SUFFIX = 6;
 const MIN_INSIDE_WORD = 7;
 const MIN_CUT_OFF = 5;
+const MIN_STEM = 4;
 
 function completionWith(current: Term | null | undefined, term: Term): Term | null {
   if (current === undefined) return term;
@@ -37,7 +38,7 @@ function buildTrie(): Node {
       node.next.set(code, child);
       node = child;
       // Half of a brand is often a plain word or name ("santa", "maria"), so most of it must be there.
-      const enough = Math.max(MIN_CUT_OFF, term.letters.length * (term.brand ? 0.7 : 0.5));
+      const enough = Math.max(MIN_CUT_OFF, term.letters.length * (term.brand ? 0.75 : 0.5));
       if (term.reach === 'free' && at + 1 >= enough) node.completion = completionWith(node.completion, term);
     }
     node.term ??= term;
@@ -61,26 +62,29 @@ function longestFrom(words: readonly string[], wordIndex: number): (Hit & { last
       const { term } = node;
       if (!term) continue;
       const exact = at === word.length - 1 || (isDigitAt(word, at + 1) && !isDigitAt(word, at) && at > 1);
-      const runsOn = term.reach === 'free' && term.letters.length >= MIN_WORD_PREFIX && at > 2;
+      const runsOn =
+        at > 2 &&
+        (term.reach === 'stem' || (term.reach === 'free' && term.letters.length >= MIN_WORD_PREFIX));
       if (exact || runsOn) best = { term, wordIndex, exact, last };
     }
     const cutOff = node.completion;
-    if (cutOff && !node.term && last === words.length - 1 && !best?.exact) {
-      return { term: cutOff, wordIndex, exact: false, last };
-    }
+    const mayBeCut = last === words.length - 1 || (word.length >= MIN_INSIDE_WORD && !cutOff?.brand);
+    if (cutOff && !node.term && mayBeCut && !best?.exact)
+      best = { term: cutOff, wordIndex, exact: false, last };
   }
   return best;
 }
 
 /** The first term that begins in the middle of a word, as in "novapadaria". */
 function insideWord(word: string): Term | undefined {
-  for (let from = 2; from <= word.length - MIN_WORD_SUFFIX; from++) {
+  for (let from = 2; from <= word.length - MIN_STEM; from++) {
     let best: Term | undefined;
     let node: Node | undefined = ROOT;
     for (let at = from; node && at < word.length; at++) {
       node = node.next.get(word.charCodeAt(at));
       const atEnd = at === word.length - 1;
       const term = node?.term ?? (atEnd && at - from + 1 >= MIN_INSIDE_WORD ? node?.completion : undefined);
+      if (term?.reach === 'stem' && atEnd) best = term;
       if (term?.reach === 'free' && at - from + 1 >= (atEnd ? MIN_WORD_SUFFIX : MIN_INSIDE_WORD)) best = term;
     }
     if (best) return best;

@@ -17,19 +17,22 @@ const MAX_LENGTH = 300;
 const MAX_UNKNOWN_PROCESSOR = 3;
 
 // A counterparty's document starts the part that names their bank and branch, which is not the merchant.
-const ACCOUNT_DETAILS = / - (?:[•*x\d]{3}\.[•*\d]{3}\.[•*\d]{3}-|\d\d\.\d{3}\.\d{3}\/).*| agencia: .*/;
+const ACCOUNT_DETAILS = / - [•*x\d]{2,3}\.[•*\d./-]+ - .*agencia.*| agencia: .*/;
+const MASKED_CPF = /[•*x]{3}\.?\d{3}\.?\d{3}-?[•*x]{2}/g;
+// The thirteenth salary is not the month's salary, so its number must outlive the other numbers.
+const THIRTEENTH = /\b13o? ?(?=sal)/;
 const DATES_AND_TIMES = /\d{1,2}[/:]\d{1,4}(?:[/:]\d{2,4})?/g;
 
-const startsWithBrand = (words: string[]) => {
+const startsWithTerm = (words: string[]) => {
   const [hit] = findTerms(words);
-  return hit?.wordIndex === 0 && hit.exact && hit.term.brand !== undefined;
+  return hit?.wordIndex === 0 && hit.exact;
 };
 
 /** How many of the first words are the bank's wording. */
 function channelLength(words: string[]): number {
   let length = 0;
   for (const word of words) {
-    const isNumber = /^\d+$/.test(word) && !startsWithBrand(words.slice(length));
+    const isNumber = /^\d+$/.test(word) && !startsWithTerm(words.slice(length, length + 2));
     if (!isNumber && !CHANNEL_WORDS.has(word) && !(length > 0 && CHANNEL_LINKS.has(word))) break;
     length++;
   }
@@ -38,13 +41,15 @@ function channelLength(words: string[]): number {
 
 function isProcessor(words: string[]): boolean {
   const letters = words.join('');
-  return PROCESSORS.has(letters) || (letters.length <= MAX_UNKNOWN_PROCESSOR && !startsWithBrand(words));
+  return PROCESSORS.has(letters) || (letters.length <= MAX_UNKNOWN_PROCESSOR && !startsWithTerm(words));
 }
 
 export function readLine(description: string): StatementLine {
   const text = plainText(description.slice(0, MAX_LENGTH))
     .replace(ACCOUNT_DETAILS, '')
-    .replace(DATES_AND_TIMES, ' ');
+    .replace(MASKED_CPF, ' ')
+    .replace(DATES_AND_TIMES, ' ')
+    .replace(THIRTEENTH, 'decimo terceiro ');
   const [first = [], ...others] = text.split('*').map(splitWords);
   const length = channelLength(first);
   const parts = [first.slice(length), ...others].filter((words) => words.length > 0);

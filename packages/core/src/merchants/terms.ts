@@ -13,8 +13,9 @@ export interface Categorisation {
 /**
  * Where a term counts. `free`: also cut off or run together with other words. `whole`: only as whole words.
  * `leading`: only as the first words of a merchant that is not a person. `hint`: only when nothing else is known.
+ * `stem`: as a whole word, and as a hint at either end of a longer one.
  */
-export type Reach = 'free' | 'whole' | 'leading' | 'hint';
+export type Reach = 'free' | 'whole' | 'leading' | 'hint' | 'stem';
 
 export interface Term {
   /** Folded, without spaces, since statements drop and add them freely. */
@@ -35,7 +36,7 @@ export const SALARY: Categorisation = { categoryId: 'salario', merchantKind: nul
 export const TRANSFER: Categorisation = { categoryId: 'transferencias', merchantKind: null };
 export const UNKNOWN: Categorisation = { categoryId: 'outros', merchantKind: null };
 
-const REACH_MARKS: Record<string, Reach> = { '=': 'whole', '~': 'leading', '?': 'hint' };
+const REACH_MARKS: Record<string, Reach> = { '=': 'whole', '~': 'leading', '?': 'hint', '+': 'stem' };
 
 const termOf = (entry: string, meaning: Categorisation | null): Term => ({
   letters: wordsOf(entry).join(''),

@@ -1,8 +1,8 @@
 import type { MerchantKind } from '../kinds.ts';
 import { wordSet } from '../words.ts';
 
-const TRANSFERS = `pix ted doc tef transf transferencia transferencias transfer transferido trans tbi dep deposito
-  remetente pixqr`;
+const TRANSFERS = `pix ted doc tef transf transferencia transferencias transfer transferido trans tbi dep
+  deposito remetente pixqr`;
 const REFUNDS =
   'estorno estornado estornada estornos devolucao devolvido devolvida reembolso cancelamento chargeback';
 
@@ -12,7 +12,7 @@ export const TRANSFER_WORDS = wordSet(TRANSFERS);
 export const CHANNEL_WORDS =
   wordSet(`${TRANSFERS} ${REFUNDS} compra compras cartao debito deb credito cred pagamento
   pagamentos pagto pgto pagt boleto titulo cobranca enviado enviada envio recebido recebida recebimento receb
-  rshop rscss rsccs sispag qrs qr qrcode visa electron maestro mastercard nupay parcela parc agendamento`);
+  rshop rscss rsccs elcss pay int cxe mobilepag pag mp pg sispag qrs qr qrcode visa electron maestro mastercard nupay parcela parc agendamento`);
 
 /** Words that continue the bank's wording, but may begin a merchant's name when they come first. */
 export const CHANNEL_LINKS =
@@ -20,11 +20,11 @@ export const CHANNEL_LINKS =
   agendado agendada automatico automatica autom aut eletron eletronico eletronica elo master cart nacional
   internacional vista parcelada parcelado aprovada online conta contas cc code codigo estatico dinamico est din des
   rem dest env emit emitido emitida favorecido tit bancario outro outra banco bco entre mesma titularidade contactless
-  aproximacao recorrente cp chave saldo open banking`);
+  aproximacao recorrente cp chave final saldo open banking`);
 
 /** Card processors, wallets and app stores that put their name before an asterisk. Up to three letters always count. */
 export const PROCESSORS =
-  wordSet(`mercadopago mercpago mercadopag pagseguro pags pagbank pagarme paypal picpay ebanx
+  wordSet(`mercado mercadopago mercpago mercadopag pagseguro pags pagbank pagarme paypal picpay ebanx
   dlocal stone sumup cielo rede getnet safrapay infinitepay infinitypay cloudwalk iugu asaas vindi moip wirecard stripe
   adyen payu juno yapay appmax zoop izettle ifpay nuvem nupay google paddle boacompra pagbrasil recargapay ecpay
   gerencianet safe2pay jimcom cappta zigpay paygo pagali pagaleve`);
@@ -39,6 +39,7 @@ export const PROCESSOR_KINDS = new Map<string, MerchantKind>([
   ['edz', 'education'],
   ['evo', 'gym'],
   ['nuvem', 'store'],
+  ['mercado', 'marketplace'],
 ]);
 
 export const COMPANY_WORDS =

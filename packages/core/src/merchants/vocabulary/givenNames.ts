@@ -11,7 +11,7 @@ export const GIVEN_NAMES =
   henrique hugo iara igor isabel isabela isabella ivan ivone jaqueline jean jefferson jessica joana joao joaquim jonas
   jorge jose josefa julia juliana juliano julio karina kelly lais larissa laura leandro leonardo leticia livia lorena
   luana lucas lucia luciana luciano luis luisa luiz luiza luzia manoel manuel manuela marcela marcelo marcia marcio marco
-  marcos maria mariana marina mario marisa marlene marta mateus matheus mauricio mauro michele miguel milena monica
+  marcos maria mariana marina mario marisa marlene marta mateus matheus mauricio mauro max melissa michele miguel milena monica
   murilo natalia nelson nicolas osvaldo otavio pamela patricia paula paulo pedro priscila rafael rafaela raimunda
   raimundo raquel regina reginaldo renan renata renato ricardo rita roberta roberto robson rodrigo rogerio ronaldo rosa
   rosana rosangela sabrina samuel sandra sara sebastiao sergio silvia simone sofia sonia sueli tais tania tatiana
