@@ -4,6 +4,9 @@ export interface ModelSettings {
   url: string;
   name: string;
   apiKey?: string;
+  /** The model reads every question. For measuring it. */
+  alone?: boolean;
+  timeoutMs?: number;
 }
 
 export interface Settings {
@@ -22,3 +25,6 @@ export interface Settings {
   rateLimits: boolean;
   demo?: { cpf: string };
 }
+
+/** Where a bank sends the user back to. */
+export const returnUrlAt = (origin: string): string => `${origin}/retorno`;

@@ -12,3 +12,8 @@ export class ApiError extends Error {
 
 /** Also the answer for another user's id, which must look the same as an unknown one. */
 export const notFound = () => new ApiError(404, 'not_found', 'Não encontramos o que você procura');
+
+export const tooManyRequests = () =>
+  new ApiError(429, 'rate_limited', 'Muitas tentativas. Aguarde um pouco e tente novamente');
+
+export const signedOut = () => new ApiError(401, 'unauthorised', 'Sua sessão terminou. Entre novamente');

@@ -16,5 +16,5 @@ export const invite = z.object({
 });
 export type Invite = z.infer<typeof invite>;
 
-/** GET /invites, newest first. */
+/** GET /invites: the active ones, then the newest of the others. */
 export const inviteList = z.object({ invites: z.array(invite) });

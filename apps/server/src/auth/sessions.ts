@@ -1,0 +1,42 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Session } from '@pfa/core/contracts/auth';
+import { and, eq, gt } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { publicUser, type UserRow } from '../account/users.ts';
+import type { Db } from '../db/engine.ts';
+import { sessions } from '../db/schema/index.ts';
+import { signedOut } from '../http/apiError.ts';
+import type { Services } from '../services.ts';
+import { after, DAY_MS } from '../time.ts';
+
+/** A session ends after this long without use. */
+const IDLE_MS = 60 * DAY_MS;
+
+const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export const tokenHashOf = (request: FastifyRequest): string =>
+  hashOf(request.headers.authorization?.replace(/^bearer +/i, '') ?? '');
+
+export async function startSession(db: Db, user: UserRow, now: Date): Promise<Session> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashOf(token), userId: user.id, expiresAt: after(now, IDLE_MS) });
+  return { token, user: publicUser(user) };
+}
+
+/** The id of the user whose bearer token the request carries. */
+export async function requireSession({ unscoped, now }: Services, request: FastifyRequest): Promise<string> {
+  const isThisSession = eq(sessions.tokenHash, tokenHashOf(request));
+  const [session] = await unscoped
+    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(and(isThisSession, gt(sessions.expiresAt, now())));
+  if (!session) throw signedOut();
+
+  const renewed = after(now(), IDLE_MS);
+  if (renewed > after(session.expiresAt, DAY_MS)) {
+    await unscoped.update(sessions).set({ expiresAt: renewed }).where(isThisSession);
+  }
+  return session.userId;
+}

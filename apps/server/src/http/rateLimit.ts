@@ -1,0 +1,72 @@
+import rateLimit, { type FastifyRateLimitStore, type RateLimitOptions } from '@fastify/rate-limit';
+import { sql } from 'drizzle-orm';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import { rateLimits } from '../db/schema/index.ts';
+import type { Services } from '../services.ts';
+import { tooManyRequests } from './apiError.ts';
+
+export const perAddress = (max: number, timeWindow: string): RateLimitOptions => ({ max, timeWindow });
+
+export const perUser = (max: number, timeWindow: string): RateLimitOptions => ({
+  max,
+  timeWindow,
+  keyGenerator: (request) => request.userId,
+});
+
+/** A second limit for a route, on what the request aims at, so that many addresses gain nothing. */
+export function perTarget(
+  app: FastifyInstance,
+  max: number,
+  timeWindow: string,
+  targetOf: (body: unknown) => string,
+) {
+  const keyGenerator = (request: FastifyRequest) => `${request.routeOptions.url} ${targetOf(request.body)}`;
+  const check = app.createRateLimit({ max, timeWindow, keyGenerator });
+  return async (request: FastifyRequest) => {
+    const verdict = await check(request);
+    if (!verdict.isAllowed && verdict.isExceeded) throw tooManyRequests();
+  };
+}
+
+async function countHit({ unscoped, vault, now }: Services, key: string, windowMs: number) {
+  const moment = now();
+  const resetsAt = new Date(moment.getTime() + windowMs);
+  const hasReset = sql`${rateLimits.resetsAt} <= ${moment}`;
+  const [row = { hits: 1, resetsAt }] = await unscoped
+    .insert(rateLimits)
+    .values({ key: vault.digest(key), hits: 1, resetsAt })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        hits: sql`case when ${hasReset} then 1 else ${rateLimits.hits} + 1 end`,
+        resetsAt: sql`case when ${hasReset} then excluded.resets_at else ${rateLimits.resetsAt} end`,
+      },
+    })
+    .returning();
+  return { current: row.hits, ttl: row.resetsAt.getTime() - moment.getTime() };
+}
+
+export async function registerRateLimits(app: FastifyInstance, services: Services): Promise<void> {
+  class DatabaseStore implements FastifyRateLimitStore {
+    private route = '';
+
+    incr(key: string, done: Parameters<FastifyRateLimitStore['incr']>[1], windowMs = 0) {
+      countHit(services, `${this.route} ${key}`, windowMs).then((hit) => done(null, hit), done);
+    }
+
+    child(options: RouteOptions & { routeInfo?: RouteOptions }) {
+      const store = new DatabaseStore();
+      store.route = `${options.routeInfo?.method} ${options.routeInfo?.url}`;
+      return store;
+    }
+  }
+
+  await app.register(rateLimit, {
+    global: false,
+    // After the session is known.
+    hook: 'preParsing',
+    store: DatabaseStore,
+    allowList: () => !services.settings.rateLimits,
+    errorResponseBuilder: tooManyRequests,
+  });
+}
