@@ -1,1 +1,21 @@
-export interface SyncMarks {}
+import type { Day } from '@pfa/core/calendar';
+
+/** What earlier syncs have read of one account, from which the next one plans its calls. */
+export interface SyncMarks {
+  /** A bank may change its row ids under a new consent, so each consent starts with the whole history. */
+  consentIds: string[];
+  /** The last day up to which no row is missing. */
+  rowsThrough: Day | null;
+  historyReadOn: Day | null;
+  /** Stands until a later reading of the history is clean. */
+  historyUnreadable: number;
+  billsWithLines: string[];
+}
+
+export const NO_MARKS: SyncMarks = {
+  consentIds: [],
+  rowsThrough: null,
+  historyReadOn: null,
+  historyUnreadable: 0,
+  billsWithLines: [],
+};

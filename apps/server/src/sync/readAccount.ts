@@ -1,0 +1,140 @@
+import { addDays, addMonthsToDay, formatDate, type Day, type Period } from '@pfa/core/calendar';
+import { ascending } from '@pfa/core/collections';
+import type { AccountSnapshot, BankAccount, BankBill, BankRow, RowBatch } from '@pfa/core/ledger';
+import { countOf } from '@pfa/core/text';
+import type { BankReader, Listing, RowFeed } from '../open-finance/index.ts';
+import type { CallMeter } from './callMeter.ts';
+import { NO_MARKS, type SyncMarks } from './marks.ts';
+
+const RECENT_DAYS = 6;
+const HISTORY_EVERY_DAYS = 7;
+const MONTHS_AHEAD = 3;
+
+export interface Visit {
+  consentId: string;
+  reader: BankReader;
+  meter: CallMeter;
+  today: Day;
+}
+
+export interface AccountReading {
+  snapshot: AccountSnapshot;
+  marks: SyncMarks;
+}
+
+/** One account in the middle of being read. */
+interface Reading extends Visit, AccountReading {
+  problems: string[];
+}
+
+const yearAgo = (today: Day) => addDays(addMonthsToDay(today, -12), 1);
+
+const batchOf = (covers: RowBatch['covers'], { items, unreadable }: Listing<BankRow>): RowBatch => ({
+  covers,
+  rows: items,
+  unreadable: unreadable.length,
+});
+
+async function readFigures({ reader, meter, snapshot, problems }: Reading): Promise<void> {
+  const resource = snapshot.account.externalId;
+  if (snapshot.account.type === 'credit') {
+    snapshot.limits = await meter({ endpoint: 'limits', resource, run: () => reader.limits(resource) });
+    if (!snapshot.limits) problems.push('O banco não informou o limite.');
+  } else {
+    snapshot.balanceCents = await meter({
+      endpoint: 'balance',
+      resource,
+      run: () => reader.balance(resource),
+    });
+    if (snapshot.balanceCents === undefined) problems.push('O banco não informou o saldo.');
+  }
+}
+
+async function readBills(
+  { reader, meter, today, snapshot, problems }: Reading,
+  essential: boolean,
+): Promise<void> {
+  const resource = snapshot.account.externalId;
+  const dueWithin = { from: yearAgo(today), to: addMonthsToDay(today, MONTHS_AHEAD) };
+  const bills = await meter({
+    endpoint: 'bills',
+    resource,
+    essential,
+    run: () => reader.bills(resource, dueWithin),
+  });
+  snapshot.bills = bills?.items;
+  if (bills?.unreadable.length || (essential && !bills))
+    problems.push('Não foi possível ler todas as faturas.');
+}
+
+/** The only place that shows the instalments of a purchase made over a year ago. */
+async function readBillLines({ reader, meter, snapshot, marks }: Reading, bills: BankBill[]): Promise<void> {
+  const resource = snapshot.account.externalId;
+  for (const bill of bills.toSorted(ascending(({ dueDate }) => dueDate)).reverse()) {
+    const lines = await meter({ endpoint: 'billRows', resource, run: () => reader.billRows(resource, bill) });
+    if (!lines) return;
+    snapshot.batches.push(batchOf({ billExternalId: bill.externalId }, lines));
+    marks.billsWithLines.push(bill.externalId);
+  }
+}
+
+async function readFeed(reading: Reading, feed: RowFeed, essential = false): Promise<RowBatch | undefined> {
+  const { reader, meter, today, snapshot } = reading;
+  const { externalId: resource, type } = snapshot.account;
+  const period: Period = {
+    from: feed === 'history' ? yearAgo(today) : addDays(today, -RECENT_DAYS),
+    to: type === 'credit' ? today : addMonthsToDay(today, MONTHS_AHEAD),
+  };
+  const run = () =>
+    type === 'credit' ? reader.cardRows(resource, feed, period) : reader.accountRows(resource, feed, period);
+  const rows = await meter({ endpoint: feed, resource, essential, run });
+  const batch = rows && batchOf({ period }, rows);
+  if (batch) snapshot.batches.push(batch);
+  return batch;
+}
+
+/** The seven-day feed every time. The history too: at first, after a gap, after a closing, and weekly for late rows. */
+async function readRows(reading: Reading, hasNewBill: boolean): Promise<void> {
+  const { today, marks, snapshot, problems } = reading;
+  const hasGap = !marks.rowsThrough || marks.rowsThrough < addDays(today, -RECENT_DAYS);
+  if (hasNewBill) marks.historyReadOn = null;
+  const isHistoryDue = !marks.historyReadOn || marks.historyReadOn <= addDays(today, -HISTORY_EVERY_DAYS);
+
+  const history = hasGap || isHistoryDue ? await readFeed(reading, 'history', hasGap) : undefined;
+  if (history) Object.assign(marks, { historyReadOn: today, historyUnreadable: history.unreadable });
+  const recent = await readFeed(reading, 'recent');
+
+  if (history || (recent && !hasGap)) marks.rowsThrough = today;
+  else if (marks.rowsThrough)
+    problems.push(`Podem faltar lançamentos desde ${formatDate(marks.rowsThrough)}.`);
+  else problems.push('O banco não enviou o histórico de lançamentos.');
+
+  const unreadable = Math.max(marks.historyUnreadable, ...snapshot.batches.map((batch) => batch.unreadable));
+  if (unreadable > 0) problems.push(`Não foi possível ler ${countOf(unreadable, 'lançamento')}.`);
+}
+
+export async function readAccount(
+  visit: Visit,
+  account: BankAccount,
+  stored = NO_MARKS,
+): Promise<AccountReading> {
+  const marks = structuredClone(stored);
+  const isFirstReading = !marks.consentIds.includes(visit.consentId);
+  if (isFirstReading) {
+    marks.consentIds.push(visit.consentId);
+    Object.assign(marks, { historyReadOn: null, billsWithLines: [] });
+  }
+  const snapshot: AccountSnapshot = { account, batches: [], problem: null };
+  const reading: Reading = { ...visit, snapshot, marks, problems: [] };
+  const { cardRows, accountRows } = visit.reader.granted;
+
+  await readFigures(reading);
+  if (account.type === 'credit') await readBills(reading, stored === NO_MARKS);
+  if (account.type === 'credit' ? cardRows : accountRows) {
+    const newBills = snapshot.bills?.filter((bill) => !marks.billsWithLines.includes(bill.externalId)) ?? [];
+    await readRows(reading, newBills.length > 0);
+    await readBillLines(reading, newBills);
+  }
+  snapshot.problem = reading.problems.join(' ') || null;
+  return { snapshot, marks };
+}

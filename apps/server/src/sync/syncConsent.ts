@@ -1,0 +1,101 @@
+import { saoPauloDay } from '@pfa/core/calendar';
+import { countOf } from '@pfa/core/text';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { failFirstSync, openConsent, retireReplacedConsents } from '../consents/index.ts';
+import { accounts, consents, syncMarks } from '../db/schema/index.ts';
+import type { UserScope } from '../db/scope.ts';
+import { storeSnapshots } from '../ledger/index.ts';
+import { BankError } from '../open-finance/index.ts';
+import type { Services } from '../services.ts';
+import type { SyncKind } from './callCaps.ts';
+import { callMeter } from './callMeter.ts';
+import { readBank, type BankReading, type KnownAccount } from './readBank.ts';
+import { nextDailySync, nextRetry } from './schedule.ts';
+
+type Consent = typeof consents.$inferSelect;
+
+const isActive = (consentId: string) => and(eq(consents.id, consentId), eq(consents.status, 'active'));
+
+const knownAccounts = ({ tx, userId }: UserScope, institutionId: string): Promise<KnownAccount[]> =>
+  tx
+    .select({
+      account: { externalId: accounts.externalId, type: accounts.type, name: accounts.name },
+      marks: syncMarks.marks,
+    })
+    .from(accounts)
+    .leftJoin(syncMarks, eq(syncMarks.accountId, accounts.id))
+    .where(and(eq(accounts.userId, userId), eq(accounts.institutionId, institutionId)));
+
+/** Stores nothing if the consent ended while the bank was being read. */
+async function land(scope: UserScope, consent: Consent, reading: BankReading): Promise<void> {
+  const { tx, userId, now } = scope;
+  const lastSyncError =
+    reading.unlisted > 0
+      ? `O banco ainda não enviou ${countOf(reading.unlisted, 'conta autorizada', 'contas autorizadas')}.`
+      : null;
+  const stillActive = await tx
+    .update(consents)
+    .set({ lastSyncAt: now, lastSyncError, syncDueAt: nextDailySync(consent.id, now) })
+    .where(isActive(consent.id))
+    .returning({ id: consents.id });
+  if (stillActive.length === 0) return;
+
+  const snapshots = reading.accounts.map(({ snapshot }) => snapshot);
+  const accountIds = await storeSnapshots(scope, consent, snapshots);
+  const marked = reading.accounts.flatMap(({ snapshot, marks }) => {
+    const accountId = accountIds.get(snapshot);
+    return accountId ? [{ accountId, userId, marks }] : [];
+  });
+  if (marked.length === 0) return;
+  await tx
+    .insert(syncMarks)
+    .values(marked)
+    .onConflictDoUpdate({ target: syncMarks.accountId, set: { marks: sql`excluded.marks` } });
+}
+
+async function attempt(services: Services, consent: Consent, kind: SyncKind): Promise<void> {
+  const { id, userId, institutionId } = consent;
+  const reader = await openConsent(services, userId, id);
+  if (!reader) return;
+  const known = await services.read(userId, (scope) => knownAccounts(scope, institutionId));
+  const meter = callMeter(services, userId, institutionId, kind);
+  const visit = { consentId: id, reader, meter, today: saoPauloDay(services.now()) };
+  const reading = await readBank(visit, known, !consent.lastSyncAt);
+  await services.write(userId, (scope) => land(scope, consent, reading));
+}
+
+async function recordFault(
+  services: Services,
+  { id, userId, lastSyncAt }: Consent,
+  fault: BankError,
+): Promise<void> {
+  // These two may mean that the consent has ended, which opening it again finds out and applies.
+  if (['unauthorised', 'over-granted'].includes(fault.code))
+    await openConsent(services, userId, id).catch(() => null);
+  if (!lastSyncAt) return failFirstSync(services, userId, id, fault.message);
+  await services.write(userId, ({ tx, now }) =>
+    tx
+      .update(consents)
+      .set({ lastSyncError: fault.message, syncDueAt: nextRetry(id, lastSyncAt, now) })
+      .where(isActive(id)),
+  );
+}
+
+/** Syncs a consent whose sync is owed, unless another process is doing so. A fault of ours leaves it owed. */
+export async function syncIfDue(services: Services, consentId: string, kind: SyncKind): Promise<void> {
+  await services.engine.tryExclusive(`sync ${consentId}`, async () => {
+    const [consent] = await services.unscoped
+      .select()
+      .from(consents)
+      .where(and(isActive(consentId), lte(consents.syncDueAt, services.now())));
+    if (!consent) return;
+    try {
+      await attempt(services, consent, kind);
+    } catch (error) {
+      if (!(error instanceof BankError)) throw error;
+      services.log.warn({ consentId, fault: error.code }, 'sync failed');
+      return recordFault(services, consent, error);
+    }
+    await retireReplacedConsents(services, consent.userId, consentId);
+  });
+}
