@@ -1,0 +1,52 @@
+import { lockDataDir } from '../db/embedded.ts';
+import { createLogger } from '../log.ts';
+import { smtpMailer } from '../mail/mailer.ts';
+import { availablePort, type Address } from '../ports.ts';
+import { startServer } from '../server.ts';
+import { returnUrlAt, type Settings } from '../settings.ts';
+import { StartupError } from '../startupError.ts';
+import { modelSettingsOf, productionEnvironment, readEnvironment } from './environment.ts';
+import { announce, openEngine, stopOnSignal } from './lifecycle.ts';
+
+export interface ServeOptions extends Address {
+  dataDir: string;
+  webDir: string;
+  role: 'all' | 'api' | 'worker';
+}
+
+export async function runServe({ host, port, dataDir, webDir, role }: ServeOptions): Promise<void> {
+  const env = readEnvironment(productionEnvironment);
+  if (role !== 'all' && !env.DATABASE_URL) throw new StartupError(`--role ${role} needs DATABASE_URL.`);
+  const settings: Settings = {
+    publicUrl: env.PUBLIC_URL,
+    encryptionKey: env.ENCRYPTION_KEY,
+    openFinance: {
+      participantsUrl: env.DIRECTORY_PARTICIPANTS_URL,
+      directoryTokenUrl: env.DIRECTORY_TOKEN_URL,
+      directoryClientId: env.DIRECTORY_CLIENT_ID,
+      softwareStatementUrl: env.SOFTWARE_STATEMENT_URL,
+      caPem: env.BANK_CA_FILE,
+      transportCertPem: env.TRANSPORT_CERT_FILE,
+      transportKeyPem: env.TRANSPORT_KEY_FILE,
+      signingKey: env.SIGNING_JWK_FILE,
+      encryptionKey: env.ENCRYPTION_JWK_FILE,
+      redirectUris: [returnUrlAt(env.PUBLIC_URL)],
+      allowPlainHttpConsentPage: false,
+    },
+    model: modelSettingsOf(env),
+    webDir,
+    trustedProxies: env.TRUSTED_PROXIES,
+    passkeyOrigins: env.PASSKEY_ORIGINS,
+    rateLimits: true,
+  };
+  const api = role === 'worker' ? undefined : { host, port: await availablePort({ host, port }) };
+  const worker = role === 'api' ? undefined : { sweeps: true };
+  if (!env.DATABASE_URL) lockDataDir(dataDir);
+
+  const log = createLogger(env.LOG_LEVEL ?? 'info');
+  const engine = await openEngine(env.DATABASE_URL, dataDir, log);
+  const mailer = smtpMailer(env.SMTP_URL, env.MAIL_FROM);
+  const server = await startServer({ settings, engine, mailer, log, now: () => new Date() }, { api, worker });
+  stopOnSignal(server.stop);
+  if (api) await announce(server.services);
+}

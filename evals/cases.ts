@@ -1,0 +1,35 @@
+import {
+  commonEnvironment,
+  modelSettingsOf,
+  readEnvironment,
+} from '../apps/server/src/commands/environment.ts';
+import { startWorld, type World } from '../apps/server/src/testing/world.ts';
+import { playStep, type Step } from './steps.ts';
+
+export interface Case {
+  id: string;
+  cpf: string;
+  steps: Step[];
+}
+
+export async function playCase(world: World, { id, cpf, steps }: Case) {
+  const seen: object[] = [];
+  try {
+    world.bank.reset();
+    const member = await world.signUp(cpf);
+    for (const step of steps) seen.push(...(await playStep(world, member, step)));
+    return { id, seen };
+  } catch (error) {
+    return { id, seen, error: String(error) };
+  }
+}
+
+/** MODEL_URL and MODEL_NAME add a model; with MODEL_ALONE=1 it reads every question. */
+export async function playCases(cases: Case[], print: (output: object) => void): Promise<void> {
+  const model = modelSettingsOf(readEnvironment(commonEnvironment));
+  const world = await startWorld({
+    settings: { model: model && { ...model, alone: process.env.MODEL_ALONE === '1' } },
+  });
+  for (const story of cases) print(await playCase(world, story));
+  await world.close();
+}

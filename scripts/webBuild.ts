@@ -1,0 +1,34 @@
+import { execSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { webBuildFolder } from '../apps/server/src/paths.ts';
+
+const root = join(webBuildFolder, '../../..');
+const SOURCE_FOLDERS = ['apps/mobile/src', 'apps/mobile/assets', 'packages/core/src'];
+
+function isOutdated(): boolean {
+  const page = join(webBuildFolder, 'index.html');
+  if (!existsSync(page)) return true;
+  const builtAt = statSync(page).mtimeMs;
+  return SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(join(root, folder), { recursive: true, withFileTypes: true }),
+  ).some((entry) => statSync(join(entry.parentPath, entry.name)).mtimeMs > builtAt);
+}
+
+/** Builds aside and then swaps, so that demos started together never serve half a build. */
+export function buildWebIfOutdated(): void {
+  if (!isOutdated()) return;
+  console.log("Building the app's web version. The first time takes a minute or two…");
+  const staging = mkdtempSync(join(webBuildFolder, '../.dist-'));
+  try {
+    execSync(`npm run -s build:web -w @pfa/mobile -- --output-dir "${staging}"`, {
+      cwd: root,
+      stdio: 'inherit',
+    });
+    if (!isOutdated()) return;
+    rmSync(webBuildFolder, { recursive: true, force: true });
+    renameSync(staging, webBuildFolder);
+  } finally {
+    rmSync(staging, { recursive: true, force: true });
+  }
+}
