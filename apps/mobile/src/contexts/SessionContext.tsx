@@ -76,7 +76,9 @@ export function useSession() {
     storage,
     isNewcomer,
     updateUser: async (changed: User) => {
-      activate({ ...signedIn, user: changed }, setSignedIn);
+      // A reply that arrives after sign-out must not sign the user back in.
+      if (!storage.isOpen()) return;
+      setSignedIn({ ...signedIn, user: changed });
       await saveSession({ token, user: changed });
     },
     /** Forgets the user on this device. */

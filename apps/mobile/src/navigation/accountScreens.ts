@@ -1,13 +1,14 @@
-import { LoadingView } from '../components/common';
+import { onDemand } from './onDemand';
 
-const Pending = () => LoadingView({});
+const chunk = () => import('./accountChunk');
+
 export const accountScreens = {
-  Settings: Pending,
-  Connect: Pending,
-  Connections: Pending,
-  ReadOnly: Pending,
-  Profile: Pending,
-  Security: Pending,
-  Invites: Pending,
-  Privacy: Pending,
+  Connect: onDemand(async () => (await chunk()).ConnectScreen),
+  Connections: onDemand(async () => (await chunk()).ConnectionsScreen),
+  ReadOnly: onDemand(async () => (await chunk()).ReadOnlyScreen),
+  Settings: onDemand(async () => (await chunk()).SettingsScreen),
+  Profile: onDemand(async () => (await chunk()).ProfileScreen),
+  Security: onDemand(async () => (await chunk()).SecurityScreen),
+  Invites: onDemand(async () => (await chunk()).InvitesScreen),
+  Privacy: onDemand(async () => (await chunk()).PrivacyScreen),
 };

@@ -20,7 +20,7 @@ export type TabRoutes = MoneyTabs & { Settings: undefined };
 export type SignedInRoutes = MoneyRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** With a consent, it renews or retries that one instead of offering the list of banks. */
-  Connect: { consentId: string } | undefined;
+  Connect: { consentId?: string } | undefined;
   Connections: undefined;
   ReadOnly: undefined;
   Profile: undefined;

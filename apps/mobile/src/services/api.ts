@@ -62,3 +62,5 @@ api.interceptors.response.use(null, (error: unknown) => {
   }
   throw toApiError(error);
 });
+
+export const dataOf = async <T>(reply: Promise<{ data: T }>): Promise<T> => (await reply).data;

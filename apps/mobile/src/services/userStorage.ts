@@ -13,6 +13,7 @@ export function openUserStorage(userId: string) {
     async setItem(key: string, value: string) {
       if (isOpen) await AsyncStorage.setItem(prefix + key, value);
     },
+    isOpen: () => isOpen,
     /** Ignores later writes, so that one still on its way can't bring back what was removed. */
     close() {
       isOpen = false;

@@ -2,3 +2,8 @@
 declare module 'react-native-progress/Bar' {
   export { Bar as default } from 'react-native-progress';
 }
+
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}

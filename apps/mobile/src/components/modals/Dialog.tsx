@@ -39,6 +39,9 @@ export function Dialog({
   return (
     <Modal
       isVisible
+      // The library gives both props to its modal and to an inner view, where a label needs a role.
+      role="group"
+      aria-label={title}
       avoidKeyboard
       animationIn="fadeIn"
       animationInTiming={150}
@@ -46,7 +49,7 @@ export function Dialog({
       onBackButtonPress={cancel}
       onBackdropPress={cancel}
     >
-      <View role="alertdialog" aria-label={title} style={styles.card}>
+      <View accessibilityViewIsModal style={styles.card}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column center gap="ms">
             <IconCircle icon={icon} tone={tone} size={64} />

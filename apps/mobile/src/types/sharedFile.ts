@@ -1,0 +1,5 @@
+export interface SharedFile {
+  name: string;
+  type: string;
+  bytes: ArrayBuffer;
+}

@@ -1,0 +1,3 @@
+import type { Consent } from '@pfa/core/contracts/consents';
+
+export const isOnFirstSync = ({ status, lastSyncAt }: Consent): boolean => status === 'active' && !lastSyncAt;
