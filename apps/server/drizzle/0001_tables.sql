@@ -87,14 +87,36 @@ CREATE TABLE "chat_exchanges" (
 );
 --> statement-breakpoint
 ALTER TABLE "chat_exchanges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_reads" (
+	"user_id" uuid NOT NULL,
+	"consent_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "bank_reads_consent_id_at_kind_pk" PRIMARY KEY("consent_id","at","kind")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_reads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_registrations" (
+	"institution_id" text PRIMARY KEY NOT NULL,
+	"client_id" text NOT NULL,
+	"access_token_sealed" text NOT NULL,
+	"redirect_uris" text[] NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bank_registrations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "consents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"institution_id" text NOT NULL,
 	"institution_name" text NOT NULL,
 	"scopes" text[] NOT NULL,
+	"asked_scopes" text[] DEFAULT '{}' NOT NULL,
+	"permissions" text[] DEFAULT '{}' NOT NULL,
 	"status" text NOT NULL,
+	"end_reason" text,
 	"external_consent_id" text,
+	"hand_off_sealed" text,
+	"refresh_token_sealed" text,
 	"created_at" timestamp with time zone NOT NULL,
 	"granted_at" timestamp with time zone,
 	"expires_at" timestamp with time zone,
@@ -104,6 +126,16 @@ CREATE TABLE "consents" (
 );
 --> statement-breakpoint
 ALTER TABLE "consents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "queued_revocations" (
+	"consent_id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" text NOT NULL,
+	"external_consent_id" text NOT NULL,
+	"queued_at" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "queued_revocations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -229,6 +261,8 @@ ALTER TABLE "budget_lines" ADD CONSTRAINT "budget_lines_user_id_users_id_fk" FOR
 ALTER TABLE "budget_lines" ADD CONSTRAINT "budget_lines_budget_id_budgets_id_fk" FOREIGN KEY ("budget_id") REFERENCES "public"."budgets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budgets" ADD CONSTRAINT "budgets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_reads" ADD CONSTRAINT "bank_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_reads" ADD CONSTRAINT "bank_reads_consent_id_consents_id_fk" FOREIGN KEY ("consent_id") REFERENCES "public"."consents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_bills" ADD CONSTRAINT "card_bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +282,7 @@ CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "budget_lines_user_id_index" ON "budget_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chat_exchanges_user_id_position_index" ON "chat_exchanges" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "bank_reads_user_id_at_index" ON "bank_reads" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "consents_user_id_index" ON "consents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consents_sync_due_at_index" ON "consents" USING btree ("sync_due_at");--> statement-breakpoint
 CREATE INDEX "card_bills_user_id_index" ON "card_bills" USING btree ("user_id");--> statement-breakpoint
@@ -262,7 +297,9 @@ CREATE POLICY "owner" ON "sessions" AS PERMISSIVE FOR ALL TO "app_user" USING ("
 CREATE POLICY "owner" ON "budget_lines" AS PERMISSIVE FOR ALL TO "app_user" USING ("budget_lines"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("budget_lines"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "budgets" AS PERMISSIVE FOR ALL TO "app_user" USING ("budgets"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("budgets"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "chat_exchanges" AS PERMISSIVE FOR ALL TO "app_user" USING ("chat_exchanges"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("chat_exchanges"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "bank_reads" AS PERMISSIVE FOR ALL TO "app_user" USING ("bank_reads"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("bank_reads"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "consents" AS PERMISSIVE FOR ALL TO "app_user" USING ("consents"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("consents"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "queued_revocations" AS PERMISSIVE FOR ALL TO "app_user" USING (exists (select from consents where consents.id = "queued_revocations"."consent_id"));--> statement-breakpoint
 CREATE POLICY "owner" ON "accounts" AS PERMISSIVE FOR ALL TO "app_user" USING ("accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "card_bills" AS PERMISSIVE FOR ALL TO "app_user" USING ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "category_rules" AS PERMISSIVE FOR ALL TO "app_user" USING ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
