@@ -11,7 +11,7 @@ export async function look(member: Member, month: Month): Promise<object> {
   const oldestFirst = (await member.consents()).toReversed();
   return {
     balanceCents: home.balanceCents,
-    projectionCents: home.projection?.projectionCents ?? null,
+    projectionCents: home.projection?.cents ?? null,
     stale: home.stale,
     spentCents: budget.spentCents,
     spentByCategory: Object.fromEntries(budget.lines.map((line) => [line.categoryId, line.spentCents])),

@@ -10,7 +10,7 @@ export const statusRoutes: Routes = (api, { settings, unscoped, now }) => {
   api.get(
     '/health',
     { config, schema: { summary: 'The process is up', response: { 204: noContent } } },
-    (_, reply) => reply.code(204).send(null),
+    async (_, reply) => reply.code(204).send(null),
   );
 
   api.get(
