@@ -99,6 +99,8 @@ export interface AccountSnapshot {
   bills?: BankBill[];
   /** In the order read. Batches may overlap. */
   batches: RowBatch[];
+  /** The bank says that the account is closed for good. Its history stays. */
+  withdrawn?: true;
   /** What the user should know is missing from this account, in Portuguese. */
   problem: string | null;
 }

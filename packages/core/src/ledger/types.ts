@@ -33,6 +33,8 @@ export interface LedgerAccount {
   availableLimitCents: Cents | null;
   /** The days whose rows we hold. Null when transactions are not shared. */
   coverage: Period | null;
+  /** The day of its oldest row. Earlier months are no evidence of zero spending. */
+  firstRowAt: Day | null;
   /** ISO instant. */
   syncedAt: string;
   problem: string | null;
@@ -50,6 +52,8 @@ export interface LedgerRow extends BankRow {
   role: RowRole;
   /** The other leg of an own transfer or bill payment, or the purchase that a refund reverses. */
   pairedRowId: string | null;
+  /** On an account's outflow, the linked card that it pays. It is still spending when we lack that bill's lines. */
+  paidCardId: string | null;
   /** Positive: the outflow less its refunds. Zero unless the row is spending that has happened. */
   spentCents: Cents;
   /** Zero unless the row is income that has happened. */
@@ -68,6 +72,12 @@ export interface Ledger {
   bills: LedgerBill[];
 }
 
+/** A part of a bill's total that none of its listed lines shows. Positive is owed. */
+export interface BillGap {
+  kind: 'instalments' | 'carried' | 'advance' | 'unexplained';
+  cents: Cents;
+}
+
 export interface Bill {
   /** Selects its lines. Null for a future bill, which has none on it yet. */
   id: string | null;
@@ -79,6 +89,8 @@ export interface Bill {
   remainingCents: Cents;
   /** We derived it from its lines; the bank has not issued it. */
   estimated: boolean;
+  /** With its listed lines, these add up to the total. */
+  gaps: BillGap[];
 }
 
 export interface InstalmentPlan {

@@ -1,0 +1,3 @@
+export * from './billIds.ts';
+export { cardStates } from './cardStates.ts';
+export * from './theBill.ts';
