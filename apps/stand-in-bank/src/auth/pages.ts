@@ -19,7 +19,7 @@ main { max-width: 440px; margin: 0 auto; padding: 20px 20px 32px; }
 h1 { margin: 0 0 6px; font-size: 22px; line-height: 1.25; }
 h2, legend { margin: 18px 0 6px; padding: 0; font-size: 15px; font-weight: 700; }
 p { margin: 0; color: var(--soft); }
-fieldset { margin: 0; padding: 0; border: 0; }
+fieldset { margin: 18px 0 0; padding: 0; border: 0; }
 .box { margin: 0; padding: 4px 14px; border: 1px solid var(--line); border-radius: 10px; background: var(--paper); }
 ul.box { padding: 10px 14px 10px 32px; }
 label { display: flex; gap: 12px; align-items: center; min-height: 46px; }
