@@ -4,3 +4,4 @@ export { MERCHANT_KINDS, MERCHANT_KIND_IDS, type MerchantKind } from './kinds.ts
 export { merchantOf } from './merchantOf.ts';
 export { ruleMatcher } from './ruleMatcher.ts';
 export { searchTextOf } from './searchText.ts';
+export { wordsOf } from './words.ts';

@@ -1,6 +1,7 @@
 import type { CategoryId } from '@pfa/core/categories';
 import type { AccountType, BillPayment, RowNature, RowRole, RowStatus } from '@pfa/core/ledger';
 import type { MerchantKind } from '@pfa/core/merchants';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -33,6 +34,11 @@ export const accounts = pgTable(
     availableLimitCents: cents(),
     coveredFrom: date(),
     coveredTo: date(),
+    firstRowAt: date(),
+    /** The distinct merchants of its rows, so that the chat need not scan them. */
+    merchants: jsonb().$type<string[]>().notNull().default([]),
+    /** The bank says that it is closed for good. */
+    withdrawn: boolean().notNull().default(false),
     syncedAt: instant().notNull(),
     problem: text(),
   },
@@ -112,6 +118,7 @@ export const transactions = pgTable(
     ownTransferOverride: boolean(),
     role: text().$type<RowRole>().notNull(),
     pairedRowId: uuid(),
+    paidCardId: uuid(),
     spentCents: cents().notNull(),
     incomeCents: cents().notNull(),
     billId: uuid(),
@@ -119,7 +126,10 @@ export const transactions = pgTable(
   },
   (table) => [
     index().on(table.userId, table.postedAt, table.id),
-    index().on(table.accountId),
+    index().on(table.accountId, table.postedAt, table.id),
+    index()
+      .on(table.billId)
+      .where(sql`${table.billId} is not null`),
     ownedBy(table.userId),
   ],
 );

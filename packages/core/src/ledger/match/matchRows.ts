@@ -10,10 +10,10 @@ const SETTLING_DAYS = 7;
 /** A payment booked for a Saturday before Carnaval is made on Wednesday. */
 const EXECUTION_GAPS = nearestFirst(0, 4);
 
-export interface RowMatch<Stored> {
-  /** What the account holds now: each bank row, with the stored row that it is, if any. */
-  rows: { bank: BankRow; stored: Stored | undefined }[];
-  removed: Stored[];
+interface MatchedRow<Stored> {
+  bank: BankRow;
+  /** The stored row that it is, if any. */
+  stored: Stored | undefined;
 }
 
 interface AccountRead {
@@ -102,10 +102,13 @@ function spentBookings(rows: BankRow[], today: Day): Set<BankRow> {
 }
 
 /**
- * Matches what a bank sent to one account's stored rows. Each pass runs over all rows before a less sure one
- * starts, so a guess never takes a row from its certain match.
+ * The rows that an account holds after a read; stored rows not among them are gone. Each pass runs over all
+ * rows before a less sure one starts, so a guess never takes a row from its certain match.
  */
-export function matchRows<Stored extends BankRow>(storedRows: Stored[], read: AccountRead): RowMatch<Stored> {
+export function matchRows<Stored extends BankRow>(
+  storedRows: Stored[],
+  read: AccountRead,
+): MatchedRow<Stored>[] {
   const stored = new Set(storedRows);
   const incoming = new Set(mergeBatches(read.batches));
   const isGone = (row: BankRow) => shouldHaveCome(row, read);
@@ -124,7 +127,7 @@ export function matchRows<Stored extends BankRow>(storedRows: Stored[], read: Ac
     ...pairByBankId(stored, incoming, isCorrection),
     ...rewritings(isGone).flatMap((rule) => pairOff<Stored, BankRow>(stored, incoming, rule)),
   ];
-  const [removed, unread] = [[...stored].filter(isGone), [...stored].filter((row) => !isGone(row))];
+  const unread = [...stored].filter((row) => !isGone(row));
   const rows = [
     ...pairs.map(([old, row]) => ({ bank: withKnownBill(row, old), stored: old })),
     ...unread.map((old) => ({ bank: old, stored: old })),
@@ -135,8 +138,5 @@ export function matchRows<Stored extends BankRow>(storedRows: Stored[], read: Ac
     rows.map(({ bank }) => bank),
     read.today,
   );
-  return {
-    rows: rows.filter(({ bank }) => !spent.has(bank)),
-    removed: removed.concat(rows.flatMap(({ bank, stored: old }) => (old && spent.has(bank) ? [old] : []))),
-  };
+  return rows.filter(({ bank }) => !spent.has(bank));
 }

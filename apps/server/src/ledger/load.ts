@@ -1,0 +1,62 @@
+import type { Ledger, LedgerAccount, LedgerBill } from '@pfa/core/ledger';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { consents } from '../db/schema/consents.ts';
+import { accounts, cardBills, consentAccounts } from '../db/schema/ledger.ts';
+import type { UserScope } from '../db/scope.ts';
+import { loadRows, type StoredRow } from './rowStore.ts';
+
+export interface StoredLedger extends Ledger {
+  rows: StoredRow[];
+}
+
+/** For a query on accounts: whether a consent that meets the condition covers the account. */
+export const hasConsent = (condition: SQL): SQL<boolean> =>
+  sql`exists (select from ${consentAccounts} join ${consents} on consents.id = consent_accounts.consent_id
+    where consent_accounts.account_id = accounts.id and ${condition})`;
+
+export const hasActiveConsent = hasConsent(sql`consents.status = 'active'`);
+
+export async function loadAccounts({ tx, userId }: UserScope): Promise<LedgerAccount[]> {
+  const stored = await tx
+    .select({
+      id: accounts.id,
+      institutionId: accounts.institutionId,
+      institutionName: accounts.institutionName,
+      type: accounts.type,
+      name: accounts.name,
+      active: sql<boolean>`not accounts.withdrawn and ${hasActiveConsent}`,
+      balanceCents: accounts.balanceCents,
+      creditLimitCents: accounts.creditLimitCents,
+      availableLimitCents: accounts.availableLimitCents,
+      from: accounts.coveredFrom,
+      to: accounts.coveredTo,
+      firstRowAt: accounts.firstRowAt,
+      syncedAt: accounts.syncedAt,
+      problem: accounts.problem,
+    })
+    .from(accounts)
+    .where(eq(accounts.userId, userId))
+    .orderBy(accounts.institutionName, accounts.name, accounts.id);
+  return stored.map(({ from, to, syncedAt, ...account }) => ({
+    ...account,
+    coverage: from && to ? { from, to } : null,
+    syncedAt: syncedAt.toISOString(),
+  }));
+}
+
+export function loadBills({ tx, userId }: UserScope): Promise<LedgerBill[]> {
+  const { userId: owner, ...columns } = getTableColumns(cardBills);
+  return tx.select(columns).from(cardBills).where(eq(owner, userId));
+}
+
+export async function loadLedger(scope: UserScope): Promise<StoredLedger> {
+  return { accounts: await loadAccounts(scope), bills: await loadBills(scope), rows: await loadRows(scope) };
+}
+
+export async function merchantNames({ tx, userId }: UserScope): Promise<string[]> {
+  const stored = await tx
+    .select({ names: accounts.merchants })
+    .from(accounts)
+    .where(eq(accounts.userId, userId));
+  return [...new Set(stored.flatMap(({ names }) => names))];
+}

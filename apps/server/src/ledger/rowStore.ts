@@ -1,0 +1,99 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import type { LedgerRow } from '@pfa/core/ledger';
+import { searchTextOf } from '@pfa/core/merchants';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { transactions } from '../db/schema/ledger.ts';
+import type { UserScope } from '../db/scope.ts';
+
+// Rows travel as JSON, thousands to a statement: binding or parsing each field costs several times more.
+
+export interface StoredRow extends LedgerRow {
+  categorySource: 'auto' | 'rule' | 'user';
+  billId: string | null;
+  isRecurring: boolean;
+}
+
+const BATCH_ROWS = 2000;
+
+const { userId: _owner, searchText: _derived, ...rowColumns } = getTableColumns(transactions);
+const ROW_FIELDS = Object.keys(rowColumns) as (keyof StoredRow)[];
+
+const list = (parts: SQL[]) => sql.join(parts, sql`, `);
+const nameOf = (column: PgColumn) =>
+  sql`${sql.identifier(column.name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`))}`;
+
+export const isSameRow = (a: StoredRow, b: StoredRow): boolean =>
+  a === b || ROW_FIELDS.every((field) => a[field] === b[field]);
+
+export const isAnyOf = (column: PgColumn, ids: string[]): SQL =>
+  sql`${column} = any(${`{${ids.join()}}`}::uuid[])`;
+
+async function inBatches<Item>(items: Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+    await work(items.slice(start, start + BATCH_ROWS));
+    // The embedded database runs on the event loop.
+    await yieldToOthers();
+  }
+}
+
+export async function loadRows({ tx, userId }: UserScope): Promise<StoredRow[]> {
+  const fields = list(
+    Object.entries(rowColumns).map(([field, column]) => sql`${nameOf(column)} as ${sql.identifier(field)}`),
+  );
+  const rows: StoredRow[] = [];
+  for (;;) {
+    const last = rows.at(-1);
+    const after = last ? sql`and (posted_at, id) > (${last.postedAt}::date, ${last.id}::uuid)` : sql``;
+    const [batch] = await tx
+      .select({ rows: sql<StoredRow[] | null>`json_agg(batch)` })
+      .from(
+        sql`(select ${fields} from ${transactions} where user_id = ${userId} ${after} order by posted_at, id limit ${BATCH_ROWS}) as batch`,
+      );
+    rows.push(...(batch?.rows ?? []));
+    if ((batch?.rows?.length ?? 0) < BATCH_ROWS) return rows;
+  }
+}
+
+export async function deleteRows({ tx, userId }: UserScope, ids: string[]): Promise<void> {
+  await inBatches(ids, (batch) =>
+    tx.delete(transactions).where(and(eq(transactions.userId, userId), isAnyOf(transactions.id, batch))),
+  );
+}
+
+export async function writeRows(
+  { tx, userId }: UserScope,
+  added: StoredRow[],
+  changed: StoredRow[],
+): Promise<void> {
+  const columns = Object.entries({ ...rowColumns, searchText: transactions.searchText });
+  const names = list(columns.map(([, column]) => nameOf(column)));
+  const values = list(columns.map(([field]) => sql`sent.${sql.identifier(field)}`));
+  const shape = list(
+    columns.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`),
+  );
+
+  const searchTexts = new Map<string, string>();
+  function withSearchText(row: StoredRow) {
+    const searchText = searchTexts.get(row.description) ?? searchTextOf(row.description);
+    searchTexts.set(row.description, searchText);
+    return { ...row, searchText };
+  }
+  function sent(batch: StoredRow[]): SQL {
+    const json = JSON.stringify(batch.map(withSearchText), (_, value: unknown) => value ?? undefined);
+    return sql`json_to_recordset(${json}::text::json) as sent(${shape})`;
+  }
+
+  await inBatches(added, (batch) =>
+    tx.execute(
+      sql`insert into ${transactions} (user_id, ${names}) select ${userId}::uuid, ${values} from ${sent(batch)}`,
+    ),
+  );
+  await inBatches(changed, (batch) =>
+    tx.execute(sql`update ${transactions} set (${names}) = (${values}) from ${sent(batch)}
+      where ${transactions.id} = sent.id and ${isAnyOf(
+        transactions.id,
+        batch.map(({ id }) => id),
+      )}`),
+  );
+}

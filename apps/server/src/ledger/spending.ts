@@ -1,0 +1,84 @@
+import type { Period } from '@pfa/core/calendar';
+import type { CategoryId } from '@pfa/core/categories';
+import type { Selection, Subject } from '@pfa/core/contracts/selection';
+import { wordsOf } from '@pfa/core/merchants';
+import type { Cents } from '@pfa/core/money';
+import { eq, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { transactions } from '../db/schema/ledger.ts';
+import type { UserScope } from '../db/scope.ts';
+
+// The one definition of which rows a figure is made of, for Home, Budget, the chat and the list.
+
+const MEASURES: Record<Selection['measure'], SQL<Cents>> = {
+  spending: sql`${transactions.spentCents}`,
+  income: sql`${transactions.incomeCents}`,
+  net: sql`(${transactions.incomeCents} - ${transactions.spentCents})`,
+  amount: sql`${transactions.amountCents}`,
+};
+
+/** What one row adds to a selection's figure. */
+export const measureOf = ({ measure }: Pick<Selection, 'measure'>): SQL<Cents> => MEASURES[measure];
+
+/** A spending row that pays a card whose purchases we don't hold. */
+export const paysUnlinkedBill: SQL<boolean> = sql`(${transactions.spentCents} > 0 and (${transactions.paidCardId} is not null
+  or (${transactions.merchantKind} is null and ${transactions.billId} is null and ${transactions.searchText} ~ '\\m(fatura|(pagamento|pagto|pgto) (de |do )?cartao)\\M')))`;
+
+type Condition = SQL | undefined | false | '';
+
+const joined = (conditions: Condition[], operator: SQL) =>
+  sql`(${sql.join(
+    conditions.filter((condition) => typeof condition === 'object'),
+    operator,
+  )})`;
+
+function isFromMerchant(name: string): SQL {
+  const words = wordsOf(name).join(' ');
+  if (!words) return eq(transactions.merchant, name);
+  return sql`(${transactions.merchant} = ${words.toUpperCase()} or strpos(' ' || ${transactions.searchText} || ' ', ${` ${words} `}) > 0)`;
+}
+
+/** Undefined for a subject with no entry, which says nothing about any row. */
+function matchesSubject({ categories = [], kinds = [], merchants = [] }: Subject = {}): SQL | undefined {
+  if (categories.length + kinds.length + merchants.length === 0) return undefined;
+  return joined(
+    [
+      inArray(transactions.categoryId, categories),
+      inArray(transactions.merchantKind, kinds),
+      ...merchants.map(isFromMerchant),
+    ],
+    sql` or `,
+  );
+}
+
+export function selectionWhere({ userId }: Pick<UserScope, 'userId'>, selection: Selection): SQL {
+  const { measure, from, to, accountIds, billId, rowIds } = selection;
+  const excluded = matchesSubject(selection.exclude);
+  return joined(
+    [
+      eq(transactions.userId, userId),
+      // A scheduled row counts for nothing, and is seen only by asking for it.
+      measure === 'amount'
+        ? !rowIds && ne(transactions.status, 'scheduled')
+        : sql`${measureOf(selection)} <> 0`,
+      from && gte(transactions.postedAt, from),
+      to && lte(transactions.postedAt, to),
+      matchesSubject(selection.include),
+      excluded && sql`${excluded} is not true`,
+      accountIds && inArray(transactions.accountId, accountIds),
+      billId && eq(transactions.billId, billId),
+      rowIds && inArray(transactions.id, rowIds),
+    ],
+    sql` and `,
+  );
+}
+
+/** Holds only the categories with spending. */
+export async function spendingByCategory(scope: UserScope, period: Period): Promise<Map<CategoryId, Cents>> {
+  const selection = { measure: 'spending', ...period } as const;
+  const sums = await scope.tx
+    .select({ categoryId: transactions.categoryId, cents: sql`sum(${measureOf(selection)})`.mapWith(Number) })
+    .from(transactions)
+    .where(selectionWhere(scope, selection))
+    .groupBy(transactions.categoryId);
+  return new Map(sums.map(({ categoryId, cents }) => [categoryId, cents]));
+}
