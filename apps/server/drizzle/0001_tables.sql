@@ -150,6 +150,9 @@ CREATE TABLE "accounts" (
 	"available_limit_cents" bigint,
 	"covered_from" date,
 	"covered_to" date,
+	"first_row_at" date,
+	"merchants" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
 	"synced_at" timestamp with time zone NOT NULL,
 	"problem" text,
 	CONSTRAINT "accounts_identity" UNIQUE("user_id","institution_id","type","external_id")
@@ -213,6 +216,7 @@ CREATE TABLE "transactions" (
 	"own_transfer_override" boolean,
 	"role" text NOT NULL,
 	"paired_row_id" uuid,
+	"paid_card_id" uuid,
 	"spent_cents" bigint NOT NULL,
 	"income_cents" bigint NOT NULL,
 	"bill_id" uuid,
@@ -289,7 +293,8 @@ CREATE INDEX "card_bills_user_id_index" ON "card_bills" USING btree ("user_id");
 CREATE INDEX "consent_accounts_user_id_index" ON "consent_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consent_accounts_account_id_index" ON "consent_accounts" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_posted_at_id_index" ON "transactions" USING btree ("user_id","posted_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_account_id_index" ON "transactions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "transactions_account_id_posted_at_id_index" ON "transactions" USING btree ("account_id","posted_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_bill_id_index" ON "transactions" USING btree ("bill_id") WHERE "transactions"."bill_id" is not null;--> statement-breakpoint
 CREATE POLICY "owner" ON "invites" AS PERMISSIVE FOR ALL TO "app_user" USING ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "mail_codes" AS PERMISSIVE FOR ALL TO "app_user" USING ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "passkeys" AS PERMISSIVE FOR ALL TO "app_user" USING ("passkeys"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("passkeys"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
