@@ -224,6 +224,28 @@ CREATE TABLE "transactions" (
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "outlooks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"version" integer NOT NULL,
+	"outlook" json NOT NULL,
+	"home" json NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "outlooks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "projection_choices" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	"cents" bigint,
+	"account_id" uuid NOT NULL,
+	"party" text NOT NULL,
+	"day" date NOT NULL,
+	"size" bigint NOT NULL,
+	CONSTRAINT "projection_choices_user_id_key_kind_pk" PRIMARY KEY("user_id","key","kind")
+);
+--> statement-breakpoint
+ALTER TABLE "projection_choices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bank_call_counts" (
 	"user_id" uuid NOT NULL,
 	"month" text NOT NULL,
@@ -277,6 +299,9 @@ ALTER TABLE "consent_accounts" ADD CONSTRAINT "consent_accounts_consent_id_conse
 ALTER TABLE "consent_accounts" ADD CONSTRAINT "consent_accounts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlooks" ADD CONSTRAINT "outlooks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projection_choices" ADD CONSTRAINT "projection_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projection_choices" ADD CONSTRAINT "projection_choices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_call_counts" ADD CONSTRAINT "bank_call_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +320,7 @@ CREATE INDEX "consent_accounts_account_id_index" ON "consent_accounts" USING btr
 CREATE INDEX "transactions_user_id_posted_at_id_index" ON "transactions" USING btree ("user_id","posted_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_posted_at_id_index" ON "transactions" USING btree ("account_id","posted_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_bill_id_index" ON "transactions" USING btree ("bill_id") WHERE "transactions"."bill_id" is not null;--> statement-breakpoint
+CREATE INDEX "projection_choices_account_id_index" ON "projection_choices" USING btree ("account_id");--> statement-breakpoint
 CREATE POLICY "owner" ON "invites" AS PERMISSIVE FOR ALL TO "app_user" USING ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "mail_codes" AS PERMISSIVE FOR ALL TO "app_user" USING ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "passkeys" AS PERMISSIVE FOR ALL TO "app_user" USING ("passkeys"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("passkeys"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
@@ -310,6 +336,8 @@ CREATE POLICY "owner" ON "card_bills" AS PERMISSIVE FOR ALL TO "app_user" USING 
 CREATE POLICY "owner" ON "category_rules" AS PERMISSIVE FOR ALL TO "app_user" USING ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "consent_accounts" AS PERMISSIVE FOR ALL TO "app_user" USING ("consent_accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("consent_accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "transactions" AS PERMISSIVE FOR ALL TO "app_user" USING ("transactions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("transactions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "outlooks" AS PERMISSIVE FOR ALL TO "app_user" USING ("outlooks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("outlooks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "projection_choices" AS PERMISSIVE FOR ALL TO "app_user" USING ("projection_choices"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("projection_choices"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "bank_call_counts" AS PERMISSIVE FOR ALL TO "app_user" USING ("bank_call_counts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("bank_call_counts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "sync_marks" AS PERMISSIVE FOR ALL TO "app_user" USING ("sync_marks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("sync_marks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "users" AS PERMISSIVE FOR ALL TO "app_user" USING ("users"."id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("users"."id" = (select nullif(current_setting('app.user_id', true), '')::uuid));
