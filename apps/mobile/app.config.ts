@@ -12,11 +12,11 @@ const config: ExpoConfig = {
   scheme: 'personalfinanceai',
   version: '0.1.0',
   orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
   ios: {
     bundleIdentifier: appId,
+    userInterfaceStyle: 'automatic',
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     infoPlist: { CFBundleDevelopmentRegion: 'pt-BR' },
   },
