@@ -11,7 +11,10 @@ const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'EventSource', 'XMLHttpRequest'];
 
 const forbid = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 const networkModules = { regex: NETWORK_MODULES, allowTypeImports: true, message: NETWORK_MESSAGE };
-const bankProtocol = { regex: '^openid-client', message: 'Only open-finance/ speaks to banks.' };
+const bankProtocol = {
+  regex: '^openid-client',
+  message: 'Only the OAuth client, which calls through the gateway, may use openid-client.',
+};
 const standIn = { regex: 'stand-in-bank', message: 'Only the demo and tests may load the stand-in bank.' };
 
 export default defineConfig(
@@ -79,11 +82,14 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['apps/server/src/open-finance/**/*.ts'], ignores: TESTS, rules: forbid(networkModules, standIn) },
+  {
+    files: ['apps/server/src/open-finance/{oauthClient,authorisation}.ts'],
+    rules: forbid(networkModules, standIn),
+  },
   { files: ['apps/server/src/commands/demo.ts'], rules: forbid(networkModules, bankProtocol) },
   {
     files: [
-      'apps/server/src/open-finance/gateway/transport.ts',
+      'apps/server/src/open-finance/gateway.ts',
       'apps/server/src/chat/model/**/*.ts',
       'apps/server/src/mail/mailer.ts',
       'apps/server/src/ports.ts',

@@ -1,36 +1,61 @@
-import type { JWK } from 'jose';
-import type { Engine } from '../db/engine.ts';
-import type { Logger } from '../log.ts';
-import type { Vault } from '../vault.ts';
+import { StartupError } from '../startupError.ts';
+import { connectBank, type Bank } from './bank.ts';
+import type { ReceiverContext, ReceiverParts } from './context.ts';
+import { loadCredentials } from './credentials.ts';
+import { createDirectory, type Directory } from './directory.ts';
+import { fault, isFault } from './faults.ts';
+import { createGateway } from './gateway.ts';
+import type { Participant } from './parsers/participants.ts';
+import { BankError } from './reader.ts';
+import { fetchSoftwareStatement } from './softwareStatement.ts';
 
 export * from './reader.ts';
-
-export interface OpenFinanceSettings {
-  participantsUrl: string;
-  directoryTokenUrl: string;
-  directoryClientId: string;
-  softwareStatementUrl: string;
-  caPem: string;
-  transportCertPem: string;
-  transportKeyPem: string;
-  signingKey: JWK;
-  encryptionKey: JWK;
-  /** Each is an origin of this server followed by /retorno. */
-  redirectUris: string[];
-  /** Only the stand-in bank's consent page may be plain http. */
-  allowPlainHttpConsentPage: boolean;
-}
+export type { OpenFinanceSettings } from './settings.ts';
 
 export interface Receiver {
+  directory: Directory;
+  bank(institutionId: string): Promise<Bank>;
   close(): Promise<void>;
 }
 
-export async function createReceiver(_parts: {
-  settings: OpenFinanceSettings;
-  engine: Engine;
-  vault: Vault;
-  log: Logger;
-  now: () => Date;
-}): Promise<Receiver> {
-  return { close: async () => {} };
+/** A directory that is down must not keep users from their data. Each registration checks a statement of its own. */
+async function checkStatementAtStart({ settings, gateway, log }: ReceiverContext): Promise<void> {
+  try {
+    await fetchSoftwareStatement(settings, gateway);
+  } catch (error) {
+    if (isFault(error, 'unavailable')) {
+      log.warn('the directory is unreachable, so the software statement was not checked at start');
+      return;
+    }
+    await gateway.close();
+    if (!(error instanceof BankError)) throw error;
+    throw new StartupError(
+      `The directory gave no software statement (${error.code}). Check its addresses, the client id and the transport certificate.`,
+    );
+  }
+}
+
+export async function createReceiver(parts: ReceiverParts): Promise<Receiver> {
+  const { settings, log, now } = parts;
+  const credentials = await loadCredentials(settings);
+  const gateway = createGateway(credentials.transport, log, settings.callTimeoutMs);
+  const context = { ...parts, credentials, gateway };
+  await checkStatementAtStart(context);
+
+  const directory = createDirectory(settings.participantsUrl, gateway, log, now);
+  // Keyed by the directory's own entry, so a bank's addresses are discovered anew with each new list.
+  const banks = new WeakMap<Participant, Bank>();
+
+  return {
+    directory,
+    async bank(institutionId) {
+      const participant = await directory.find(institutionId);
+      if (!participant)
+        throw fault('unavailable', 'A instituição não está mais no diretório do Open Finance');
+      const bank = banks.get(participant) ?? (await connectBank(context, participant));
+      banks.set(participant, bank);
+      return bank;
+    },
+    close: gateway.close,
+  };
 }
