@@ -1,0 +1,101 @@
+import { periodOfMonth } from '@pfa/core/calendar';
+import { day, id } from '@pfa/core/contracts/common';
+import type { Selection } from '@pfa/core/contracts/selection';
+import type { SelectionSummary, TransactionPage, transactionQuery } from '@pfa/core/contracts/transactions';
+import { wordsOf } from '@pfa/core/merchants';
+import { parseTypedMoney, sumCents } from '@pfa/core/money';
+import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { billAdjustments } from '../cards/adjustments.ts';
+import { accounts, transactions } from '../db/schema/ledger.ts';
+import type { UserScope } from '../db/scope.ts';
+import { ApiError } from '../http/apiError.ts';
+import { measureOf, selectionWhere } from '../ledger/spending.ts';
+import { transactionColumns } from './columns.ts';
+
+type Query = z.output<typeof transactionQuery>;
+
+const PAGE_ROWS = 50;
+const cursorParts = z.tuple([day, id]);
+
+function olderThan(cursor: string): SQL {
+  const parts = cursorParts.safeParse(cursor.split('_'));
+  if (!parts.success) throw new ApiError(400, 'invalid_request', 'Página inválida', 'cursor');
+  const [postedAt, rowId] = parts.data;
+  return sql`(${transactions.postedAt}, ${transactions.id}) < (${postedAt}::date, ${rowId}::uuid)`;
+}
+
+/** Every word typed, or the start of it, in any order; or the amount typed, in either direction. */
+function matchesSearch(typed: string): SQL | undefined {
+  const words = wordsOf(typed);
+  const cents = parseTypedMoney(typed.replace(/^-/, ''));
+  return or(
+    words.length > 0
+      ? and(...words.map((word) => sql`strpos(${transactions.searchText}, ${word}) > 0`))
+      : sql`strpos(${transactions.description}, ${typed}) > 0`,
+    cents === null ? undefined : sql`abs(${transactions.amountCents}) = ${cents}`,
+  );
+}
+
+function filtersOf({ month, account, category, q }: Query): SQL | undefined {
+  const period = month ? periodOfMonth(month) : undefined;
+  const typed = q?.trim();
+  return and(
+    period && sql`${transactions.postedAt} between ${period.from} and ${period.to}`,
+    account ? eq(transactions.accountId, account) : undefined,
+    category && eq(transactions.categoryId, category),
+    typed ? matchesSearch(typed) : undefined,
+  );
+}
+
+/** On a bill, as on its total, positive is owed. */
+const countedIn = (selection: Selection): SQL =>
+  selection.billId && selection.measure === 'amount'
+    ? sql`(0 - ${measureOf(selection)})`
+    : measureOf(selection);
+
+async function summaryOf(
+  scope: UserScope,
+  selection: Selection,
+  filters: SQL | undefined,
+): Promise<SelectionSummary> {
+  const [rows = { cents: 0, count: 0 }] = await scope.tx
+    .select({ cents: sql`coalesce(sum(${countedIn(selection)}), 0)`.mapWith(Number), count: count() })
+    .from(transactions)
+    .where(and(selectionWhere(scope, selection), filters));
+  const { measure, billId, ...narrowing } = selection;
+  const isWholeBill = billId && measure === 'amount' && !filters && Object.keys(narrowing).length === 0;
+  const adjustments = isWholeBill ? await billAdjustments(scope, billId) : [];
+  return {
+    totalCents: rows.cents + sumCents(adjustments, ({ cents }) => cents),
+    count: rows.count,
+    adjustments,
+  };
+}
+
+export async function listTransactions(scope: UserScope, query: Query): Promise<TransactionPage> {
+  const { selection, cursor } = query;
+  const filters = filtersOf(query);
+  const rows = await scope.tx
+    .select({
+      ...transactionColumns,
+      ...(selection && { countedCents: sql`${countedIn(selection)}`.mapWith(Number) }),
+    })
+    .from(transactions)
+    .innerJoin(accounts, eq(accounts.id, transactions.accountId))
+    .where(
+      and(
+        selectionWhere(scope, selection ?? { measure: 'amount' }),
+        filters,
+        cursor ? olderThan(cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(transactions.postedAt), desc(transactions.id))
+    .limit(PAGE_ROWS + 1);
+  const last = rows.length > PAGE_ROWS ? rows[PAGE_ROWS - 1] : undefined;
+  return {
+    transactions: rows.slice(0, PAGE_ROWS),
+    nextCursor: last ? `${last.postedAt}_${last.id}` : null,
+    summary: selection && !cursor ? await summaryOf(scope, selection, filters) : undefined,
+  };
+}

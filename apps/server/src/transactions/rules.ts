@@ -1,0 +1,127 @@
+import type { CategoryRule, CategoryRuleRequest } from '@pfa/core/contracts/transactions';
+import { groupBy } from '@pfa/core/collections';
+import { LIMITS } from '@pfa/core/inputs';
+import { categorise, ruleMatcher, wordsOf } from '@pfa/core/merchants';
+import { sumCents } from '@pfa/core/money';
+import { foldText } from '@pfa/core/text';
+import { and, count, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { accounts, categoryRules, transactions } from '../db/schema/ledger.ts';
+import type { UserScope } from '../db/scope.ts';
+import { ApiError, notFound } from '../http/apiError.ts';
+import { loadFiler, loadRules } from '../ledger/categories.ts';
+import { rebuildLedger } from '../ledger/rebuild.ts';
+import { isAnyOf } from '../ledger/rowStore.ts';
+
+const ruleView = ({
+  id,
+  matchText,
+  categoryId,
+  createdAt,
+}: typeof categoryRules.$inferSelect): CategoryRule => ({
+  id,
+  matchText,
+  categoryId,
+  createdAt: createdAt.toISOString(),
+});
+
+/** The rows that a rule's text could match: a wide net, which `ruleMatcher` then narrows. */
+function mayMatch({ userId }: UserScope, matchText: string): SQL | undefined {
+  const words = wordsOf(matchText);
+  return and(
+    eq(transactions.userId, userId),
+    ne(transactions.categorySource, 'user'),
+    ...words.map(
+      (word) =>
+        sql`(strpos(${transactions.searchText}, ${word}) > 0 or strpos(${transactions.merchant}, ${word.toUpperCase()}) > 0)`,
+    ),
+    words.length === 0 ? eq(transactions.merchant, matchText) : undefined,
+  );
+}
+
+/** How many listed rows, beside one, a rule would file. */
+export async function countSimilar(scope: UserScope, matchText: string, rowId: string): Promise<number> {
+  const texts = await scope.tx
+    .select({ description: transactions.description, rows: count() })
+    .from(transactions)
+    .where(and(mayMatch(scope, matchText), ne(transactions.id, rowId), ne(transactions.status, 'scheduled')))
+    .groupBy(transactions.description);
+  const matches = ruleMatcher([{ matchText, categoryId: 'outros' }]);
+  return sumCents(texts, ({ description, rows }) => (matches(description) ? rows : 0));
+}
+
+/** Files again the rows that a rule, made or removed, may reach. Tells whether the projection shows any of them. */
+async function refile(scope: UserScope, matchText: string): Promise<boolean> {
+  const { description, nature, mcc, categoryId, categorySource } = transactions;
+  const direction = sql<'in' | 'out'>`case when ${transactions.amountCents} > 0 then 'in' else 'out' end`;
+  const alike = {
+    description,
+    nature,
+    mcc,
+    direction,
+    accountType: accounts.type,
+    categoryId,
+    categorySource,
+  };
+  const groups = await scope.tx
+    .select({
+      ...alike,
+      ids: sql<string[]>`json_agg(${transactions.id})`,
+      projected: sql<boolean>`bool_or(${transactions.isRecurring} or ${transactions.status} = 'scheduled')`,
+    })
+    .from(transactions)
+    .innerJoin(accounts, eq(accounts.id, transactions.accountId))
+    .where(mayMatch(scope, matchText))
+    .groupBy(...Object.values(alike));
+
+  const file = await loadFiler(scope);
+  const moves = groups
+    .map((group) => ({ group, to: file(group.description, categorise(group).categoryId) }))
+    .filter(
+      ({ group, to }) => to.categoryId !== group.categoryId || to.categorySource !== group.categorySource,
+    );
+  for (const [first, ...others] of groupBy(
+    moves,
+    ({ to }) => `${to.categoryId} ${to.categorySource}`,
+  ).values()) {
+    if (!first) continue;
+    const ids = [first, ...others].flatMap(({ group }) => group.ids);
+    await scope.tx.update(transactions).set(first.to).where(isAnyOf(transactions.id, ids));
+  }
+  return moves.some(({ group }) => group.projected);
+}
+
+export const listRules = async (scope: UserScope): Promise<CategoryRule[]> =>
+  (await loadRules(scope)).map(ruleView);
+
+/** Makes a rule the newest, in place of any with the same text, and applies it to past rows. */
+export async function addRule(scope: UserScope, request: CategoryRuleRequest): Promise<CategoryRule> {
+  const matchText = (wordsOf(request.matchText).join(' ') || foldText(request.matchText)).toUpperCase();
+  const rules = await loadRules(scope);
+  if (rules.length >= LIMITS.rules && !rules.some((rule) => rule.matchText === matchText))
+    throw new ApiError(
+      409,
+      'rule_limit',
+      `Você já tem ${LIMITS.rules} regras. Remova alguma para criar outra.`,
+    );
+
+  // Two rules never share an instant, so that "newest" always has one answer.
+  const createdAt = new Date(Math.max(scope.now.getTime(), (rules[0]?.createdAt.getTime() ?? 0) + 1));
+  const news = { categoryId: request.categoryId, createdAt };
+  const [rule] = await scope.tx
+    .insert(categoryRules)
+    .values({ userId: scope.userId, matchText, ...news })
+    .onConflictDoUpdate({ target: [categoryRules.userId, categoryRules.matchText], set: news })
+    .returning();
+  if (!rule) throw new Error('The rule was not stored');
+  if (await refile(scope, matchText)) await rebuildLedger(scope);
+  return ruleView(rule);
+}
+
+export async function removeRule(scope: UserScope, ruleId: string): Promise<void> {
+  const [rule] = await scope.tx
+    .delete(categoryRules)
+    .where(and(eq(categoryRules.userId, scope.userId), eq(categoryRules.id, ruleId)))
+    .returning();
+  if (!rule) throw notFound();
+  if (await refile(scope, rule.matchText)) await rebuildLedger(scope);
+}
