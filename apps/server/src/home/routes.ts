@@ -1,3 +1,32 @@
+import { monthOf } from '@pfa/core/calendar';
+import { home, type Home } from '@pfa/core/contracts/home';
+import { readBudget } from '../budgets/queries.ts';
+import type { UserScope } from '../db/scope.ts';
 import type { Routes } from '../http/api.ts';
+import { withStored } from '../projection/outlook.ts';
+import { readBankStatus } from './banks.ts';
+import type { HomeFigures } from './figures.ts';
 
-export const homeRoutes: Routes = () => {};
+async function homeOf(scope: UserScope, figures: HomeFigures): Promise<Home> {
+  const month = monthOf(scope.today);
+  return {
+    today: scope.today,
+    month,
+    ...figures,
+    ...(await readBankStatus(scope, figures.accounts)),
+    budget: (await readBudget(scope, month)).total,
+  };
+}
+
+export const homeRoutes: Routes = (api, services) => {
+  api.get(
+    '/home',
+    {
+      schema: {
+        summary: "Today's balance, the projection, card bills and the budget",
+        response: { 200: home },
+      },
+    },
+    ({ userId }) => withStored(services, userId, 'home', homeOf),
+  );
+};

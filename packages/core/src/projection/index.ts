@@ -1,1 +1,3 @@
+export { analyse, type Analysis } from './outlook.ts';
+export { withPurchase } from './purchase.ts';
 export type * from './types.ts';

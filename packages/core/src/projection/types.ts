@@ -11,12 +11,28 @@ export interface Calendar {
   isHoliday: IsHoliday;
 }
 
+/** What an item looked like when the user chose: enough to know it again after its rows, day or amount have moved on. */
+export interface ChoiceTarget {
+  accountId: string;
+  /** A digest of who it is with. */
+  party: string;
+  /** When it was due. */
+  day: Day;
+  /** Its amount at the bank, without a sign. */
+  size: Cents;
+}
+
+/** An item that the user can make a choice on. */
+export interface Choosable {
+  now: ChoiceTarget;
+  accepts: ChoiceKind[];
+}
+
 /** What the user said about one item. */
 export interface Choice {
   key: string;
   kind: ChoiceKind;
-  /** The day on which they said it. */
-  madeOn: Day;
+  target: ChoiceTarget;
   /** Without a sign. Only for `amount`. */
   cents: Cents | null;
 }
@@ -46,6 +62,7 @@ export interface Outlook {
   today: Day;
   /** Of expired consents too. */
   accounts: LedgerAccount[];
+  /** Of active consents. */
   cards: CardState[];
   /** Null when no bank has told us a balance. */
   balanceCents: Cents | null;

@@ -1,0 +1,49 @@
+import { cardTileOf } from '@pfa/core/bills';
+import type { Home, HomeAccount } from '@pfa/core/contracts/home';
+import type { LedgerAccount } from '@pfa/core/ledger';
+import type { Outlook } from '@pfa/core/projection';
+
+/** The part of Home that comes from the ledger. */
+export type HomeFigures = Pick<
+  Home,
+  'balanceCents' | 'accounts' | 'projection' | 'cards' | 'spentCents' | 'incomeCents'
+>;
+
+function homeAccountOf({
+  id,
+  institutionId,
+  institutionName,
+  name,
+  type,
+  active,
+  balanceCents,
+  syncedAt,
+}: LedgerAccount): HomeAccount[] {
+  return active && type !== 'credit'
+    ? [{ id, institutionId, institutionName, name, type, balanceCents, syncedAt }]
+    : [];
+}
+
+export function homeFiguresOf({
+  balanceCents,
+  accounts,
+  projection,
+  cards,
+  spentCents,
+  incomeCents,
+}: Outlook): HomeFigures {
+  return {
+    balanceCents,
+    accounts: accounts.flatMap(homeAccountOf),
+    projection: projection && {
+      cents: projection.cents,
+      monthEnd: projection.monthEnd,
+      points: projection.points,
+      warning: projection.warning,
+      caveats: projection.caveats,
+    },
+    cards: cards.map(cardTileOf),
+    spentCents,
+    incomeCents,
+  };
+}

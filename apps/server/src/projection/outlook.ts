@@ -1,0 +1,81 @@
+import type { Ledger } from '@pfa/core/ledger';
+import { analyse, type Analysis, type Outlook } from '@pfa/core/projection';
+import { and, eq, sql } from 'drizzle-orm';
+import { outlooks } from '../db/schema/index.ts';
+import type { UserScope, UserScopes } from '../db/scope.ts';
+import { homeFiguresOf, type HomeFigures } from '../home/figures.ts';
+import { loadLedger } from '../ledger/load.ts';
+import { loadChoices } from './choices.ts';
+
+/** Raise it when the outlook's shape or rules change: stored ones are then worked out again. */
+const VERSION = 1;
+
+interface Stored {
+  outlook: Outlook;
+  home: HomeFigures;
+}
+
+const storedFormOf = (outlook: Outlook): Stored => ({ outlook, home: homeFiguresOf(outlook) });
+
+export const analyseLedger = async (scope: UserScope, ledger: Ledger): Promise<Analysis> =>
+  analyse(ledger, await loadChoices(scope), scope);
+
+/** Works out and stores today's outlook. Whatever changes the ledger calls it in the same transaction. */
+export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<Analysis> {
+  const analysis = await analyseLedger(scope, ledger);
+  const excluded = {
+    day: sql`excluded.day`,
+    version: VERSION,
+    outlook: sql`excluded.outlook`,
+    home: sql`excluded.home`,
+  };
+  await scope.tx
+    .insert(outlooks)
+    .values({ userId: scope.userId, day: scope.today, version: VERSION, ...storedFormOf(analysis.outlook) })
+    .onConflictDoUpdate({ target: outlooks.userId, set: excluded });
+  return analysis;
+}
+
+async function storedToday<Part extends keyof Stored>(
+  { tx, userId, today }: UserScope,
+  part: Part,
+): Promise<Stored[Part] | undefined> {
+  const [row] = await tx
+    .select({ value: sql<Stored[Part]>`${outlooks[part]}` })
+    .from(outlooks)
+    .where(and(eq(outlooks.userId, userId), eq(outlooks.day, today), eq(outlooks.version, VERSION)));
+  return row?.value;
+}
+
+/** Today's outlook. It writes nothing, so it works in a read-only scope. */
+export async function readOutlook(scope: UserScope): Promise<Outlook> {
+  return (
+    (await storedToday(scope, 'outlook')) ?? (await analyseLedger(scope, await loadLedger(scope))).outlook
+  );
+}
+
+/** Runs `use` on a part of today's outlook, which the day's first request works out and stores. */
+export async function withStored<Part extends keyof Stored, Result>(
+  { read, write }: UserScopes,
+  userId: string,
+  part: Part,
+  use: (scope: UserScope, stored: Stored[Part]) => Result | Promise<Result>,
+): Promise<Result> {
+  const fresh = await read(userId, async (scope) => {
+    const stored = await storedToday(scope, part);
+    return stored && { result: await use(scope, stored) };
+  });
+  if (fresh) return fresh.result;
+
+  return write(userId, async (scope) => {
+    // Another request may have stored it while this one waited for its turn.
+    const stored =
+      (await storedToday(scope, part)) ??
+      storedFormOf((await refreshOutlook(scope, await loadLedger(scope))).outlook)[part];
+    return use(scope, stored);
+  });
+}
+
+/** Today's outlook, stored if it was not yet. Call it outside any scope. */
+export const ensureOutlook = (scopes: UserScopes, userId: string): Promise<Outlook> =>
+  withStored(scopes, userId, 'outlook', (_, outlook) => outlook);

@@ -1,0 +1,41 @@
+import type { Day, Month } from '../calendar/index.ts';
+import type { Movement } from './movements.ts';
+import type { Schedule } from './schedule.ts';
+
+/** Something that happens once a month. */
+export interface Pattern {
+  /** The rows that showed it, oldest first. */
+  members: Movement[];
+  latest: Movement;
+  /** The month that `latest` stands for. */
+  lastMonth: Month;
+  schedule: Schedule;
+  /** Its amounts are too far apart for it to be expected. */
+  variable: boolean;
+  /** It shares its text with many other rows, so only a close amount can be one of its own. */
+  crowded: boolean;
+  /** The number of `latest` among an account's instalments. */
+  instalment: { number: number; count: number } | null;
+}
+
+export interface Occurrence {
+  month: Month;
+  day: Day;
+}
+
+/** A pattern as of today. */
+export interface Series extends Pattern {
+  /** Every row of it that has happened, oldest first. */
+  history: Movement[];
+  /** The newest of them, whose account and amount are the ones expected. */
+  newest: Movement;
+  /** What no row has settled, from this month to the end of the next. */
+  open: Occurrence[];
+}
+
+const MONTH_GAP = { shortest: 18, longest: 43 };
+
+export function isAboutAMonthApart(earlier: Movement, later: Movement): boolean {
+  const gap = later.dayIndex - earlier.dayIndex;
+  return gap >= MONTH_GAP.shortest && gap <= MONTH_GAP.longest;
+}
