@@ -1,0 +1,101 @@
+import type { Period } from '@pfa/core/calendar';
+import type { Selection, Subject } from '@pfa/core/contracts/selection';
+import type { Cents } from '@pfa/core/money';
+import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
+import { transactions } from '../../db/schema/ledger.ts';
+import { measureOf, paysUnlinkedBill, selectionWhere } from '../../ledger/spending.ts';
+import type { Facts } from './index.ts';
+
+// Every query here takes its rows and amounts from the ledger's definition of a selection.
+
+const MOST_ROW_IDS = 100;
+
+const sumOf = (selection: Selection) => sql`coalesce(sum(${measureOf(selection)}), 0)`.mapWith(Number);
+
+export interface Total {
+  cents: Cents;
+  count: number;
+}
+
+export async function totalOf({ scope }: Facts, selection: Selection): Promise<Total> {
+  const [total] = await scope.tx
+    .select({ cents: sumOf(selection), count: count() })
+    .from(transactions)
+    .where(selectionWhere(scope, selection));
+  return total ?? { cents: 0, count: 0 };
+}
+
+const GROUP_KEYS = {
+  category: sql<string>`${transactions.categoryId}`,
+  merchant: sql<string>`${transactions.merchant}`,
+  account: sql<string>`${transactions.accountId}`,
+  month: sql<string>`to_char(${transactions.postedAt}, 'YYYY-MM')`,
+  day: sql<string>`to_char(${transactions.postedAt}, 'YYYY-MM-DD')`,
+};
+
+export type Grouping = keyof typeof GROUP_KEYS;
+
+export interface Group extends Total {
+  key: string;
+  /** Only for a merchant with few enough rows to list, since no other filter picks exactly one merchant key. */
+  rowIds: string[] | null;
+}
+
+/** Largest first. */
+export function groupsOf({ scope }: Facts, selection: Selection, by: Grouping): Promise<Group[]> {
+  const rowIds: SQL<string[] | null> =
+    by === 'merchant'
+      ? sql`case when count(*) <= ${MOST_ROW_IDS} then array_agg(${transactions.id}::text) end`
+      : sql`null`;
+  return scope.tx
+    .select({ key: GROUP_KEYS[by], cents: sumOf(selection), count: count(), rowIds })
+    .from(transactions)
+    .where(selectionWhere(scope, selection))
+    .groupBy(sql`1`)
+    .orderBy(sql`2 desc, 1`);
+}
+
+export function findRows(
+  { scope }: Facts,
+  selection: Selection,
+  order: 'largest' | 'smallest' | 'latest',
+  limit: number,
+) {
+  const { id, postedAt, merchant, accountId, instalmentNumber, instalmentCount } = transactions;
+  const cents = sql`${measureOf(selection)}`.mapWith(Number);
+  const first = { largest: desc(cents), smallest: asc(cents), latest: desc(postedAt) }[order];
+  return scope.tx
+    .select({ id, postedAt, merchant, accountId, instalmentNumber, instalmentCount, cents })
+    .from(transactions)
+    .where(selectionWhere(scope, selection))
+    .orderBy(first, desc(postedAt), desc(id))
+    .limit(limit);
+}
+
+async function exists({ scope }: Facts, condition: SQL | undefined): Promise<boolean> {
+  const rows = await scope.tx.select({ id: transactions.id }).from(transactions).where(condition).limit(1);
+  return rows.length > 0;
+}
+
+export const hasRows = (facts: Facts, selection: Selection) =>
+  exists(facts, selectionWhere(facts.scope, selection));
+
+export const paysUnlinkedCard = (facts: Facts, period: Period) =>
+  exists(facts, and(selectionWhere(facts.scope, { measure: 'spending', ...period }), paysUnlinkedBill));
+
+/** The items that have a row about the subject. */
+export async function keepAbout<Item>(
+  { scope }: Facts,
+  include: Subject | undefined,
+  items: Item[],
+  rowIdsOf: (item: Item) => string[] | undefined,
+): Promise<Item[]> {
+  if (!include) return items;
+  const candidates = items.flatMap((item) => rowIdsOf(item) ?? []);
+  const rows = await scope.tx
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(selectionWhere(scope, { measure: 'amount', include, rowIds: candidates }));
+  const matching = new Set(rows.map(({ id }) => id));
+  return items.filter((item) => rowIdsOf(item)?.some((id) => matching.has(id)));
+}

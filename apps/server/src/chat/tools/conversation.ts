@@ -1,0 +1,63 @@
+import { joinList } from '@pfa/core/text';
+import type { CallOf } from '../calls.ts';
+import { accountName } from '../wording/names.ts';
+import { say } from '../wording/say.ts';
+import type { Tool } from './tool.ts';
+
+// The replies that hold no figure.
+
+const STARTERS = ['Quanto gastei este mês?', 'Quanto vou ter no fim do mês?', 'Onde posso economizar?'];
+
+const TALK: Record<CallOf<'talk'>['about'], string> = {
+  greeting: 'Olá! Pergunte sobre seus gastos, seu saldo, suas faturas ou seu orçamento.',
+  help: 'Eu respondo com os números das suas contas: gastos e entradas por período, categoria, loja ou cartão, saldo, estimativa para o fim do mês, faturas, parcelas, assinaturas e orçamento. Também vejo se uma compra cabe, sugiro onde economizar e explico termos como rotativo e CDI.',
+  thanks: 'Por nada! Quando precisar, é só perguntar.',
+  privacy:
+    'Eu só leio os dados que você autorizou pelo Open Finance. Não tenho a senha do seu banco e não movimento dinheiro. Seus dados não são vendidos nem usados para publicidade, e você pode revogar uma conexão ou excluir a conta quando quiser, em Ajustes.',
+};
+
+export const talk: Tool<'talk'> = ({ about }) => ({ said: say`${TALK[about]}`, followUps: STARTERS });
+
+export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) => {
+  const unknown =
+    words.length > 0 && `Não entendi ${joinList(words.slice(0, 3).map((word) => `“${word}”`))}. `;
+  const request = {
+    'unknown-words': 'Se for uma loja, escreva como aparece no extrato; se não, tente dizer de outro jeito.',
+    period: 'De qual período você fala? Pode ser “este mês”, “em maio” ou “de 10 a 20 de abril”.',
+    account: `De qual conta ou cartão você fala? Eu vejo ${joinList(accounts.map(accountName))}.`,
+    amount: 'Qual é o valor? Pergunte, por exemplo, “posso gastar 300?”.',
+    subject: 'Sobre o que você quer saber? Pode ser uma categoria, como Restaurantes, ou uma loja.',
+    unclear: 'Prefiro perguntar a responder errado: pode dizer de outro jeito o que você quer saber?',
+  }[reason];
+  return { kind: 'clarify', said: say`${unknown}${request}`, followUps: STARTERS };
+};
+
+const NOT_IN_DATA: Record<CallOf<'not-in-data'>['about'], string> = {
+  'other-person': 'Só vejo as contas e os cartões que você conectou, nunca os de outra pessoa.',
+  items:
+    'O banco me informa onde, quando e quanto você pagou, mas não os itens de cada compra. Eles estão na nota fiscal ou no aplicativo da loja.',
+  'credit-score':
+    'Não tenho acesso ao seu score nem a cadastros como Serasa e SPC. A consulta é gratuita nos sites deles.',
+  investments: 'Não vejo a sua carteira de investimentos, só contas e cartões, e não recomendo produtos.',
+  market: 'Não acompanho cotações nem taxas de mercado. Os valores do dia estão no site do Banco Central.',
+  other:
+    'Essa informação não está nos dados que os bancos compartilham comigo: vejo saldos, transações, faturas e limites.',
+};
+
+export const notInData: Tool<'not-in-data'> = ({ about }) => ({
+  kind: 'no-data',
+  said: say`${NOT_IN_DATA[about]}`,
+  followUps: STARTERS,
+});
+
+export const refusal: Tool<'refusal'> = () => ({
+  kind: 'refusal',
+  said: say`Desculpe, com isso eu não consigo ajudar: só falo de finanças pessoais. Quer ver algo sobre seus gastos, seu saldo ou suas faturas?`,
+  followUps: STARTERS,
+});
+
+export const readOnly: Tool<'read-only'> = () => ({
+  kind: 'read-only',
+  said: say`Não posso fazer isso: meu acesso é somente leitura. Eu não pago, não transfiro e não altero nada no seu banco. Para isso, use o aplicativo ou a central dele.`,
+  followUps: ['Qual é o meu saldo?', 'O que ainda falta pagar este mês?'],
+});

@@ -1,0 +1,50 @@
+import { countOf } from '@pfa/core/text';
+import type { CallOf } from '../calls.ts';
+import type { Facts } from '../facts/index.ts';
+import { totalOf } from '../facts/rows.ts';
+import { caveatsOf, describe, sliceOf, sumFigure } from '../facts/slice.ts';
+import { followUpsOn } from '../wording/followUps.ts';
+import { MEASURE_WORDS } from '../wording/measures.ts';
+import { capitalised, say, sentences } from '../wording/say.ts';
+import type { Answer, Tool } from './tool.ts';
+
+async function netResult(call: CallOf<'total'>, facts: Facts): Promise<Answer> {
+  const [net, income, spending] = [
+    sliceOf(facts, 'net', call),
+    sliceOf(facts, 'income', call),
+    sliceOf(facts, 'spending', call),
+  ];
+  const [received, spent] = [
+    await totalOf(facts, income.selection),
+    await totalOf(facts, spending.selection),
+  ];
+  const result = sumFigure(net, received.cents - spent.cents);
+  const outcome = result.cents < 0 ? 'no vermelho' : result.cents > 0 ? 'no azul' : 'no zero a zero';
+  return {
+    said: sentences(
+      say`O resultado ${describe(net)} ficou ${outcome}: ${result}.`,
+      say`Entraram ${{ ...sumFigure(income, received.cents), bar: true }}`,
+      say`e saíram ${{ ...sumFigure(spending, spent.cents), bar: true }}.`,
+    ),
+    caveats: await caveatsOf(facts, net, received.count + spent.count === 0),
+    followUps: ['Onde posso economizar?', 'Quanto vou ter no fim do mês?'],
+  };
+}
+
+export const total: Tool<'total'> = async (call, facts) => {
+  if (call.measure === 'net') return netResult(call, facts);
+  const slice = sliceOf(facts, call.measure, call);
+  const { cents, count } = await totalOf(facts, slice.selection);
+  const { verb, noun } = MEASURE_WORDS[call.measure];
+  const figure = sumFigure(slice, cents);
+  return {
+    said:
+      count === 0
+        ? say`${figure}: não há nenhum ${noun} ${describe(slice)}.`
+        : capitalised(
+            say`${verb} ${figure} ${describe(slice)}, em ${countOf(count, 'transação', 'transações')}.`,
+          ),
+    caveats: await caveatsOf(facts, slice, count === 0),
+    followUps: followUpsOn(slice, facts.today),
+  };
+};
