@@ -10,6 +10,8 @@ import { bullets, lines, say, sentences, type Said } from '../wording/say.ts';
 import { cardLimits } from './cardLimits.ts';
 import { NoData, type Tool } from './tool.ts';
 
+const STILL_OPEN = 'Até a fatura fechar, o valor é parcial e as datas são previstas.';
+
 interface CardBill {
   card: CardState;
   bill: Bill;
@@ -34,11 +36,11 @@ function dateWords(event: 'due' | 'closing', bill: Bill, today: Day): string | n
   return day && `${day < today ? past : coming} ${onDay(day, today)}`;
 }
 
-function standing({ card, bill }: CardBill, today: Day): Said {
+function standing({ card, bill }: CardBill, today: Day): Said | null {
   const { status, remainingCents, totalCents, estimated } = bill;
   if (status === 'paid') return say`Já está paga.`;
   if (status === 'future') return say`São só as parcelas já assumidas.`;
-  if (status === 'open') return say`Ainda está aberta: o valor é parcial e as datas são previstas.`;
+  if (status === 'open') return null;
   if (remainingCents === 0) return say`O que faltava pagar passou para a fatura seguinte.`;
   if (remainingCents === totalCents) {
     return say`Já fechou${estimated && ' (valor calculado pelas compras)'} e ainda não vi o pagamento.`;
@@ -49,7 +51,7 @@ function standing({ card, bill }: CardBill, today: Day): Said {
 
 function describeBill(item: CardBill, about: CallOf<'bill'>['about'], today: Day): Said {
   const { card, bill } = item;
-  const subject = `A fatura ${ofAccount(card.account)}`;
+  const subject = `A fatura ${bill.status === 'open' ? 'aberta ' : ''}${ofAccount(card.account)}`;
   const amount = say`${bill.status === 'open' || bill.status === 'future' ? 'está em' : bill.status === 'paid' ? 'foi de' : 'é de'} ${billFigure(card, bill, today)}`;
   const date = dateWords(about === 'closing-date' ? 'closing' : 'due', bill, today);
   if (!date) return sentences(say`${subject} ${amount}.`, 'O banco ainda não informou a data.');
@@ -93,7 +95,11 @@ export const bill: Tool<'bill'> = async (call, facts) => {
       found.length === 1
         ? lines(...described)
         : lines(about === 'amount' && sumOfBills(found, today), bullets(described)),
-    caveats: [...missing, ...caveats],
+    caveats: [
+      ...found.flatMap((item) => (item.bill.status === 'open' ? STILL_OPEN : [])),
+      ...missing,
+      ...caveats,
+    ],
     followUps: ['A fatura está mais alta que o normal?', 'Quanto tenho de limite?'],
   };
 };

@@ -10,14 +10,17 @@ import { caveatsOf, describe, heldPeriod, sliceOf, sumFigure, type Slice } from 
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { accountName, merchantName } from '../wording/names.ts';
 import { dayWords, monthWords, oneDay } from '../wording/periods.ts';
-import { bullets, lines, say, sentences } from '../wording/say.ts';
+import { bullets, lines, listSaid, say, sentences, type Said } from '../wording/say.ts';
 import type { Tool } from './tool.ts';
 
 const SHOWN = { category: 11, merchant: 6, account: 8, month: 13, day: 5 };
 
+/** The rest are shown only as bars. */
+const NAMED_AFTER_LEADER = 4;
+
 const GROUP_WORDS = {
   category: 'a categoria',
-  merchant: 'o nome',
+  merchant: 'o lugar',
   account: 'a conta ou cartão',
   month: 'o mês',
   day: 'o dia',
@@ -71,6 +74,13 @@ function lastTwelveMonths(facts: Facts, accountIds: string[] | undefined) {
   return { from: laterOf(yearAgo, heldPeriod(facts, accountIds).from), to: facts.today };
 }
 
+function runnersUp(figures: Figure[], isMonthly: boolean): Said {
+  if (isMonthly)
+    return lines('Nos outros meses:', bullets(figures.map((figure) => say`${figure.label}: ${figure}`)));
+  const listed = listSaid(figures.map((figure) => say`${figure.label} (${figure})`));
+  return say`Depois ${figures.length === 1 ? 'vem' : 'vêm'} ${listed}.`;
+}
+
 export const breakdown: Tool<'breakdown'> = async (call, facts) => {
   const { by, least, measure } = call;
   const period = call.period ?? (by === 'month' ? lastTwelveMonths(facts, call.accountIds) : undefined);
@@ -92,16 +102,17 @@ export const breakdown: Tool<'breakdown'> = async (call, facts) => {
   const share = measure === 'net' ? null : percentOf(leader.cents, whole.cents);
   const extreme = `${least ? 'menor' : 'maior'} ${measure === 'net' ? 'resultado' : noun}`;
   const others = ranked.filter((figure) => figure !== leader).slice(0, SHOWN[by] - 1);
-  if (by === 'month') others.sort(ascending((figure) => figure.period.from));
+  const isMonthly = by === 'month';
+  if (isMonthly) others.sort(ascending((figure) => figure.period.from));
+  const named = others.slice(0, isMonthly ? undefined : NAMED_AFTER_LEADER);
+  const leaderName = isMonthly ? leader.label.toLowerCase() : leader.label;
+  const { text, figures } = sentences(
+    say`${capitalise(describe(slice))}, ${GROUP_WORDS[by]} com ${extreme} foi ${leaderName}: ${leader}.`,
+    named.length > 0 && share !== null && say`É ${share}% do total de ${whole}.`,
+    named.length > 0 && runnersUp(named, isMonthly),
+  );
   return {
-    said: lines(
-      sentences(
-        say`${capitalise(describe(slice))}, ${GROUP_WORDS[by]} com ${extreme} foi ${leader.label}: ${leader}.`,
-        others.length > 0 && share !== null && say`É ${share}% do total de ${whole}.`,
-        others.length > 0 && (by === 'month' ? 'Nos outros meses:' : 'Depois vêm:'),
-      ),
-      bullets(others.map((figure) => say`${figure.label}: ${figure}`)),
-    ),
+    said: { text, figures: [...figures, ...others.slice(named.length)] },
     caveats,
     followUps: ['E no mês passado?', 'Onde posso economizar?'],
   };

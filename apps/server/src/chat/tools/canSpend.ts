@@ -21,7 +21,7 @@ function freeToSpend({ freeToSpend: free }: Projection, today: Day): Said {
     { label: 'Livre para gastar', cents: free.totalCents, period },
     { label: 'Livre por dia', cents: free.perDayCents, period },
   ];
-  return say`Você tem ${total} livres ${until}, já descontadas as contas previstas e contando o que está em todas as contas. Dá ${daily} por dia.`;
+  return say`Você tem ${total} livres ${until}, já descontadas as contas previstas. Dá ${daily} por dia.`;
 }
 
 /** The card that was named; for instalments with none named, the one with the most room. */
@@ -35,11 +35,14 @@ function cardFor(
   return minBy(candidates, ({ account }) => -(account.availableLimitCents ?? 0));
 }
 
-function verdictOn(effect: PurchaseEffect, { recurring }: Outlook): string {
+function verdictOn(effect: PurchaseEffect, before: Projection, { recurring }: Outlook): string {
   if (effect.fitsCardLimit === false) return 'Não cabe no limite do cartão.';
   if (effect.projectionCents < 0 || effect.lowest.cents < 0) return 'Melhor não: seu saldo ficaria negativo.';
   const monthEnd = effect.likelyCents ?? effect.projectionCents;
   if (monthEnd < 0) return 'Fica apertado: com os gastos do dia a dia, o mês deve fechar no vermelho.';
+  if (effect.thisMonthCents > Math.max(0, before.freeToSpend.totalCents)) {
+    return 'Só cabe mexendo nas reservas ou no próximo pagamento: passa do que está livre na conta.';
+  }
   const income = sumCents(recurring, ({ kind, cents }) => (kind === 'income' ? cents : 0));
   const unpaid = sumCents(effect.payments, ({ cents }) => cents) - effect.thisMonthCents;
   if (unpaid > 0 && monthEnd + income + effect.nextMonthCents < 0)
@@ -96,7 +99,7 @@ function purchaseAdvice(
       ? say` em ${instalments} vezes de ${{ label: 'Parcela', cents: first.cents, period: oneDay(first.day) }} sem juros`
       : !card && ' à vista';
   return sentences(
-    verdictOn(effect, outlook),
+    verdictOn(effect, before, outlook),
     say`Gastando ${price}${terms}${card && ` ${inAccount(card.account)}`},`,
     consequences(effect, before, today),
   );

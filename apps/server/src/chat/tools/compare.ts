@@ -16,7 +16,7 @@ import { totalOf } from '../facts/rows.ts';
 import { caveatsOf, phrase, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { mondayOf, monthSoFar } from '../wording/periods.ts';
-import { capitalised, joinSaid, say, sentences, type Said } from '../wording/say.ts';
+import { capitalised, joinSaid, listSaid, say, sentences, type Said } from '../wording/say.ts';
 import type { Tool } from './tool.ts';
 
 const UNITS: { around: (day: Day) => Period; sameDayIn: (start: Day, running: Period) => Day }[] = [
@@ -36,7 +36,7 @@ function sameDayOfMonth(start: Day, { from, to }: Period): Day {
 }
 
 /** Beside a week, month or year that is still running, a whole one is cut to the same days. */
-export function alignPeriod(period: Period, others: Period[], today: Day): Period {
+function alignPeriod(period: Period, others: Period[], today: Day): Period {
   for (const { around, sameDayIn } of UNITS) {
     const [own, current] = [around(period.from), around(today)];
     const isWholePastUnit = own.from === period.from && own.to === period.to && own.to < today;
@@ -94,8 +94,7 @@ export const compare: Tool<'compare'> = async ({ measure, sides: filters }, fact
     caveats.push(...(await caveatsOf(facts, slice, count === 0)));
   }
 
-  const amounts = sides.map(({ figure, name }) => say`${figure} ${name}`);
-  const listed = joinSaid([joinSaid(amounts.slice(0, -1), ', '), amounts.at(-1)], ' e ');
+  const listed = listSaid(sides.map(({ figure, name }) => say`${figure} ${name}`));
   const opening = joinSaid([capitalise(phrase(...shared)), MEASURE_WORDS[measure].verb], ', ');
   const wasCut = aligned.some((period, index) => period !== periods[index]);
   return {

@@ -11,7 +11,7 @@ import { lines, say, shortList } from '../wording/say.ts';
 import type { Tool } from './tool.ts';
 
 /** What is still being paid in instalments, on cards and on accounts. */
-export function openPlans({ cards, recurring }: Outlook) {
+function openPlans({ cards, recurring }: Outlook) {
   const onCards = cards.flatMap(({ account, plans }) =>
     plans.map((plan) => ({ ...plan, accountId: account.id })),
   );

@@ -46,6 +46,8 @@ export const lines = (...parts: Part[]): Said => joinSaid(parts, '\n');
 export const paragraphs = (...parts: Part[]): Said => joinSaid(parts, '\n\n');
 export const bullets = (items: readonly (Said | string)[]): Said =>
   lines(...items.map((item) => say`• ${item}`));
+export const listSaid = (items: readonly Said[]): Said =>
+  joinSaid([joinSaid(items.slice(0, -1), ', '), items.at(-1)], ' e ');
 export const capitalised = (said: Said): Said => ({ ...said, text: capitalise(said.text) });
 
 const LONGEST_LIST = 12;
