@@ -5,7 +5,7 @@ import type { Tone } from './theme';
 export const SCOPE_LOOK: Record<ConsentScope, { label: string; shares: string; icon: IconName }> = {
   accounts: { label: 'Contas', shares: 'Saldo da conta corrente e da poupança', icon: 'wallet' },
   cards: { label: 'Cartões', shares: 'Limite, faturas e vencimentos', icon: 'card' },
-  transactions: { label: 'Transações', shares: 'Extratos e compras, desde 12 meses atrás', icon: 'receipt' },
+  transactions: { label: 'Transações', shares: 'Extratos e compras dos últimos 12 meses', icon: 'receipt' },
 };
 
 export const CONSENT_STATUS_LOOK: Record<ConsentStatus, { label: string; tone: Tone }> = {

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
-import { API_URL } from './api';
+import { api, API_URL, ApiError } from './api';
 
 /** Call once, before anything listens to NetInfo: left alone, it would probe a third party's address. */
 export function watchConnectivity(): void {
@@ -19,6 +19,12 @@ export function watchConnectivity(): void {
       else if (state.isInternetReachable !== null) setOnline(state.isInternetReachable);
     }),
   );
+
+  // While all is well the probe runs only once a minute.
+  api.interceptors.response.use(null, (error: unknown) => {
+    if (error instanceof ApiError && error.code === 'offline') recheckConnectivity();
+    throw error;
+  });
 
   if (Platform.OS === 'web') {
     // In Chromium, NetInfo follows `navigator.connection`, which can miss these two.

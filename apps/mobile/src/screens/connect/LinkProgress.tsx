@@ -88,7 +88,7 @@ function Linked({ institutionName }: { institutionName: string }) {
       icon="checkmark"
       tone="positive"
       title="Banco conectado"
-      text={`Os dados de ${institutionName} já estão no app.`}
+      text={`${institutionName} já está no app.`}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button, Card, DetailHeader, Note, RuledRows, Screen, SwitchRow } from '../../components/common';
 import { FormField, SubmitButton } from '../../components/forms';
 import { SCOPE_LOOK } from '../../constants/consentLook';
+import { space } from '../../constants/theme';
 import type { BankLink } from '../../hooks/useBankLink';
 import { useDemo } from '../../hooks/useConsents';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -58,7 +59,7 @@ export function ScopeForm({ institution, cpf: { cpfOnFile, cpfLocked }, link, on
         </>
       }
     >
-      <Card title="O que poderemos ver">
+      <Card title="O que poderemos ver" style={{ gap: space.xs }}>
         <RuledRows>
           {offeredBy(institution).map((scope) => (
             <SwitchRow

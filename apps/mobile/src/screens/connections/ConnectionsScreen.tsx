@@ -20,8 +20,8 @@ function RevokeDialog({ consent, onClose }: { consent: Consent; onClose: () => v
     <Dialog
       visible
       icon="unlink"
-      title="Revogar o acesso?"
-      text={`Vamos parar de ler ${consent.institutionName} e apagar daqui as contas, transações e faturas dessa conexão. Nada muda na sua conta no banco.`}
+      title={`Revogar ${consent.institutionName}?`}
+      text="Vamos encerrar o acesso e apagar daqui as contas, transações e faturas dessa conexão. Nada muda na sua conta no banco."
       confirm={{
         label: 'Revogar',
         busy: revoke.isPending,
