@@ -12,7 +12,7 @@ export interface Field {
   schema?: Schema;
 }
 
-export interface Parameter extends Field {
+interface Parameter extends Field {
   name: string;
   in: 'path' | 'query' | 'header';
 }

@@ -46,7 +46,7 @@ export const permissionsOf = (groups: Group[]): string[] => [
   'RESOURCES_READ',
 ];
 
-export const DATA_SCOPES = ['openid', 'consents', 'resources', 'accounts', 'credit-cards-accounts'];
+const DATA_SCOPES = ['openid', 'consents', 'resources', 'accounts', 'credit-cards-accounts'];
 
 /** A bank lets a client ask for every scope that its directory roles allow. */
 export const SCOPES_BY_ROLE: Record<string, string[]> = {

@@ -7,7 +7,7 @@ import type { Certificate } from './keys.ts';
 import type { IssuedCredentials, StandInBank } from './types.ts';
 
 export const REDIRECT_URI = 'http://localhost:1/callback';
-export const ALL_PERMISSIONS = [
+const ALL_PERMISSIONS = [
   ...['', '_BALANCES', '_TRANSACTIONS'].map((part) => `ACCOUNTS${part}_READ`),
   ...['', '_LIMITS', '_BILLS', '_BILLS_TRANSACTIONS', '_TRANSACTIONS'].map(
     (part) => `CREDIT_CARDS_ACCOUNTS${part}_READ`,

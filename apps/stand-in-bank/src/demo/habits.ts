@@ -3,13 +3,13 @@ import type { Cents } from '@pfa/core/money';
 import { seeded } from './random.ts';
 
 /** A kind of everyday spending. */
-export interface Habit {
+interface Habit {
   merchants: [string, ...string[]];
   mcc: number;
   reais: [low: number, high: number];
 }
 
-export const HABITS = {
+const HABITS = {
   market: {
     merchants: ['SUPERMERCADO PAO DE ACUCAR', 'CARREFOUR HIPER', 'ASSAI ATACADISTA', 'HORTIFRUTI BOA SAFRA'],
     mcc: 5411,
