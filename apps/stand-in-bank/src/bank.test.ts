@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import * as oauth from 'openid-client';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { DEMO_CPF, startStandInBank, WRITING_ENDPOINTS } from './index.ts';
+import { DEMO_CPF, largeHoldings, startStandInBank, WRITING_ENDPOINTS } from './index.ts';
 import { REDIRECT_URI, TestClient } from './testClient.ts';
 import { SETUP } from './testHoldings.ts';
 
