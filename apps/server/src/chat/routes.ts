@@ -1,12 +1,26 @@
-import { chatThread } from '@pfa/core/contracts/chat';
+import { chatAnswer, chatQuestion, chatThread } from '@pfa/core/contracts/chat';
 import { noContent } from '@pfa/core/contracts/common';
 import type { Routes } from '../http/api.ts';
-
+import { perUser } from '../http/rateLimit.ts';
+import { ask } from './ask.ts';
 import { readFacts } from './facts/index.ts';
 import { suggestQuestions } from './suggestions.ts';
 import { clearThread, readMessages } from './thread.ts';
 
 export const chatRoutes: Routes = (api, services) => {
+  api.post(
+    '/chat',
+    {
+      config: { rateLimit: perUser(60, '1 minute') },
+      schema: {
+        summary: 'Ask a question about your money',
+        body: chatQuestion,
+        response: { 200: chatAnswer },
+      },
+    },
+    ({ userId, body }) => ask(services, userId, body),
+  );
+
   api.get(
     '/chat',
     { schema: { summary: 'The last 200 messages and suggested questions', response: { 200: chatThread } } },

@@ -1,0 +1,80 @@
+import type { Period } from '@pfa/core/calendar';
+import { CATEGORY_IDS, categoryName } from '@pfa/core/categories';
+import type { Subject } from '@pfa/core/contracts/selection';
+import { MERCHANT_KIND_IDS, MERCHANT_KINDS } from '@pfa/core/merchants';
+import type { Cents } from '@pfa/core/money';
+import { foldText } from '@pfa/core/text';
+import type { QuestionContext } from '../calls.ts';
+import { readAmounts, readMentions, readPeriod } from '../interpreter/index.ts';
+import { subjectNames } from '../wording/names.ts';
+import { BadCall } from './forms.ts';
+import { accountCode } from './prompt.ts';
+
+/** A question as the model got it. */
+export interface Asked {
+  question: string;
+  context: QuestionContext;
+}
+
+const ownWords = ({ question, context }: Asked): string[] => [
+  question,
+  ...context.earlier.map((turn) => turn.question),
+];
+
+const spaced = (text: string) => ` ${foldText(text.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' '))} `;
+
+const wasTyped = (words: string, asked: Asked) =>
+  ownWords(asked).some((text) => spaced(text).includes(spaced(words)));
+
+export function mergeSubjects(subjects: (Subject | undefined)[]): Subject | undefined {
+  const merged = {
+    categories: [...new Set(subjects.flatMap((subject) => subject?.categories ?? []))],
+    kinds: [...new Set(subjects.flatMap((subject) => subject?.kinds ?? []))],
+    merchants: [...new Set(subjects.flatMap((subject) => subject?.merchants ?? []))],
+  };
+  const filled = Object.entries(merged).filter(([, list]) => list.length > 0);
+  return filled.length > 0 ? Object.fromEntries(filled) : undefined;
+}
+
+/** A category or kind may be the model's own reading. A merchant must be one that the user typed. */
+export function subjectNamed(name: string, asked: Asked): Subject {
+  const category = CATEGORY_IDS.find((id) => foldText(categoryName(id)) === foldText(name));
+  if (category) return { categories: [category] };
+  const kind = MERCHANT_KIND_IDS.find((id) => foldText(MERCHANT_KINDS[id].name) === foldText(name));
+  if (kind) return { kinds: [kind] };
+
+  const { include, unknownWords } = readMentions(name, asked.context);
+  const known = unknownWords.length === 0 ? subjectNames(include) : [];
+  const mentioned = ownWords(asked).flatMap((text) => {
+    const mentions = readMentions(text, asked.context);
+    return [...subjectNames(mentions.include), ...subjectNames(mentions.exclude)];
+  });
+  if (known.length > 0 && known.every((each) => mentioned.includes(each))) return include;
+  if (wasTyped(name, asked)) return { merchants: [spaced(name).trim()] };
+  throw new BadCall(`"${name}" is not a category, a kind or a name in the message.`);
+}
+
+export const subjectOf = (names: string[] = [], asked: Asked): Subject | undefined =>
+  mergeSubjects(names.map((name) => subjectNamed(name, asked)));
+
+export function accountIdsOf(codes: string[] | undefined, { context }: Asked): string[] | undefined {
+  return codes?.map((code) => {
+    const account = context.accounts.find((_, index) => accountCode(index) === code.toLowerCase());
+    if (!account) throw new BadCall(`"${code}" is not one of the account codes.`);
+    return account.id;
+  });
+}
+
+export function periodOf(words: string, { context }: Asked): Period {
+  const period = readPeriod(words, context.today);
+  if (!period)
+    throw new BadCall(`"${words}" is no period. Write one like "mês passado" or "1 a 15 de maio".`);
+  return period;
+}
+
+/** A number counts only if the user said it. */
+export function saidCents(value: number, asked: Asked): Cents {
+  const cents = Math.round(value * 100);
+  if (ownWords(asked).some((text) => readAmounts(text).includes(cents))) return cents;
+  throw new BadCall(`The user did not say ${value}.`);
+}
