@@ -23,7 +23,8 @@ export function AppText({ variant = 'body', weight, color = 'text', align, style
       maxFontSizeMultiplier={2}
       style={[
         typeScale[variant],
-        { color: ink, textAlign: align },
+        // Without a maximum, a browser lets one long word, such as an e-mail, run off the screen.
+        { color: ink, textAlign: align, maxWidth: '100%' },
         weight && { fontFamily: fonts[weight] },
         style,
       ]}

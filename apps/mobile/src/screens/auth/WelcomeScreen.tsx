@@ -7,7 +7,14 @@ import { Emblem } from './Emblem';
 
 export function WelcomeScreen({ navigation }: SignedOutProps<'Welcome'>) {
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <Button label="Tenho um convite" onPress={() => navigation.navigate('Invite')} />
+          <Button label="Entrar" variant="outline" onPress={() => navigation.navigate('SignIn')} />
+        </>
+      }
+    >
       <Column gap="lg" style={styles.pitch}>
         <Column center gap="ms">
           <Emblem />
@@ -38,15 +45,10 @@ export function WelcomeScreen({ navigation }: SignedOutProps<'Welcome'>) {
           />
         </Column>
       </Column>
-      <Column gap="ms" style={styles.actions}>
-        <Button label="Tenho um convite" onPress={() => navigation.navigate('Invite')} />
-        <Button label="Entrar" variant="outline" onPress={() => navigation.navigate('SignIn')} />
-      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: 'center', padding: space.sm },
-  actions: { paddingHorizontal: space.sm },
 });

@@ -59,33 +59,6 @@ export function ScopeForm({ institution, cpf: { cpfOnFile, cpfLocked }, link, on
         </>
       }
     >
-      <Card title="O que poderemos ver" style={{ gap: space.xs }}>
-        <RuledRows>
-          {offeredBy(institution).map((scope) => (
-            <SwitchRow
-              key={scope}
-              icon={SCOPE_LOOK[scope].icon}
-              title={SCOPE_LOOK[scope].label}
-              subtitle={SCOPE_LOOK[scope].shares}
-              value={scopes.includes(scope)}
-              onChange={(isOn) =>
-                setScopes(isOn ? [...scopes, scope] : scopes.filter((other) => other !== scope))
-              }
-            />
-          ))}
-        </RuledRows>
-        {!hasProduct && (
-          <Note tone="caution">
-            Escolha contas ou cartões: as transações não podem ser compartilhadas sozinhas.
-          </Note>
-        )}
-        {hasProduct && !scopes.includes('transactions') && (
-          <Note tone="caution">
-            Sem as transações, não dá para ver seus gastos
-            {scopes.includes('cards') && ' nem a fatura aberta do cartão'}.
-          </Note>
-        )}
-      </Card>
       {!cpfLocked && (
         <Card>
           <FormField
@@ -113,6 +86,33 @@ export function ScopeForm({ institution, cpf: { cpfOnFile, cpfLocked }, link, on
           )}
         </Card>
       )}
+      <Card title="O que poderemos ver" style={{ gap: space.xs }}>
+        <RuledRows>
+          {offeredBy(institution).map((scope) => (
+            <SwitchRow
+              key={scope}
+              icon={SCOPE_LOOK[scope].icon}
+              title={SCOPE_LOOK[scope].label}
+              subtitle={SCOPE_LOOK[scope].shares}
+              value={scopes.includes(scope)}
+              onChange={(isOn) =>
+                setScopes(isOn ? [...scopes, scope] : scopes.filter((other) => other !== scope))
+              }
+            />
+          ))}
+        </RuledRows>
+        {!hasProduct && (
+          <Note tone="caution">
+            Escolha contas ou cartões: as transações não podem ser compartilhadas sozinhas.
+          </Note>
+        )}
+        {hasProduct && !scopes.includes('transactions') && (
+          <Note tone="caution">
+            Sem as transações, não dá para ver seus gastos
+            {scopes.includes('cards') && ' nem a fatura aberta do cartão'}.
+          </Note>
+        )}
+      </Card>
       <ReadOnlyPromise />
     </Screen>
   );

@@ -64,7 +64,7 @@ export function ProfileScreen() {
       </Card>
       <Card title="E-mail">
         <Row wrap spread>
-          <AppText style={{ flexShrink: 1 }}>{user.email}</AppText>
+          <AppText>{user.email}</AppText>
           {user.emailConfirmed ? (
             <StatusBadge tone="positive" label="Confirmado" />
           ) : (

@@ -39,10 +39,8 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
             </AppText>
           </View>
           <Column grow gap="xs" style={styles.identity}>
-            <AppText variant="section" style={styles.wraps}>
-              {user.displayName}
-            </AppText>
-            <AppText variant="label" color="muted" style={styles.wraps}>
+            <AppText variant="section">{user.displayName}</AppText>
+            <AppText variant="label" color="muted">
               {user.email}
             </AppText>
             {!user.emailConfirmed && <StatusBadge tone="caution" label="E-mail não confirmado" />}
@@ -127,6 +125,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.brand.ink,
   },
   identity: { alignItems: 'flex-start' },
-  wraps: { maxWidth: '100%' },
   menu: { gap: space.xs, paddingBottom: space.xs },
 }));
