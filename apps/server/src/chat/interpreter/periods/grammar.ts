@@ -1,0 +1,125 @@
+import { addDays, firstDayOf, monthOf, type Day, type Period } from '@pfa/core/calendar';
+import { PERIOD_OPENERS } from '../vocabulary/timeWords.ts';
+import { namedSpan, type Found } from './names.ts';
+import { daysOfMonth, fixed, inside, shift, type Span } from './spans.ts';
+
+export interface When extends Pick<Span, 'months' | 'isEnd' | 'unit'> {
+  /** Its latest occurrence. Null for a date that doesn't exist. */
+  period: Period | null;
+  /** Its next occurrence, for questions about what is to come. */
+  ahead: Period | null;
+}
+
+const OPENERS = new Set(PERIOD_OPENERS);
+const LONGEST_PERIOD = 20;
+const HOLDERS = { week: ['week'], month: ['month'], year: ['year'] };
+
+const after = (text: string, pattern: RegExp): string | undefined => {
+  const match = pattern.exec(text);
+  return match ? text.slice(match[0].length) : undefined;
+};
+
+/** A name and whatever holds it: "dia 5" "de maio" "do ano passado". */
+function nested(text: string, today: Day): Found | undefined {
+  const part = namedSpan(text, today);
+  if (!part?.span.cycle) return part;
+  const whole = nested(part.rest.replace(/^(?:agora )?(?:d[eoa]|n[oa]|em) /, ''), today);
+  const holds = whole?.span.unit && HOLDERS[part.span.cycle].includes(whole.span.unit);
+  return whole && holds ? { span: inside(part.span, whole.span), rest: whole.rest } : part;
+}
+
+/** In a range a bare number is a day: "de 10 a 20 de maio". */
+function rangeEnd(text: string, today: Day): Found | undefined {
+  const [bare, day] = /^(\d\d?o?|primeiro) (?!reais|mil|vezes|x )/.exec(text) ?? [];
+  const number = parseInt(day ?? '', 10) || 1;
+  return (
+    nested(text, today) ??
+    (bare ? { span: daysOfMonth(number, number), rest: text.slice(bare.length) } : undefined)
+  );
+}
+
+function between(first: Span, last: Span): Span {
+  const at = (reference: Day) => {
+    const end = last.at(reference);
+    const start = end && first.at(end.to);
+    return start && start.from <= end.to ? { from: start.from, to: end.to } : null;
+  };
+  return { at, cycle: last.cycle };
+}
+
+function since(span: Span, today: Day, isAfter = false): Span {
+  const start = span.at(today);
+  return fixed(start && { from: isAfter ? addDays(start.to, 1) : start.from, to: today });
+}
+
+function until(span: Span, today: Day): Span {
+  const at = (reference: Day) => {
+    const end = span.at(reference);
+    if (!end) return null;
+    if (end.to > today) return { from: firstDayOf(monthOf(today)), to: end.to };
+    return {
+      from: span.unit === 'month' ? `${end.to.slice(0, 4)}-01-01` : firstDayOf(monthOf(end.to)),
+      to: end.to,
+    };
+  };
+  return { at, cycle: span.cycle, isEnd: span.isEnd };
+}
+
+const TO_NOW =
+  /^(?:pra (?:ca|frente)|em diante|ate (?:agora|aqui|entao|o (?:presente )?momento|a (?:presente data|data de hoje|data atual))) /;
+
+function range(text: string, today: Day): Found | undefined {
+  const listed = after(text, /^entre (?:os? |a )?/);
+  const first = rangeEnd(listed ?? text, today);
+  if (!first) return undefined;
+  const toNow = first.span.months ? undefined : after(first.rest, TO_NOW);
+  if (toNow !== undefined) return { span: since(first.span, today), rest: toNow };
+  const second = after(first.rest, listed ? /^(?:e|a|ate) (?:[oa] )?/ : /^(?:ao?|ate) (?:[oa] )?/);
+  const last = second === undefined ? undefined : rangeEnd(second, today);
+  const areBareNumbers = /^\d+ \w+ \d+ $/.test(text.slice(0, text.length - (last?.rest.length ?? 0)));
+  if (!last || areBareNumbers) return undefined;
+  return {
+    span: { ...between(first.span, last.span), months: first.span.months, isEnd: last.span.isEnd },
+    rest: last.rest,
+  };
+}
+
+function opened(text: string, today: Day, opener: RegExp, close: (span: Span) => Span): Found | undefined {
+  const rest = after(text, opener);
+  if (rest === undefined) return undefined;
+  const found = nested(rest, today);
+  return range(rest, today) ?? (found && { span: close(found.span), rest: found.rest });
+}
+
+function anyPeriod(text: string, today: Day): Found | undefined {
+  return (
+    opened(
+      text,
+      today,
+      /^(?:desde|partir d[eoa]) (?:[oa] |que (?:comecou|virou|entrou) (?:o |a )?)?/,
+      (span) => since(span, today),
+    ) ??
+    opened(text, today, /^(?:depois d[eoa]|apos(?: [oa])?) (?!amanha)/, (span) => since(span, today, true)) ??
+    opened(text, today, /^ate (?:[oa] )?/, (span) => until(span, today)) ??
+    range(text, today) ??
+    nested(text, today)
+  );
+}
+
+/** The period that starts at a word, and how many words it takes. */
+export function periodAt(
+  words: readonly string[],
+  start: number,
+  today: Day,
+): { when: When; length: number } | undefined {
+  const first = words[start] ?? '';
+  if (words[start - 1] === 'r$' || !(OPENERS.has(first) || /^\d/.test(first))) return undefined;
+  const text = `${words.slice(start, start + LONGEST_PERIOD).join(' ')} `;
+  const found = anyPeriod(text, today);
+  if (!found) return undefined;
+  const { at, cycle, months, isEnd, unit } = found.span;
+  const period = at(today);
+  const ahead = cycle && (!period || period.to < today) ? at(shift(today, cycle, 1)) : period;
+  const length = text.slice(0, text.length - found.rest.length).split(' ').length - 1;
+  return { when: { period, ahead, months, isEnd, unit }, length };
+}

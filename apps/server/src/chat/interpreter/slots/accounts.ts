@@ -1,0 +1,61 @@
+import { foldText } from '@pfa/core/text';
+import type { AccountChoice } from '../../calls.ts';
+import { is, type Token } from '../tokens.ts';
+import type { AccountWord } from '../vocabulary/subjects.ts';
+
+/** "Cartão Aurora Gold", "poupança", "no Ipê". */
+export interface Mention {
+  word?: AccountWord;
+  ids?: string[];
+}
+
+export function mentionsIn(tokens: readonly Token[]): Mention[] {
+  const mentions: Mention[] = [];
+  let open: Mention | undefined;
+  for (const token of tokens) {
+    const { accountWord: word, accountIds: ids } = token;
+    if (!word && !ids) {
+      if (is(token, 'and', 'or', 'than', 'more') || token.text === ',') open = undefined;
+      continue;
+    }
+    const shared = open?.ids && ids ? ids.filter((id) => open?.ids?.includes(id)) : ids;
+    const isAnother =
+      (word && open?.word && open.word !== 'cash' && open.word !== word) ||
+      (open?.ids && shared?.length === 0);
+    if (!open || isAnother) mentions.push((open = { word, ids }));
+    else Object.assign(open, { word: word ?? open.word, ids: shared ?? open.ids });
+  }
+  return mentions;
+}
+
+export function accountsOfType(
+  accounts: readonly AccountChoice[],
+  word: AccountWord | undefined,
+): AccountChoice[] {
+  if (word === 'cash') return accounts.filter(({ type }) => type !== 'credit');
+  if (word !== 'current') return accounts.filter(({ type }) => !word || type === word);
+  const checking = accountsOfType(accounts, 'checking');
+  const proper = checking.filter(({ name }) => foldText(name).includes('corrente'));
+  return proper.length > 0 ? proper : checking;
+}
+
+/** The accounts of each mention. One that lacks its bank or its type takes it from another: "corrente e poupança do Aurora". */
+export function resolveMentions(
+  mentions: readonly Mention[],
+  accounts: readonly AccountChoice[],
+): string[][] {
+  const resolve = ({ word, ids }: Mention) =>
+    accountsOfType(
+      accounts.filter(({ id }) => !ids || ids.includes(id)),
+      word,
+    ).map(({ id }) => id);
+  const named = mentions.filter(({ ids }) => ids);
+  const typed = mentions.filter(({ word }) => word);
+  const onlyBank = named.length === 1 && !named[0]?.word && typed.length > 0;
+  const onlyType = typed.length === 1 && !typed[0]?.ids && named.length > 0;
+  const kept = mentions.filter((mention) => (onlyBank ? mention.word : !onlyType || mention.ids));
+  return kept.map((mention) => {
+    const filled = resolve({ word: mention.word ?? typed[0]?.word, ids: mention.ids ?? named.at(-1)?.ids });
+    return filled.length > 0 || onlyBank ? filled : resolve(mention);
+  });
+}

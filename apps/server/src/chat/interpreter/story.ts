@@ -1,0 +1,119 @@
+import type { Question } from './clauses.ts';
+import { MATTERS, SPENDING } from './cueGroups.ts';
+import type { Cue } from './lexicon.ts';
+import { COMMA, FULL_STOP, holds, is, isSlot, namesAccount, type Token } from './tokens.ts';
+
+const LENT_CUES: Cue[] = ['bill', 'limit', 'budget', 'balance', 'instalment', 'forecast', 'latest', 'income'];
+
+/** From the first wanted token to the last, in the nearest clause that has one. */
+function stretch(story: Token[][], isWanted: (token: Token) => unknown): Token[] {
+  const clause = story.find((tokens) => tokens.some(isWanted)) ?? [];
+  const tokens = clause.slice(clause.findIndex(isWanted), clause.findLastIndex(isWanted) + 1);
+  return [...tokens.filter((token) => isWanted(token) || is(token, 'preposition', 'and', 'or')), COMMA];
+}
+
+export const pointsBack = (tokens: readonly Token[]): boolean =>
+  holds(tokens, 'that') ||
+  tokens.some((token, index) => is(token, 'there') && !is(tokens[index + 1], 'preposition'));
+
+/** "Quanto deu?" says neither what is summed nor that it is spending. */
+export const isElliptical = (tokens: readonly Token[]): boolean =>
+  !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money');
+
+function needsSubject(tokens: Token[]): boolean {
+  if (tokens.some((token) => token.subject)) return false;
+  if (holds(tokens, 'instalment', 'budget'))
+    return !tokens.some(({ text }) => /^(tod[oa]s|tudo|minhas|meus?)$/.test(text));
+  if (holds(tokens, ...MATTERS, 'have', 'byCategory', 'share')) return false;
+  if (pointsBack(tokens) || isElliptical(tokens) || holds(tokens, 'howMany', 'latest', 'change')) return true;
+  const needsObject = tokens.some((token) =>
+    /^(paguei|pago|deixei|pedi|mandei|custou|cobraram|cobrou)$/.test(token.text),
+  );
+  return !holds(tokens, 'all') && (needsObject || !tokens.some(isSlot));
+}
+
+function needsAccount(tokens: Token[]): boolean {
+  if (tokens.some((token) => token.accountIds) || holds(tokens, 'all')) return false;
+  const pointsAtAccount = tokens.some(
+    (token, index) => token.accountWord && /^[nd]?(ess|aquel)/.test(tokens[index - 1]?.text ?? ''),
+  );
+  return (
+    pointsAtAccount ||
+    pointsBack(tokens) ||
+    isElliptical(tokens) ||
+    holds(tokens, 'bill', 'limit', 'due', 'closing')
+  );
+}
+
+/** A story's single day ("ontem levei um susto") dates the question only when the question leans on the story. */
+function periodFrom(tokens: Token[], story: Token[][], leans: boolean): Token[] {
+  if (tokens.some((token) => token.when) || holds(tokens, 'allTime')) return [];
+  const pointed = holds(tokens, 'thatTime');
+  if (
+    !pointed &&
+    holds(
+      tokens,
+      'balance',
+      'have',
+      'bill',
+      'limit',
+      'due',
+      'instalment',
+      'can',
+      'budget',
+      'latest',
+      'average',
+    )
+  )
+    return [];
+  const isUsable = ({ when, text }: Token) =>
+    when &&
+    (pointed ||
+      (/ |.{4}/.test(text) && !/^(semana|quinzena)$/.test(text) && !when.isEnd && (leans || when.unit)));
+  const lent = stretch(story, isUsable);
+  return tokens.some((token) => /pra ca$|^desde/.test(token.text)) ? [] : lent;
+}
+
+export interface Completed {
+  tokens: Token[];
+  /** Words of the story that the question seems to mean, but that name nothing known. */
+  unplaced: Token[];
+}
+
+/** Adds what the question leaves to the story around it, and nothing else from that story. */
+export function withStory({ tokens: own, story }: Question): Completed {
+  if (story.length === 0) return { tokens: own, unplaced: [] };
+  const matters =
+    isElliptical(own) && !own.some((token) => token.subject)
+      ? stretch(story, (token) => is(token, ...LENT_CUES))
+      : [];
+  const asked = [...own, ...matters.filter((token) => is(token, ...LENT_CUES))];
+  const accounts = needsAccount(own)
+    ? stretch(story, (token) => namesAccount(token) && token.accountWord !== 'cash')
+    : [];
+  const wantsSubject = needsSubject(asked);
+  const named = (token: Token) => token.subject?.merchants && token.subject.merchants[0] !== 'PIX';
+  const clauses = story.some((clause) => clause.some(named))
+    ? story.filter((clause) => clause.some(named))
+    : story;
+  const subjects = wantsSubject ? stretch(clauses, (token) => token.subject) : [];
+  const leans = [...subjects, ...accounts].some(isSlot) || !own.some(isSlot);
+  const amounts =
+    own.some((token) => token.cents) || !holds(own, 'can')
+      ? []
+      : (story.find((clause) => clause.some((token) => token.cents)) ?? []);
+  const lent = [
+    ...subjects,
+    ...accounts,
+    ...periodFrom(asked, story, leans),
+    ...amounts.filter((token) => !isSlot(token) && !is(token, ...MATTERS)),
+  ];
+  const isLost =
+    wantsSubject &&
+    ![...subjects, ...accounts].some(isSlot) &&
+    (pointsBack(own) || (isElliptical(asked) && !holds(own, 'all')));
+  return {
+    tokens: [...asked, FULL_STOP, ...lent],
+    unplaced: isLost ? story.flat().filter((token) => token.isUnknown) : [],
+  };
+}

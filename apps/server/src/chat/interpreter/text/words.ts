@@ -1,0 +1,46 @@
+import type { Cents } from '@pfa/core/money';
+import { foldText } from '@pfa/core/text';
+import { ABBREVIATIONS } from '../vocabulary/abbreviations.ts';
+import { wordList } from './phrases.ts';
+
+export interface Word {
+  /** Folded and in its standard spelling. Punctuation is one of "," "." and "?". */
+  text: string;
+  typed: string;
+  /** Set on numbers, which are all read as if they were money. */
+  cents?: Cents;
+}
+
+const STANDARD = new Map(
+  Object.entries(ABBREVIATIONS).flatMap(([standard, forms]) =>
+    wordList(forms).map((form) => [form, standard.split(' ')] as const),
+  ),
+);
+
+const DATE = String.raw`\d{4}-\d\d-\d\d|\d{1,2}[/-]\d{1,2}[/-]\d{2,4}|\d{1,2}\.\d{1,2}\.\d{4}|\d{1,2}/\d{1,4}`;
+const PIECE = new RegExp(
+  String.raw`r\$|${DATE}|\d{1,2}[ºª°]|\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\d]*|[.!?…]+|[,;:()—–]|\s-\s|[+%$]`,
+  'giu',
+);
+const LAUGHTER = /^(?:k{2,}|(?:rs)+|(?:h[aeiu]){2,}h?|(?:ks){2,}k?|(?:hua)+)$/;
+
+function standardise(piece: string): string[] {
+  if (/^[.!?…]/.test(piece)) return [piece.includes('?') ? '?' : '.'];
+  if (/^[,;:()—–\s]/.test(piece)) return [','];
+  const folded = foldText(piece.replace('°', 'º'));
+  if (LAUGHTER.test(folded)) return [','];
+  const unstretched = folded.replace(/([a-z])\1{2,}/g, '$1');
+  return STANDARD.get(unstretched) ?? [unstretched];
+}
+
+/** Emoji and other symbols are dropped. */
+export function splitWords(text: string): Word[] {
+  const pieces =
+    text
+      .replace(/['’´`]/g, '')
+      .replace(/\s+/g, ' ')
+      .match(PIECE) ?? [];
+  return pieces.flatMap((typed) => standardise(typed).map((word) => ({ text: word, typed })));
+}
+
+export const textsOf = (words: readonly Word[]): string[] => words.map((word) => word.text);
