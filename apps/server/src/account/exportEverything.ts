@@ -6,7 +6,13 @@ import type { UserScope } from '../db/scope.ts';
 import type { Vault } from '../vault.ts';
 
 /** Credentials and the server's own bookkeeping. Every other user table is exported, so a new one is not forgotten. */
-const LEFT_OUT: unknown[] = [schema.sessions, schema.mailCodes, schema.syncMarks, schema.bankCallCounts];
+const LEFT_OUT: unknown[] = [
+  schema.sessions,
+  schema.mailCodes,
+  schema.outlooks,
+  schema.syncMarks,
+  schema.bankCallCounts,
+];
 const SECRET_COLUMN = /(Hash|Sealed|Digest)$/;
 
 const exportedTables = Object.values<unknown>(schema)
