@@ -35,7 +35,7 @@ type StoredQuery = PersistedClient['clientState']['queries'][number];
 const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>
   typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 
-const STORED_PAGES = 4;
+export const STORED_PAGES = 4;
 
 /** Keeps the data alone, since a failed refresh says nothing about the next start. */
 function toStored(query: StoredQuery): StoredQuery {

@@ -6,6 +6,7 @@ export { CrashBoundary } from './CrashBoundary';
 export { FlashHost } from './FlashHost';
 export { BandHeader, DetailHeader, ListHeader, SectionHeading } from './Headers';
 export { Icon, IconCircle, type IconName } from './Icon';
+export { Money } from './Money';
 export { Note } from './Note';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './Refresh';

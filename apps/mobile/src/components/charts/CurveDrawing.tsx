@@ -1,0 +1,83 @@
+import type { ProjectionPoint } from '@pfa/core/contracts/projection';
+import { memo, useId } from 'react';
+import Svg, { Circle, Defs, Line, LinearGradient, Stop } from 'react-native-svg';
+import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { useTheme } from '../../contexts/ThemeContext';
+import { CURVE_HEIGHT, CURVE_PADDING, layOutCurve } from './curveLayout';
+
+const TOP_DOWN = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0, y1: 0, y2: CURVE_HEIGHT } as const;
+
+/** Solid up to today, dashed after it, and red wherever it is below zero. */
+export const CurveDrawing = memo(function CurveDrawing({
+  points,
+  width,
+}: {
+  points: ProjectionPoint[];
+  width: number;
+}) {
+  const { colors } = useTheme();
+  const id = useId().replace(/\W/g, '');
+  const { low, high, lastIndex, todayIndex, xOf, yOf } = layOutCurve(points, width);
+  const data = points.map(({ cents }, x) => ({ x, y: cents, y0: 0 }));
+  const above = colors.brand.bright;
+  const below = low < 0 ? colors.negative.bright : above;
+  const zeroOffset = yOf(0) / CURVE_HEIGHT;
+
+  const plot = {
+    standalone: false,
+    width,
+    height: CURVE_HEIGHT,
+    padding: CURVE_PADDING,
+    domain: { x: [0, lastIndex] as [number, number], y: [low, high] as [number, number] },
+    interpolation: 'monotoneX',
+  } as const;
+  const line = { stroke: `url(#${id}line)`, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
+  const guide = (cents: number) => ({ x1: 0, x2: width, y1: yOf(cents), y2: yOf(cents) });
+
+  return (
+    <Svg width={width} height={CURVE_HEIGHT}>
+      <Defs>
+        <LinearGradient id={`${id}line`} {...TOP_DOWN}>
+          <Stop offset={zeroOffset} stopColor={above} />
+          <Stop offset={zeroOffset} stopColor={below} />
+        </LinearGradient>
+        <LinearGradient id={`${id}fill`} {...TOP_DOWN}>
+          <Stop offset={0} stopColor={above} stopOpacity={0.3} />
+          <Stop offset={zeroOffset} stopColor={above} stopOpacity={0.03} />
+          <Stop offset={zeroOffset} stopColor={below} stopOpacity={0.08} />
+          <Stop offset={1} stopColor={below} stopOpacity={0.3} />
+        </LinearGradient>
+      </Defs>
+      {high > 0 && <Line {...guide(high)} stroke={colors.border} strokeDasharray="3 4" />}
+      <Line {...guide(0)} stroke={colors.fieldBorder} />
+      <VictoryArea {...plot} data={data} style={{ data: { fill: `url(#${id}fill)`, stroke: 'none' } }} />
+      {todayIndex > 0 && (
+        <VictoryLine {...plot} data={data.slice(0, todayIndex + 1)} style={{ data: line }} />
+      )}
+      {todayIndex < lastIndex && (
+        <VictoryLine
+          {...plot}
+          data={data.slice(todayIndex)}
+          style={{ data: { ...line, strokeDasharray: '4 6' } }}
+        />
+      )}
+      {[...new Set([todayIndex, lastIndex])].map((index) => {
+        const cents = points[index]?.cents ?? 0;
+        const color = cents < 0 ? below : above;
+        const fill = index === todayIndex ? color : colors.card;
+        return (
+          <Circle
+            key={index}
+            cx={xOf(index)}
+            cy={yOf(cents)}
+            r={4}
+            fill={fill}
+            stroke={color}
+            strokeWidth={2.5}
+          />
+        );
+      })}
+    </Svg>
+  );
+});

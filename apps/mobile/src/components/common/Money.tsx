@@ -1,0 +1,39 @@
+import { formatMoney, type Cents } from '@pfa/core/money';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText';
+
+interface Props extends ComponentProps<typeof AppText> {
+  /** Null is unknown, which is never drawn as zero. */
+  cents: Cents | null;
+  /** A movement: money in gets a plus and is green. */
+  signed?: boolean;
+}
+
+/** Longer amounts don't fit a small phone in the largest type. */
+const LONGEST_FIGURE = 'R$ 99.999,99'.length + 1;
+
+export function Money({ cents, signed, variant = 'body', color, style, ...rest }: Props) {
+  if (cents === null) {
+    return (
+      <AppText variant={variant} color="muted" style={style} {...rest}>
+        Sem dados
+      </AppText>
+    );
+  }
+  const isIncoming = signed && cents > 0;
+  const text = `${isIncoming ? '+' : ''}${formatMoney(cents)}`;
+  return (
+    <AppText
+      variant={variant === 'figure' && text.length > LONGEST_FIGURE ? 'amount' : variant}
+      weight="bold"
+      color={color ?? (cents < 0 ? 'negative' : isIncoming ? 'positive' : 'text')}
+      style={[styles.digits, style]}
+      {...rest}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { maxWidth: '100%', flexShrink: 0 } });

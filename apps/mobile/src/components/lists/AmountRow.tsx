@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { AppText, Column, Icon, Row, Touchable } from '../common';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  amount: ReactNode;
+  leading?: ReactNode;
+  onPress?: () => void;
+  /** Leaves out the chevron, in lists where every row opens. */
+  plain?: boolean;
+  /** Goes under the subtitle. */
+  children?: ReactNode;
+}
+
+/** A name and its amount, over a line of detail that takes the whole width. */
+export function AmountRow({ title, subtitle, amount, leading, onPress, plain, children }: Props) {
+  const Surface = onPress ? Touchable : View;
+  return (
+    <Surface style={styles.row} {...(onPress && { onPress })}>
+      {leading}
+      <Column grow gap="none" style={styles.lines}>
+        <Row wrap style={styles.top}>
+          <AppText variant="label" weight="medium" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {amount}
+        </Row>
+        {!!subtitle && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </Column>
+      {onPress && !plain && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={16} />
+        </View>
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.ms, paddingVertical: space.ms },
+  lines: { rowGap: 2 },
+  top: { alignItems: 'flex-start', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  chevron: { marginLeft: -space.sm, marginRight: -space.xs },
+});

@@ -1,0 +1,40 @@
+import { categoryName } from '@pfa/core/categories';
+import type { Transaction } from '@pfa/core/contracts/transactions';
+import { formatMoney } from '@pfa/core/money';
+import { CATEGORY_LOOK } from '../../constants/categoryLook';
+import { useEditedRow } from '../../hooks/useEditedRow';
+import { useAppNavigation } from '../../navigation/routes';
+import { AppText, IconCircle, Money } from '../common';
+import { AmountRow } from './AmountRow';
+import { WaitingBadge } from './WaitingBadge';
+
+export function StatementRow({ row }: { row: Transaction }) {
+  const navigation = useAppNavigation();
+  const { categoryId, ownTransfer, isWaiting } = useEditedRow(row);
+  const { instalment, amountCents, countedCents = amountCents } = row;
+  const details = [
+    categoryName(categoryId),
+    row.accountName,
+    instalment && `Parcela ${instalment.number} de ${instalment.count}`,
+    ownTransfer && 'Entre suas contas',
+    row.pending && 'Pendente',
+  ];
+
+  return (
+    <AmountRow
+      plain
+      title={row.description}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<IconCircle {...CATEGORY_LOOK[categoryId]} />}
+      amount={<Money cents={amountCents} signed variant="label" color={ownTransfer ? 'muted' : undefined} />}
+      onPress={() => navigation.navigate('TransactionDetail', { row })}
+    >
+      {Math.abs(countedCents) !== Math.abs(amountCents) && (
+        <AppText variant="caption" weight="medium" color="info">
+          Conta {formatMoney(Math.abs(countedCents))} neste total
+        </AppText>
+      )}
+      {isWaiting && <WaitingBadge />}
+    </AmountRow>
+  );
+}

@@ -1,0 +1,19 @@
+import type { PropsWithChildren } from 'react';
+import { AppText, Card, Column } from '../../components/common';
+
+/** A card whose title comes with a sentence on what it holds. */
+export function Explained({ title, text, children }: PropsWithChildren<{ title: string; text: string }>) {
+  return (
+    <Card>
+      <Column gap="xs">
+        <AppText variant="section" role="heading">
+          {title}
+        </AppText>
+        <AppText variant="label" color="muted">
+          {text}
+        </AppText>
+      </Column>
+      {children}
+    </Card>
+  );
+}

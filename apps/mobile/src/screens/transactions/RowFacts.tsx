@@ -1,0 +1,52 @@
+import { formatDate } from '@pfa/core/calendar';
+import type { CategoryId } from '@pfa/core/categories';
+import type { Transaction } from '@pfa/core/contracts/transactions';
+import { formatMoney } from '@pfa/core/money';
+import { AppText, Card, Column, FactRow, IconCircle, Money, Row, RuledRows } from '../../components/common';
+import { WaitingBadge } from '../../components/lists/WaitingBadge';
+import { CATEGORY_LOOK } from '../../constants/categoryLook';
+
+interface Props {
+  row: Transaction;
+  categoryId: CategoryId;
+  institutionName?: string;
+  isWaiting: boolean;
+}
+
+export function RowFacts({ row, categoryId, institutionName, isWaiting }: Props) {
+  const refundedCents = row.role === 'spending' ? -row.amountCents - row.spentCents : 0;
+  return (
+    <Card style={{ paddingBottom: 4 }}>
+      <Row gap="ms">
+        <IconCircle {...CATEGORY_LOOK[categoryId]} size={48} solid />
+        <Column grow gap="xs">
+          <AppText weight="medium" selectable>
+            {row.description}
+          </AppText>
+          <Money cents={row.amountCents} signed variant="amount" />
+        </Column>
+      </Row>
+      {isWaiting && <WaitingBadge />}
+      <RuledRows>
+        <FactRow icon="calendar-outline" label="Data" value={formatDate(row.postedAt)} />
+        <FactRow
+          icon="wallet-outline"
+          label="Conta"
+          value={[row.accountName, institutionName].filter(Boolean).join(' · ')}
+        />
+        {row.instalment && (
+          <FactRow
+            icon="layers-outline"
+            label="Parcela"
+            value={`${row.instalment.number} de ${row.instalment.count}`}
+          />
+        )}
+        {row.pending && <FactRow icon="time-outline" label="Situação" value="Pendente no banco" />}
+        {row.isRecurring && <FactRow icon="repeat-outline" label="Frequência" value="Todo mês" />}
+        {refundedCents > 0 && (
+          <FactRow icon="return-down-back-outline" label="Estornado" value={formatMoney(refundedCents)} />
+        )}
+      </RuledRows>
+    </Card>
+  );
+}
