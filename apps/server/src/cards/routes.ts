@@ -2,7 +2,7 @@ import { cardTileOf } from '@pfa/core/bills';
 import { cardList, type Card } from '@pfa/core/contracts/cards';
 import type { CardState } from '@pfa/core/ledger';
 import type { Routes } from '../http/api.ts';
-import { readOutlook } from '../projection/outlook.ts';
+import { ensureOutlook } from '../projection/outlook.ts';
 
 function limitsOf({ usedPercent, account: { creditLimitCents, availableLimitCents } }: CardState) {
   if (usedPercent === null || creditLimitCents === null || availableLimitCents === null)
@@ -27,10 +27,10 @@ function cardView(card: CardState): Card {
   };
 }
 
-export const cardRoutes: Routes = (api, { read }) => {
+export const cardRoutes: Routes = (api, services) => {
   api.get(
     '/cards',
     { schema: { summary: 'Cards with their bills, limits and instalments', response: { 200: cardList } } },
-    async ({ userId }) => ({ cards: (await read(userId, readOutlook)).cards.map(cardView) }),
+    async ({ userId }) => ({ cards: (await ensureOutlook(services, userId)).cards.map(cardView) }),
   );
 };

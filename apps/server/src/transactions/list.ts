@@ -20,7 +20,7 @@ const cursorParts = z.tuple([day, id]);
 
 function olderThan(cursor: string): SQL {
   const parts = cursorParts.safeParse(cursor.split('_'));
-  if (!parts.success) throw new ApiError(400, 'invalid_request', 'Página inválida', 'cursor');
+  if (!parts.success) throw new ApiError(400, 'invalid_input', 'Página inválida', 'cursor');
   const [postedAt, rowId] = parts.data;
   return sql`(${transactions.postedAt}, ${transactions.id}) < (${postedAt}::date, ${rowId}::uuid)`;
 }

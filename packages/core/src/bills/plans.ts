@@ -36,7 +36,7 @@ function continues({ last }: ListedPlan, line: LedgerRow, cycles: Cycles): boole
   );
 }
 
-function listedPlans(rows: LedgerRow[], cycles: Cycles): ListedPlan[] {
+export function listedPlans(rows: LedgerRow[], cycles: Cycles = new Map()): ListedPlan[] {
   const instalments = inStableOrder(rows.filter((row) => isInstalment(row) && row.amountCents < 0));
   return [...groupBy(instalments, (line) => `${line.instalmentCount} ${line.merchant}`).values()].flatMap(
     (lines) => {

@@ -9,7 +9,8 @@ const BANK_WORDS =
   automatico automatica pag pagamento pagto pgto pg boleto titulo conta contas corrente cc poupanca poup entre mesma
   titularidade propria banco bco sa s ltda fatura fat minimo antecipado antecipacao final visa master mastercard elo
   amex gold platinum black infinite internacional nacional estorno estornado estornada est devolucao devolvido
-  devolvida dev reembolso cancelamento cancelada chargeback app online internet`);
+  devolvida dev reembolso cancelamento cancelada chargeback app online internet ajuste confianca contestacao
+  duplicidade duplicada cobranca indevida lancamento transacao valor`);
 
 /** The words of a text that name someone or something. */
 export const nameWords = (text: string): string[] =>

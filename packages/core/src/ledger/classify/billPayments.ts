@@ -1,197 +1,143 @@
 import { cardHistories, type CardHistory } from '../../bills/history.ts';
-import { isCharge } from '../../bills/lines.ts';
-import { SHOWS_WITHIN_DAYS, settle, type CardPayment } from '../../bills/payments.ts';
-import { addDays, addMonthsToDay, type Day } from '../../calendar/index.ts';
-import { wordsOf } from '../../merchants/words.ts';
-import { sumCents, type Cents } from '../../money/index.ts';
+import { paymentOf, SHOWS_WITHIN_DAYS, type CardPayment } from '../../bills/payments.ts';
+import { addDays } from '../../calendar/index.ts';
+import type { Cents } from '../../money/index.ts';
+import type { BillPayment, RowNature } from '../bankData.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
-import type { Ledger, LedgerAccount, LedgerRow } from '../types.ts';
+import type { Ledger, LedgerRow } from '../types.ts';
 import { nameWords, saysBillPayment } from '../wording.ts';
+import { namesIssuer, namesShop, saysCardBill, saysOnlyCardBill } from './billWording.ts';
+import { chargesSinceClosing, isCovered, owedOn } from './cardDebts.ts';
 import { inStableOrder, type Verdicts } from './verdicts.ts';
 
-/** From a purchase to the payment of its bill: a cycle, the days until it is due, and some delay. */
-const BILLING_DAYS = 70;
-
-/** How statements spell issuers whose name is not their brand. */
-const ISSUER_ALIASES = new Map([
-  ['nubank', ['nu']],
-  ['brasil', ['bb', 'ourocard']],
-  ['caixa', ['cef']],
-  ['bradesco', ['bradescard']],
-  ['itau', ['itaucard', 'credicard']],
-]);
-
-function namesIssuer(row: LedgerRow, card: LedgerAccount): boolean {
-  const issuer = nameWords(card.institutionName).flatMap((word) => [
-    word,
-    ...(ISSUER_ALIASES.get(word) ?? []),
-  ]);
-  const named = nameWords(row.description).some((word) =>
-    issuer.some((own) => word === own || word === `${own}card`),
-  );
-  // A shop may share a word with the bank: "Padaria Aurora".
-  return (
-    named &&
-    (row.merchantKind === null || saysBillPayment(row)) &&
-    !wordsOf(row.description).includes('compra')
-  );
+/** A card during the search for its payments. */
+interface Card extends CardHistory {
+  /** The accounts at the same institution. */
+  issuerAccountIds: Set<string>;
+  /** Payments that it shows and that no outflow has been found for. */
+  unmatched: Set<CardPayment>;
+  /** Outflows found to pay it that it does not show yet. */
+  unshown: BillPayment[];
 }
 
-const saysCardBill = (row: LedgerRow) =>
-  row.nature === 'bill-payment' || (row.merchantKind === null && saysBillPayment(row));
-const saysOnlyCardBill = (row: LedgerRow) => saysCardBill(row) && nameWords(row.description).length === 0;
+type Test = (row: LedgerRow, card: Card) => boolean;
+
+/** Tests for an outflow whose amount the card shows as a payment, and for one that it does not. Surest first. */
+interface Rules {
+  shown: Test[];
+  unshown: Test[];
+}
+
+const PAYING_NATURES: RowNature[] = ['boleto', 'card', 'transfer', 'utility', 'other'];
+
+const isAtIssuer: Test = (row, card) => card.issuerAccountIds.has(row.accountId);
+/** A PIX to the user's own account at the issuer only brings the money there. */
+const goesToIssuer: Test = (row, card) =>
+  namesIssuer(row, card.account) && (row.counterparty !== 'self' || saysBillPayment(row));
+const saysThisCard: Test = (row, card) =>
+  saysOnlyCardBill(row) ? isAtIssuer(row, card) : goesToIssuer(row, card);
 /** Two payments of R$ 900,00 in a week are common; two of R$ 913,47 are not. */
 const isTellingAmount = (row: LedgerRow) => row.amountCents % 100 !== 0;
-const mayPayBill = (row: LedgerRow) =>
-  row.amountCents < 0 &&
-  ['boleto', 'card', 'transfer', 'utility', 'bill-payment', 'other'].includes(row.nature);
+const owedFor = (row: LedgerRow, card: Card): Cents => owedOn(card, row.postedAt, card.unshown);
+const paysWhatIsOwed: Test = (row, card) => owedFor(row, card) === -row.amountCents;
 
-const billPaidOn = ({ closed }: CardHistory, day: Day) =>
-  closed.findLast(({ closingDate }) => closingDate <= day && day < addMonthsToDay(closingDate, 1));
+/** It says that it pays this card, which has had no chance to show it, or never shows payments. */
+const isAwaited: Test = (row, card) => {
+  const readAt = card.account.coverage?.to ?? card.account.syncedAt.slice(0, 10);
+  const mayBeUnshown = card.payments.length === 0 || row.postedAt >= addDays(readAt, -SHOWS_WITHIN_DAYS);
+  return mayBeUnshown && saysBillPayment(row) && saysThisCard(row, card);
+};
 
-function chargesBetween({ rows }: CardHistory, from: Day, to: Day): Cents {
-  const charges = rows.filter((row) => isCharge(row) && from <= row.postedAt && row.postedAt <= to);
-  return sumCents(charges, (row) => -row.amountCents);
+const paysAhead: Test = (row, card) =>
+  row.status === 'scheduled' ||
+  owedFor(row, card) + chargesSinceClosing(card, row.postedAt) >= -row.amountCents;
+
+const BY_TEXT: Rules = {
+  shown: [goesToIssuer, (row, card) => saysCardBill(row) && isAtIssuer(row, card), saysCardBill],
+  unshown: [
+    (row, card) => saysThisCard(row, card) && paysWhatIsOwed(row, card),
+    (row, card) =>
+      (saysOnlyCardBill(row) || (saysCardBill(row) && isTellingAmount(row))) && paysWhatIsOwed(row, card),
+    (row, card) => isAwaited(row, card) && owedFor(row, card) >= -row.amountCents,
+    (row, card) => card.account.active && isAwaited(row, card) && paysAhead(row, card),
+  ],
+};
+
+const isPlainBoleto = (row: LedgerRow) => row.nature === 'boleto' && !namesShop(row);
+
+const BY_AMOUNT: Rules = {
+  shown: [
+    isPlainBoleto,
+    (row) =>
+      !namesShop(row) && (row.nature !== 'transfer' || row.counterparty === null || isTellingAmount(row)),
+  ],
+  unshown: [
+    (row, card) =>
+      isPlainBoleto(row) &&
+      (isTellingAmount(row) || nameWords(row.description).length === 0) &&
+      paysWhatIsOwed(row, card),
+  ],
+};
+
+function mark(row: LedgerRow, card: Card, verdicts: Verdicts, line?: LedgerRow): void {
+  const role = row.ownTransferOverride || isCovered(card, row) ? 'bill-payment' : 'spending';
+  verdicts.set(row, { role, paidCardId: card.account.id, pairedRowId: line?.id });
+  if (line && verdicts.has(line)) verdicts.set(line, { role: 'bill-payment', pairedRowId: row.id });
 }
 
-/** Whether we hold the purchases that a payment is for. If not, the payment is their only trace. */
-function isCovered(card: CardHistory, row: LedgerRow): boolean {
-  if (row.status === 'scheduled' || billPaidOn(card, row.postedAt)?.lines.some(isCharge)) return true;
-  return chargesBetween(card, addDays(row.postedAt, -BILLING_DAYS), row.postedAt) >= -row.amountCents;
+function findShown(rows: LedgerRow[], card: Card, test: Test, verdicts: Verdicts): void {
+  const open = rows.filter((row) => !verdicts.has(row) && row.status !== 'scheduled');
+  const pairs = pairOff<LedgerRow, CardPayment>(new Set(open), card.unmatched, {
+    keyOf: (item) => ('cents' in item ? item.cents : -item.amountCents),
+    dayOf: (item) => ('cents' in item ? item.paidAt : item.postedAt),
+    gaps: nearestFirst(3, SHOWS_WITHIN_DAYS),
+    accepts: (row) => test(row, card),
+  });
+  for (const [row, { line }] of pairs) mark(row, card, verdicts, line);
 }
 
-/** Finds the outflows of checking and savings accounts that pay a linked card. */
-export function billPaymentFinder(ledger: Ledger, accountRows: LedgerRow[], verdicts: Verdicts) {
-  const cards = cardHistories(ledger);
-  const outflows = cards.length > 0 ? accountRows.filter(mayPayBill) : [];
-  const institutionOf = new Map(ledger.accounts.map(({ id, institutionId }) => [id, institutionId]));
-  const unmatched = new Map(cards.map((card) => [card, new Set(card.payments)]));
-  /** Payments that a card does not show yet. */
-  const unshown = new Map<CardHistory, CardPayment[]>();
-
-  const openWhere = (accepts: (row: LedgerRow) => boolean) =>
-    inStableOrder(outflows.filter((row) => accepts(row) && !verdicts.has(row)));
-  const isAtIssuer = (row: LedgerRow, card: LedgerAccount) =>
-    institutionOf.get(row.accountId) === card.institutionId;
-
-  function mark(row: LedgerRow, card: CardHistory, line?: LedgerRow): void {
-    const role = row.ownTransferOverride || isCovered(card, row) ? 'bill-payment' : 'spending';
-    verdicts.set(row, { role, paidCardId: card.account.id, pairedRowId: line?.id });
-    if (line && verdicts.has(line)) verdicts.set(line, { role: 'bill-payment', pairedRowId: row.id });
+function findUnshown(rows: LedgerRow[], cards: Card[], test: Test, verdicts: Verdicts): void {
+  for (const row of rows) {
+    const card = verdicts.has(row) ? undefined : cards.find((each) => test(row, each));
+    if (!card) continue;
+    mark(row, card, verdicts);
+    if (row.status !== 'scheduled') card.unshown.push(paymentOf(row));
   }
+}
 
-  /** Pairs outflows with the payments that the cards show. */
-  function pairWithShown(accepts: (row: LedgerRow, card: LedgerAccount) => boolean): void {
-    for (const [card, payments] of unmatched) {
-      const amounts = new Set([...payments].map(({ cents }) => -cents));
-      const rows = openWhere(
-        (row) => amounts.has(row.amountCents) && row.status !== 'scheduled' && accepts(row, card.account),
-      );
-      const pairs = pairOff<LedgerRow, CardPayment>(new Set(rows), payments, {
-        keyOf: (item) => ('cents' in item ? item.cents : -item.amountCents),
-        dayOf: (item) => ('cents' in item ? item.paidAt : item.postedAt),
-        gaps: nearestFirst(3, SHOWS_WITHIN_DAYS),
-      });
-      for (const [row, { line }] of pairs) mark(row, card, line);
-    }
-  }
-
-  /** What was left to pay of the bill that was due around a row's day. */
-  function owedFor(row: LedgerRow, card: CardHistory): Cents {
-    const bill = billPaidOn(card, row.postedAt);
-    if (!bill) return 0;
-    const payments = [...card.payments, ...(unshown.get(card) ?? [])].filter(
-      ({ paidAt }) => billPaidOn(card, paidAt) === bill,
-    );
-    return settle(bill.totalCents, payments).remainingCents;
-  }
-
-  /** Marks outflows that no card shows, each for the first card that accepts it. */
-  function findUnshown(rows: LedgerRow[], accepts: (row: LedgerRow, card: CardHistory) => boolean): void {
-    for (const row of rows) {
-      const card = verdicts.has(row) ? undefined : cards.find((each) => accepts(row, each));
-      if (!card) continue;
-      mark(row, card);
-      unshown.set(card, [
-        ...(unshown.get(card) ?? []),
-        { paidAt: row.postedAt, cents: -row.amountCents, settles: false },
-      ]);
-    }
-  }
-
-  /** An outflow that says which card it pays, and that the card has had no chance to show. */
-  function isAwaited(row: LedgerRow, { account, payments }: CardHistory): boolean {
-    const saysThisCard = saysOnlyCardBill(row)
-      ? isAtIssuer(row, account)
-      : saysBillPayment(row) && namesIssuer(row, account);
-    const readAt = account.coverage?.to ?? account.syncedAt.slice(0, 10);
-    return saysThisCard && (payments.length === 0 || row.postedAt >= addDays(readAt, -SHOWS_WITHIN_DAYS));
-  }
-
-  const owedAmounts = new Set(
-    cards.flatMap((card) =>
-      card.closed.flatMap((bill) => {
-        const paid = card.payments.filter(({ paidAt }) => billPaidOn(card, paidAt) === bill);
-        return [-bill.totalCents, -settle(bill.totalCents, paid).remainingCents];
-      }),
-    ),
+/** The outflows that could pay a card at all: by their text, or by an amount that a card knows. */
+function candidatesAmong(accountRows: LedgerRow[], cards: Card[]): LedgerRow[] {
+  const amounts = new Set(
+    cards.flatMap((card) => [
+      ...card.payments.map(({ cents }) => cents),
+      ...card.closed.flatMap(({ totalCents, closingDate }) => [totalCents, owedOn(card, closingDate)]),
+    ]),
   );
-  const paysWhatIsOwed = (row: LedgerRow, card: CardHistory) => owedFor(row, card) === -row.amountCents;
+  const outflows =
+    cards.length > 0
+      ? accountRows.filter((row) => row.amountCents < 0 && PAYING_NATURES.includes(row.nature))
+      : [];
+  return inStableOrder(outflows.filter((row) => amounts.has(-row.amountCents) || saysBillPayment(row)));
+}
 
-  return {
-    /** Outflows whose text points to a card. */
-    findNamed(): void {
-      pairWithShown(
-        (row, card) => namesIssuer(row, card) && (row.counterparty !== 'self' || saysCardBill(row)),
-      );
-      pairWithShown((row, card) => saysCardBill(row) && isAtIssuer(row, card));
-      pairWithShown(saysCardBill);
+/** Finds the outflows of checking and savings accounts that pay a linked card, in two passes. */
+export function billPaymentFinder(ledger: Ledger, accountRows: LedgerRow[], verdicts: Verdicts) {
+  const cards = cardHistories(ledger).map((card): Card => {
+    const atIssuer = ledger.accounts.filter(
+      ({ institutionId }) => institutionId === card.account.institutionId,
+    );
+    return {
+      ...card,
+      issuerAccountIds: new Set(atIssuer.map(({ id }) => id)),
+      unmatched: new Set(card.payments),
+      unshown: [],
+    };
+  });
+  const rows = candidatesAmong(accountRows, cards);
 
-      const rows = openWhere(
-        (row) =>
-          saysBillPayment(row) ||
-          saysCardBill(row) ||
-          (owedAmounts.has(row.amountCents) && row.counterparty !== 'self'),
-      );
-      findUnshown(
-        rows,
-        (row, card) =>
-          paysWhatIsOwed(row, card) &&
-          (namesIssuer(row, card.account) || (saysOnlyCardBill(row) && isAtIssuer(row, card.account))),
-      );
-      findUnshown(
-        rows,
-        (row, card) =>
-          paysWhatIsOwed(row, card) && (saysOnlyCardBill(row) || (saysCardBill(row) && isTellingAmount(row))),
-      );
-      findUnshown(rows, (row, card) => isAwaited(row, card) && owedFor(row, card) >= -row.amountCents);
-      findUnshown(rows, (row, card) => {
-        const lastClosing = card.closed.at(-1)?.closingDate ?? '';
-        const openCents =
-          row.status === 'scheduled' ? Infinity : chargesBetween(card, lastClosing, row.postedAt);
-        return (
-          card.account.active && isAwaited(row, card) && owedFor(row, card) + openCents >= -row.amountCents
-        );
-      });
-    },
-
-    /** Outflows of just the amount, with no shop or person named that would say otherwise. */
-    findByAmountAlone(): void {
-      const namesNoShop = (row: LedgerRow) => row.merchantKind === null;
-      pairWithShown((row) => namesNoShop(row) && row.nature === 'boleto');
-      pairWithShown(
-        (row) =>
-          namesNoShop(row) &&
-          (row.nature !== 'transfer' || row.counterparty === null || isTellingAmount(row)),
-      );
-      const boletos = openWhere(
-        (row) => owedAmounts.has(row.amountCents) && row.nature === 'boleto' && namesNoShop(row),
-      );
-      findUnshown(
-        boletos,
-        (row, card) =>
-          paysWhatIsOwed(row, card) && (isTellingAmount(row) || nameWords(row.description).length === 0),
-      );
-    },
-  };
+  function find({ shown, unshown }: Rules): void {
+    for (const test of shown) for (const card of cards) findShown(rows, card, test, verdicts);
+    for (const test of unshown) findUnshown(rows, cards, test, verdicts);
+  }
+  return { findByText: () => find(BY_TEXT), findByAmountAlone: () => find(BY_AMOUNT) };
 }

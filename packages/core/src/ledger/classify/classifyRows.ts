@@ -39,7 +39,7 @@ function findOwnMoves(ledger: Ledger, cardIds: Set<string>, verdicts: Verdicts):
     else if (!onCard) open.push(row);
   }
   const billPayments = billPaymentFinder(ledger, open, verdicts);
-  billPayments.findNamed();
+  billPayments.findByText();
   findOwnTransfers(open, ledger.accounts, verdicts);
   billPayments.findByAmountAlone();
 }

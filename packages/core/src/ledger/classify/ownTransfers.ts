@@ -1,3 +1,5 @@
+import { COMPANY_WORDS } from '../../merchants/vocabulary/channels.ts';
+import { GIVEN_NAMES } from '../../merchants/vocabulary/givenNames.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
 import type { LedgerAccount, LedgerRow } from '../types.ts';
 import { isSameName, nameWords, saysRefund, saysTransfer } from '../wording.ts';
@@ -32,7 +34,10 @@ function nameCheck(accounts: LedgerAccount[]): (a: LedgerRow, b: LedgerRow) => b
   const nameOf = (row: LedgerRow) => nameWords(row.description).filter((word) => !ownWords.has(word));
   return (a, b) => {
     const [sent, received] = [nameOf(a), nameOf(b)];
-    return sent.length === 0 || received.length === 0 || isSameName(sent, received);
+    const namesSomeone = [...sent, ...received].some(
+      (word) => GIVEN_NAMES.has(word) || COMPANY_WORDS.has(word),
+    );
+    return !namesSomeone || sent.length === 0 || received.length === 0 || isSameName(sent, received);
   };
 }
 

@@ -117,21 +117,33 @@ export function matchRows<Stored extends BankRow>(
     old.amountCents === row.amountCents ||
     Math.abs(daysBetween(old.occurredAt, row.occurredAt)) <= SETTLING_DAYS;
 
+  const billsRead = new Set(
+    read.batches.map(({ covers }) => ('billExternalId' in covers ? covers.billExternalId : null)),
+  );
+
   const pairs = [
     ...pairByBankId(
       stored,
       incoming,
       (old, row) => old.occurredAt === row.occurredAt && old.amountCents === row.amountCents,
     ),
-    ...pairOff(stored, incoming, { keyOf: (row) => `${byAmount(row)} ${row.description}`, dayOf, gaps: [0] }),
+    ...pairOff(stored, incoming, {
+      keyOf: (row) => `${row.status} ${byAmount(row)} ${row.description}`,
+      dayOf,
+      gaps: [0],
+    }),
     ...pairByBankId(stored, incoming, isCorrection),
     ...rewritings(isGone).flatMap((rule) => pairOff<Stored, BankRow>(stored, incoming, rule)),
   ];
   const unread = [...stored].filter((row) => !isGone(row));
+  // New rows come first, so that of two equal bookings it is the one that we hold that stays.
   const rows = [
-    ...pairs.map(([old, row]) => ({ bank: withKnownBill(row, old), stored: old })),
-    ...unread.map((old) => ({ bank: old, stored: old })),
     ...[...incoming].map((bank) => ({ bank, stored: undefined })),
+    ...pairs.map(([old, row]) => ({
+      bank: withKnownBill(row, old, !billsRead.has(old.billExternalId)),
+      stored: old,
+    })),
+    ...unread.map((old) => ({ bank: old, stored: old })),
   ];
 
   const spent = spentBookings(

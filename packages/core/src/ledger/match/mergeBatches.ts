@@ -4,10 +4,10 @@ import type { BankRow, RowBatch } from '../bankData.ts';
 export const bankKey = (row: BankRow): string =>
   row.instalmentNumber === null ? row.externalId : `${row.externalId}\n${row.instalmentNumber}`;
 
-/** The call for a bill's lines lacks the forecast month, and a line never leaves its bill for none. */
-export function withKnownBill(row: BankRow, earlier: BankRow): BankRow {
+/** The call for a bill's lines lacks the forecast month, and the call for a period may lack the bill's id. */
+export function withKnownBill(row: BankRow, earlier: BankRow, staysOnBill = true): BankRow {
   const billForecastMonth = row.billForecastMonth ?? earlier.billForecastMonth;
-  const billExternalId = row.billExternalId ?? earlier.billExternalId;
+  const billExternalId = row.billExternalId ?? (staysOnBill ? earlier.billExternalId : null);
   const isComplete = billForecastMonth === row.billForecastMonth && billExternalId === row.billExternalId;
   return isComplete ? row : { ...row, billForecastMonth, billExternalId };
 }

@@ -1,0 +1,36 @@
+import { categorise, wordsOf } from '../../merchants/index.ts';
+import type { LedgerAccount, LedgerRow } from '../types.ts';
+import { nameWords, saysBillPayment } from '../wording.ts';
+
+/** How statements spell issuers whose name is not their brand. */
+const ISSUER_ALIASES = new Map([
+  ['nubank', ['nu']],
+  ['brasil', ['bb', 'ourocard']],
+  ['caixa', ['cef']],
+  ['bradesco', ['bradescard']],
+  ['itau', ['itaucard', 'credicard']],
+]);
+
+/** Phone and power companies send a "fatura" too, and supermarkets issue cards. */
+export function namesShop(row: LedgerRow): boolean {
+  if (!saysBillPayment(row)) return row.merchantKind !== null;
+  if (/cart[aãoõ]|card/i.test(row.description)) return false;
+  const description = nameWords(row.description).join(' ');
+  return categorise({ description, direction: 'out', accountType: 'checking' }).merchantKind !== null;
+}
+
+export const saysCardBill = (row: LedgerRow): boolean => saysBillPayment(row) && !namesShop(row);
+
+/** It says that it pays a card, and not which. */
+export const saysOnlyCardBill = (row: LedgerRow): boolean =>
+  saysBillPayment(row) && nameWords(row.description).length === 0;
+
+export function namesIssuer(row: LedgerRow, card: LedgerAccount): boolean {
+  const issuer = nameWords(card.institutionName).flatMap((word) => [
+    word,
+    ...(ISSUER_ALIASES.get(word) ?? []),
+  ]);
+  if (!nameWords(row.description).some((word) => issuer.includes(word))) return false;
+  // A shop may share a word with the bank: "Padaria Aurora".
+  return saysBillPayment(row) || (row.merchantKind === null && !wordsOf(row.description).includes('compra'));
+}
