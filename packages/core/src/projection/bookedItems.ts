@@ -7,7 +7,7 @@ import {
   type Day,
 } from '../calendar/index.ts';
 import { groupBy } from '../collections/index.ts';
-import type { Bill, CardState, LedgerAccount, LedgerRow } from '../ledger/index.ts';
+import type { Bill, CardState, LedgerAccount } from '../ledger/index.ts';
 import { namesNobody } from '../ledger/wording.ts';
 import { formatMoney } from '../money/index.ts';
 import { isMissedIncome, kindOf, labelOf } from './describe.ts';
@@ -60,6 +60,7 @@ function billItem({ card, bill, dueDate }: OwedBill, day: Day, today: Day): Item
     chosen: [],
     standing: 'expected',
     movesTo: null,
+    latestAmounts: [],
   };
 }
 
@@ -73,25 +74,7 @@ function pays({ row, account }: Movement, { card, bill, dueDate }: OwedBill): bo
   );
 }
 
-/** A scheduled move has no second leg yet, so it goes where the moves with its text went before. */
-function destinationOf(row: LedgerRow, movements: Movement[]): string | null {
-  if (row.role !== 'own-transfer' && row.counterparty !== null) return null;
-  const earlier = movements.filter(
-    (each) =>
-      each.row.status !== 'scheduled' &&
-      each.row.merchant === row.merchant &&
-      each.row.counterparty === row.counterparty &&
-      each.row.accountId === row.accountId,
-  );
-  return row.amountCents < 0 ? (earlier.at(-1)?.movesTo ?? null) : null;
-}
-
-function scheduledItem(
-  { row, account }: Movement,
-  key: string,
-  movesTo: string | null,
-  calendar: Calendar,
-): Item {
+function scheduledItem({ row, account, movesTo }: Movement, key: string, calendar: Calendar): Item {
   const missed = row.amountCents > 0 && isMissedIncome(row.postedAt, account, calendar);
   return {
     key,
@@ -110,21 +93,15 @@ function scheduledItem(
     chosen: [],
     standing: movesTo ? 'between' : missed ? 'missed' : 'expected',
     movesTo,
+    latestAmounts: [],
   };
 }
 
-function scheduledItems(bookings: Movement[], movements: Movement[], calendar: Calendar): Item[] {
+function scheduledItems(bookings: Movement[], calendar: Calendar): Item[] {
   const keyOf = ({ row, textKey }: Movement) =>
     digestOf(`${row.accountId} ${row.postedAt} ${row.amountCents} ${textKey}`);
   return [...groupBy(bookings, keyOf)].flatMap(([digest, twins]) =>
-    twins.map((booking, index) =>
-      scheduledItem(
-        booking,
-        `scheduled-${digest}-${index + 1}`,
-        booking.movesTo ?? destinationOf(booking.row, movements),
-        calendar,
-      ),
-    ),
+    twins.map((booking, index) => scheduledItem(booking, `scheduled-${digest}-${index + 1}`, calendar)),
   );
 }
 
@@ -173,5 +150,5 @@ export function bookedItems(
     );
   });
   const others = [...bookings].filter(({ row }) => !row.paidCardId);
-  return withChoices([...bills, ...scheduledItems(others, movements, calendar)], choices);
+  return withChoices([...bills, ...scheduledItems(others, calendar)], choices);
 }

@@ -23,7 +23,8 @@ export function caveatsOf(accounts: CountedAccount[], cards: CardState[], today:
   const needed = firstDayOf(addMonths(monthOf(today), -2));
   const unshared = accounts.filter(({ coverage }) => coverage === null);
   const recent = accounts.filter(
-    ({ coverage, firstRowAt }) => coverage !== null && (firstRowAt ?? coverage.from) >= needed,
+    ({ type, coverage, firstRowAt }) =>
+      type === 'checking' && coverage !== null && (firstRowAt ?? coverage.from) >= needed,
   );
   return [
     ...(unshared.length > 0

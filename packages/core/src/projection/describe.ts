@@ -8,7 +8,7 @@ const ACRONYM = /^(?:[^aeiou]{2,4}|pix|ted|doc|inss|iptu|ipva|iof|fgts)$/;
 const INCOME_GRACE_BUSINESS_DAYS = 5;
 
 /** "IMOBILIARIA DO SOL" as "Imobiliaria do Sol". */
-export const labelOf = ({ merchant }: LedgerRow): string =>
+export const titleCase = (merchant: string): string =>
   merchant
     .toLowerCase()
     .split(' ')
@@ -16,6 +16,8 @@ export const labelOf = ({ merchant }: LedgerRow): string =>
       index > 0 && SMALL_WORDS.has(word) ? word : ACRONYM.test(word) ? word.toUpperCase() : capitalise(word),
     )
     .join(' ');
+
+export const labelOf = ({ merchant }: LedgerRow): string => titleCase(merchant);
 
 export function kindOf({ role, amountCents }: LedgerRow): 'income' | 'outflow' | 'saving' {
   if (role === 'investment' || role === 'own-transfer') return 'saving';

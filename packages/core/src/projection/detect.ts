@@ -21,6 +21,7 @@ const MOST = {
   unexplained: 3,
   unexplainedEveryday: 1,
   ofOneSize: 10,
+  ofOneSizeEveryday: 7,
   everyday: 12,
   variable: 4,
   variableGroup: 9,
@@ -29,9 +30,12 @@ const EDGE_DAYS = 5;
 const IN_A_CROWD = { mostSeries: 4, days: 3, clearPercent: 25 };
 
 /** By the kind of merchant and never by category, so that refiling a row changes no figure. */
-const isEveryday = ({ row: { merchantKind: kind } }: Movement): boolean =>
-  kind !== null &&
-  (kind === 'cash' || kind === 'pharmacy' || EVERYDAY_CATEGORIES.includes(MERCHANT_KINDS[kind].categoryId));
+function isEveryday({ row: { merchantKind: kind, nature } }: Movement): boolean {
+  if (kind === null) return nature === 'card' || nature === 'purchase';
+  return (
+    kind === 'cash' || kind === 'pharmacy' || EVERYDAY_CATEGORIES.includes(MERCHANT_KINDS[kind].categoryId)
+  );
+}
 
 const inThreePreviousMonths = (movements: Movement[], month: Month): Movement[] => {
   const period = { from: firstDayOf(addMonths(month, -3)), to: lastDayOf(addMonths(month, -1)) };
@@ -39,13 +43,14 @@ const inThreePreviousMonths = (movements: Movement[], month: Month): Movement[] 
 };
 
 const patternOf = (
-  { members, lastMonth, schedule }: Triple,
+  { members, lastMonth, schedule, equallyGood }: Triple,
   traits: Pick<Pattern, 'variable' | 'crowded'>,
 ): Pattern => ({
   members,
   latest: members[2],
   lastMonth,
   schedule,
+  equallyGood,
   instalment: null,
   ...traits,
 });
@@ -70,7 +75,10 @@ function steadyPatterns(group: Movement[], search: Search): Pattern[] {
 
   if (unexplained.length <= (everyday ? MOST.unexplainedEveryday : MOST.unexplained)) {
     return triples
-      .filter(({ size }) => countNear(size, AMOUNT_TOLERANCE_PERCENT) <= MOST.ofOneSize)
+      .filter(
+        ({ size }) =>
+          countNear(size, AMOUNT_TOLERANCE_PERCENT) <= (everyday ? MOST.ofOneSizeEveryday : MOST.ofOneSize),
+      )
       .map((triple) => patternOf(triple, { variable: false, crowded: false }));
   }
   const standing = triples.filter(

@@ -84,10 +84,19 @@ export function findInstalments(movements: Movement[], fit: FitSchedule): Patter
       const last = plan.at(-1);
       if (!last) return [];
       const members = plan.map(({ movement }) => movement);
-      const { schedule, lastMonth } = fit(monthlyTail(members).map(({ row }) => row.postedAt));
+      const { schedule, equallyGood, lastMonth } = fit(monthlyTail(members).map(({ row }) => row.postedAt));
       const instalment = { number: last.number, count: last.count };
       return [
-        { members, latest: last.movement, lastMonth, schedule, variable: false, crowded: true, instalment },
+        {
+          members,
+          latest: last.movement,
+          lastMonth,
+          schedule,
+          equallyGood,
+          variable: false,
+          crowded: true,
+          instalment,
+        },
       ];
     });
 }

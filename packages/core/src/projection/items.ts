@@ -1,5 +1,6 @@
 import { laterOf, type Day } from '../calendar/index.ts';
 import type { ChoiceView, ProjectionLine } from '../contracts/projection.ts';
+import type { Cents } from '../money/index.ts';
 import type { Choosable } from './types.ts';
 
 /** A line, with what the projection needs to know and the user does not see. */
@@ -8,6 +9,8 @@ export interface Item extends ProjectionLine {
   standing: 'expected' | 'missed' | 'variable' | 'between';
   /** For `between`. */
   movesTo: string | null;
+  /** Of a series' last three rows. */
+  latestAmounts: Cents[];
 }
 
 /** What one source of obligations adds. */
@@ -22,6 +25,6 @@ export interface Items {
 /** The day on which a line moves the balance: what is late is expected today. */
 export const cashDayOf = ({ day }: ProjectionLine, today: Day): Day => laterOf(day, today);
 
-export function lineOf({ standing, movesTo, ...line }: Item): ProjectionLine {
+export function lineOf({ standing, movesTo, latestAmounts, ...line }: Item): ProjectionLine {
   return line;
 }

@@ -3,6 +3,7 @@ import type { CardState, Ledger, LedgerAccount, LedgerRow } from '../ledger/inde
 import { isSameName, nameWords, saysBillPayment } from '../ledger/wording.ts';
 import type { Cents } from '../money/index.ts';
 import { foldText } from '../text/index.ts';
+import { otherSideFinder } from './otherSide.ts';
 import { partyOf, stemsOf } from './parties.ts';
 import { daysApartInMonth } from './schedule.ts';
 
@@ -91,14 +92,9 @@ function inTimeOrder(a: Movement, b: Movement): number {
 /** The rows from `since` on that the projection learns from, oldest first. A move between counted accounts is there once. */
 export function movementsOf(ledger: Ledger, cards: CardState[], since: Day): Movement[] {
   const accounts = new Map(ledger.accounts.map((account) => [account.id, account]));
-  const countedIds = new Set(ledger.accounts.filter(isCounted).map(({ id }) => id));
   const planRowIds = new Set(cards.flatMap(({ plans }) => plans.flatMap(({ rowIds }) => rowIds)));
   const rows = ledger.rows.filter((row) => row.postedAt >= since && row.amountCents !== 0);
-  const countedLegs = new Map(
-    rows
-      .filter((row) => row.role === 'own-transfer' && countedIds.has(row.accountId))
-      .map((row) => [row.id, row.accountId]),
-  );
+  const otherSideOf = otherSideFinder(ledger.accounts.filter(isCounted), rows);
   const stems = stemsOf(rows.map(({ merchant }) => merchant));
 
   const movements = rows.flatMap((row): Movement[] => {
@@ -107,7 +103,7 @@ export function movementsOf(ledger: Ledger, cards: CardState[], since: Day): Mov
     const onCard = account.type === 'credit';
     if (!(onCard ? isCardMovement(row, planRowIds) : isAccountMovement(row, account, cards))) return [];
 
-    const movesTo = (countedLegs.has(row.id) && countedLegs.get(row.pairedRowId ?? '')) || null;
+    const movesTo = otherSideOf(row);
     if (movesTo && row.amountCents > 0) return [];
     const way = movesTo ? 'between' : row.amountCents > 0 ? 'in' : 'out';
     const party = partyOf(row);

@@ -5,6 +5,7 @@ import { sumCents } from '../money/index.ts';
 import { bookedItems } from './bookedItems.ts';
 import { findSeries } from './detect.ts';
 import { isCounted, movementsOf } from './movements.ts';
+import { dayToDayRows } from './pastMonths.ts';
 import { project } from './project.ts';
 import { scheduleFitter } from './schedule.ts';
 import { applyChoices } from './seriesChoices.ts';
@@ -47,7 +48,7 @@ export function analyse(ledger: Ledger, choices: Choice[], calendar: Calendar): 
     ledger,
     {
       cards,
-      dayToDay: found.rest,
+      dayToDay: dayToDayRows(movements, found.rest, calendar.today),
       items: sources.flatMap(({ items }) => items),
       choices: sources.flatMap((source) => source.choices),
     },

@@ -1,7 +1,7 @@
 import { addMonths, lastDayOf, monthOf } from '../calendar/index.ts';
 import { ascending, minBy } from '../collections/index.ts';
 import type { Projection, ProjectionLine } from '../contracts/projection.ts';
-import type { CardState, Ledger } from '../ledger/index.ts';
+import type { CardState, Ledger, LedgerRow } from '../ledger/index.ts';
 import { sumCents } from '../money/index.ts';
 import { accountFlowsOf } from './accountFlows.ts';
 import { caveatsOf } from './caveats.ts';
@@ -9,7 +9,8 @@ import { cashRowsOf, comingPoints, pastPoints } from './chart.ts';
 import { freeToSpendOf } from './freeToSpend.ts';
 import { lineOf, type Item, type Items } from './items.ts';
 import { likelyOf } from './likely.ts';
-import { isCounted, type Movement } from './movements.ts';
+import { isCounted } from './movements.ts';
+import { pastMonthsOf } from './pastMonths.ts';
 import type { Calendar } from './types.ts';
 import { warningOf } from './warning.ts';
 
@@ -17,7 +18,7 @@ interface Known extends Pick<Items, 'items' | 'choices'> {
   /** Of active consents. */
   cards: CardState[];
   /** The rows that belong to no series. */
-  dayToDay: Movement[];
+  dayToDay: LedgerRow[];
 }
 
 const linesOf = (items: Item[], standing: Item['standing']): ProjectionLine[] =>
@@ -51,15 +52,13 @@ export function project(
   const coming = comingPoints(lines, balanceCents, today);
   const lowest = minBy(coming, (point) => point.cents) ?? { day: today, cents };
   const flows = accountFlowsOf(items, ledger, today);
-  const likely = likelyOf({
-    today,
-    headlineCents: cents,
-    accounts,
-    cards,
-    cashRows,
-    dayToDay,
-    items: thisMonth,
-  });
+  const variableAmounts = thisMonth
+    .filter(({ standing }) => standing === 'variable')
+    .map(({ latestAmounts }) => latestAmounts);
+  const likely = likelyOf(
+    cents,
+    pastMonthsOf({ today, accounts, cards, cashRows, dayToDay, variableAmounts }),
+  );
 
   return {
     cents,

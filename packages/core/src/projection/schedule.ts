@@ -21,6 +21,8 @@ export type Schedule = (month: Month) => Day;
 
 export interface Fit {
   schedule: Schedule;
+  /** It and the others that explain the days as well: "the 7th" and "the fifth business day" often agree for months. */
+  equallyGood: Schedule[];
   /** The month that the last day stands for: rent due on 1 July and paid on 30 June is July's. */
   lastMonth: Month;
   /** How many days each one is off the schedule. */
@@ -98,6 +100,11 @@ export function scheduleFitter(isHoliday: IsHoliday): FitSchedule {
     });
     const best = minBy(fits, ({ cost }) => cost);
     if (!best) throw new Error('A schedule needs at least one day');
-    return best;
+    return {
+      ...best,
+      equallyGood: fits
+        .filter((fit) => fit.cost === best.cost && fit.lastMonth === best.lastMonth)
+        .map((fit) => fit.schedule),
+    };
   };
 }

@@ -10,6 +10,7 @@ export interface Pattern {
   /** The month that `latest` stands for. */
   lastMonth: Month;
   schedule: Schedule;
+  equallyGood: Schedule[];
   /** Its amounts are too far apart for it to be expected. */
   variable: boolean;
   /** It shares its text with many other rows, so only a close amount can be one of its own. */

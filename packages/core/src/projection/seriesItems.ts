@@ -87,6 +87,7 @@ function itemsOf(series: ChosenSeries, cards: CardState[], calendar: Calendar): 
         chosen: series.choices.map(({ kind }) => kind).filter((kind) => kind !== 'paid'),
         standing,
         movesTo,
+        latestAmounts: series.history.slice(-3).map((each) => each.row.amountCents),
       },
     ];
   });

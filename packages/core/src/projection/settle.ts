@@ -1,6 +1,8 @@
 import { addMonths, dayIndex, firstDayOf, monthsBetween, type Month } from '../calendar/index.ts';
-import { ascending, groupBy } from '../collections/index.ts';
+import { ascending, groupBy, minBy } from '../collections/index.ts';
+import { sumCents } from '../money/index.ts';
 import type { Movement } from './movements.ts';
+import type { Schedule } from './schedule.ts';
 import type { Occurrence, Pattern, Series } from './series.ts';
 import { isHalfToTwice, isWithinPercent } from './statistics.ts';
 import { AMOUNT_TOLERANCE_PERCENT } from './triples.ts';
@@ -98,26 +100,14 @@ export interface Settled {
   rest: Movement[];
 }
 
-/** Settles the oldest occurrences first, so that a very late payment is not taken for next month's. */
-export function settle(patterns: Pattern[], movements: Movement[], thisMonth: Month): Settled {
-  const taken = new Set(patterns.flatMap(({ members }) => members));
-  const alive = patterns.filter(
-    ({ lastMonth, instalment }) => !instalment || monthsBetween(lastMonth, thisMonth) <= 1,
-  );
-  const tracks = tracksOf(
-    alive,
-    movements.filter((movement) => !taken.has(movement)),
-  );
+function chooseSchedule({ pattern, matched }: Track): Pattern {
+  const missesOf = (schedule: Schedule) =>
+    sumCents(matched, ([month, movement]) => Math.abs(movement.dayIndex - dayIndex(schedule(month))));
+  return { ...pattern, schedule: minBy(pattern.equallyGood, missesOf) ?? pattern.schedule };
+}
 
-  const months = [-1, 0, 1].map((offset) => addMonths(thisMonth, offset));
-  for (const month of months) {
-    matchMonth(
-      tracks.filter(({ pattern }) => isExpectedIn(pattern, month)),
-      month,
-      Infinity,
-      taken,
-    );
-  }
+/** Finds each pattern's older rows, and lets them decide between the schedules that its latest rows allow. */
+function traceBack(tracks: Track[], thisMonth: Month, taken: Set<Movement>): Track[] {
   for (let back = 3; back <= HISTORY_MONTHS; back++) {
     const month = addMonths(thisMonth, -back);
     const older = tracks.filter(
@@ -125,8 +115,22 @@ export function settle(patterns: Pattern[], movements: Movement[], thisMonth: Mo
     );
     matchMonth(older, month, EARLY_DAYS, taken);
   }
-  return {
-    series: tracks.map((track) => seriesOf(track, months, thisMonth)),
-    rest: movements.filter((movement) => !taken.has(movement)),
-  };
+  return tracks.map((track) => ({ ...track, pattern: chooseSchedule(track) }));
+}
+
+/** Settles the oldest occurrences first, so that a very late payment is not taken for next month's. */
+export function settle(patterns: Pattern[], movements: Movement[], thisMonth: Month): Settled {
+  const taken = new Set(patterns.flatMap(({ members }) => members));
+  const free = () => movements.filter((movement) => !taken.has(movement));
+  const alive = patterns.filter(
+    ({ lastMonth, instalment }) => !instalment || monthsBetween(lastMonth, thisMonth) <= 1,
+  );
+  const tracks = traceBack(tracksOf(alive, free()), thisMonth, taken);
+
+  const months = [-1, 0, 1].map((offset) => addMonths(thisMonth, offset));
+  for (const month of months) {
+    const expecting = tracks.filter(({ pattern }) => isExpectedIn(pattern, month));
+    matchMonth(expecting, month, Infinity, taken);
+  }
+  return { series: tracks.map((track) => seriesOf(track, months, thisMonth)), rest: free() };
 }
