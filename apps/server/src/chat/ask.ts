@@ -50,10 +50,8 @@ async function respond(services: Services, userId: string, question: string, req
 export async function ask(
   services: Services,
   userId: string,
-  { text, requestId }: ChatQuestion,
+  { text: question, requestId }: ChatQuestion,
 ): Promise<ChatAnswer> {
-  // PostgreSQL stores neither a NUL nor, in JSON, half of a surrogate pair.
-  const question = text.replace(/[\0\p{Surrogate}]/gu, ' ');
   const response = await respond(services, userId, question, requestId);
   if ('questionId' in response) return response;
 

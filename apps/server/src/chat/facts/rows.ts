@@ -1,7 +1,7 @@
 import type { Period } from '@pfa/core/calendar';
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import type { Cents } from '@pfa/core/money';
-import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { transactions } from '../../db/schema/ledger.ts';
 import { measureOf, paysUnlinkedBill, selectionWhere } from '../../ledger/spending.ts';
 import type { Facts } from './index.ts';
@@ -82,6 +82,14 @@ export const hasRows = (facts: Facts, selection: Selection) =>
 
 export const paysUnlinkedCard = (facts: Facts, period: Period) =>
   exists(facts, and(selectionWhere(facts.scope, { measure: 'spending', ...period }), paysUnlinkedBill));
+
+export function scheduledRows({ scope: { tx, userId } }: Facts) {
+  const { id, accountId, postedAt, amountCents, status } = transactions;
+  return tx
+    .select({ id, accountId, postedAt, amountCents })
+    .from(transactions)
+    .where(and(eq(transactions.userId, userId), eq(status, 'scheduled')));
+}
 
 /** The items that have a row about the subject. */
 export async function keepAbout<Item>(

@@ -9,7 +9,7 @@ import { NoData } from '../tools/tool.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { accountName, inAccounts, isBrand, merchantName, subjectNames } from '../wording/names.ts';
 import { dayWords, during, monthSoFar } from '../wording/periods.ts';
-import { sentences } from '../wording/say.ts';
+import { say, sentences, type Said } from '../wording/say.ts';
 import { periodCaveats } from './caveats.ts';
 import { chosenAccounts, type Facts } from './index.ts';
 import { hasRows, paysUnlinkedCard } from './rows.ts';
@@ -104,6 +104,9 @@ export const sumFigure = ({ label, period, selection }: Slice, cents: Cents): Fi
   period,
   selection,
 });
+
+export const nothingIn = (slice: Slice): Said =>
+  say`Não há nenhum ${MEASURE_WORDS[slice.measure].noun} ${describe(slice)}: ${sumFigure(slice, 0)}.`;
 
 /** A word that is on no row, ever, was probably not understood. Only a brand that we know can be a true zero. */
 async function absentMerchants(facts: Facts, { selection }: Slice, isEmpty: boolean): Promise<string[]> {

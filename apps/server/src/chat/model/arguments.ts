@@ -6,6 +6,7 @@ import type { Cents } from '@pfa/core/money';
 import { foldText } from '@pfa/core/text';
 import type { QuestionContext } from '../calls.ts';
 import { readAmounts, readMentions, readPeriod } from '../interpreter/index.ts';
+import { unionOf } from '../interpreter/slots/subjects.ts';
 import { subjectNames } from '../wording/names.ts';
 import { BadCall } from './forms.ts';
 import { accountCode } from './prompt.ts';
@@ -26,16 +27,6 @@ const spaced = (text: string) => ` ${foldText(text.replace(/[^\p{L}\p{M}\p{N}]+/
 const wasTyped = (words: string, asked: Asked) =>
   ownWords(asked).some((text) => spaced(text).includes(spaced(words)));
 
-export function mergeSubjects(subjects: (Subject | undefined)[]): Subject | undefined {
-  const merged = {
-    categories: [...new Set(subjects.flatMap((subject) => subject?.categories ?? []))],
-    kinds: [...new Set(subjects.flatMap((subject) => subject?.kinds ?? []))],
-    merchants: [...new Set(subjects.flatMap((subject) => subject?.merchants ?? []))],
-  };
-  const filled = Object.entries(merged).filter(([, list]) => list.length > 0);
-  return filled.length > 0 ? Object.fromEntries(filled) : undefined;
-}
-
 /** A category or kind may be the model's own reading. A merchant must be one that the user typed. */
 export function subjectNamed(name: string, asked: Asked): Subject {
   const category = CATEGORY_IDS.find((id) => foldText(categoryName(id)) === foldText(name));
@@ -55,7 +46,7 @@ export function subjectNamed(name: string, asked: Asked): Subject {
 }
 
 export const subjectOf = (names: string[] = [], asked: Asked): Subject | undefined =>
-  mergeSubjects(names.map((name) => subjectNamed(name, asked)));
+  unionOf(names.map((name) => subjectNamed(name, asked)));
 
 export function accountIdsOf(codes: string[] | undefined, { context }: Asked): string[] | undefined {
   return codes?.map((code) => {

@@ -4,7 +4,7 @@ import type { Filter, ToolCall } from '../calls.ts';
 import { readMentions } from '../interpreter/index.ts';
 import { subjectNames } from '../wording/names.ts';
 import { monthSoFar } from '../wording/periods.ts';
-import { mergeSubjects, type Asked } from './arguments.ts';
+import type { Asked } from './arguments.ts';
 import { BadCall } from './forms.ts';
 
 // A well-formed call can still answer another question. These checks hold it to what the user said.
@@ -44,18 +44,19 @@ function checkSubjects(filters: Filter[], { question, context }: Asked): void {
     ['include', 'about'],
     ['exclude', 'except'],
   ] as const) {
-    const used = subjectNames(mergeSubjects(filters.map((filter) => filter[side]))).map(foldText);
+    const used = filters.flatMap((filter) => subjectNames(filter[side])).map(foldText);
     if (subjectNames(mentions[side]).some((name) => !used.includes(foldText(name)))) {
       throw new BadCall(`"${field}" lacks something that the message names. Copy its words.`);
     }
   }
-  const narrowed = filters.some(({ include, exclude, period }) => include ?? exclude ?? period?.from);
   const hasSubject = filters.some(({ include, exclude }) => include ?? exclude);
   const words = foldText(sentence).split(/[^a-z\d]+/);
   const unplaced = mentions.unknownWords.find((word) =>
     /^(com|c|em|n[oa]s?|d[eoa]s?|pr[oa]|para|sem|fora)$/.test(words[words.indexOf(foldText(word)) - 1] ?? ''),
   );
-  const placedAsPeriod = narrowed && mentions.periods.length === 0;
+  const { from: monthStart } = monthSoFar(context.today);
+  const placedAsPeriod =
+    mentions.periods.length === 0 && filters.some(({ period }) => period && period.from !== monthStart);
   if (unplaced && !hasSubject && !placedAsPeriod) throw new BadCall(`"${unplaced}" was left out of "about".`);
 }
 

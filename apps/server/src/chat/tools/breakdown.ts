@@ -6,7 +6,15 @@ import { percentOf, sumCents } from '@pfa/core/money';
 import { capitalise } from '@pfa/core/text';
 import type { Facts } from '../facts/index.ts';
 import { groupsOf, type Group, type Grouping } from '../facts/rows.ts';
-import { caveatsOf, describe, heldPeriod, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
+import {
+  caveatsOf,
+  describe,
+  heldPeriod,
+  nothingIn,
+  sliceOf,
+  sumFigure,
+  type Slice,
+} from '../facts/slice.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { accountName, merchantName } from '../wording/names.ts';
 import { dayWords, monthWords, oneDay } from '../wording/periods.ts';
@@ -92,8 +100,7 @@ export const breakdown: Tool<'breakdown'> = async (call, facts) => {
   const ranked = (least ? groups.toReversed() : groups).map((group) => groupFigure(group, by, slice, facts));
   // A month that is only partly there would always look like the cheapest.
   const leader = (least && ranked.find(({ label }) => !label.endsWith('(parcial)'))) || ranked[0];
-  if (!leader)
-    return { said: say`${sumFigure(slice, 0)}: não há nenhum ${noun} ${describe(slice)}.`, caveats };
+  if (!leader) return { said: nothingIn(slice), caveats };
 
   const whole = sumFigure(
     slice,

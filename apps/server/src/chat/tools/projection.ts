@@ -42,7 +42,7 @@ function withDayToDay({ likely, monthEnd }: Projection): Said {
 }
 
 function monthEndOutlook(projection: Projection, today: Day): Said {
-  const { cents, monthEnd, lowest } = projection;
+  const { cents, monthEnd, lowest, warning } = projection;
   const headline = { label: 'Saldo estimado no fim do mês', cents, period: oneDay(monthEnd) };
   const dip = { label: 'Saldo mais baixo previsto', cents: lowest.cents, period: oneDay(lowest.day) };
   return paragraphs(
@@ -53,6 +53,8 @@ function monthEndOutlook(projection: Projection, today: Day): Said {
     sentences(
       withDayToDay(projection),
       lowest.cents < cents && say`O ponto mais baixo deve ser ${onDay(lowest.day, today)}: ${dip}.`,
+      warning?.kind === 'account-below-zero' &&
+        `Atenção: uma das suas contas deve estar negativa ${onDay(warning.day, today)}.`,
     ),
   );
 }

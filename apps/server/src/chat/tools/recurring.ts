@@ -1,61 +1,23 @@
-import { addDays, formatDay, monthName } from '@pfa/core/calendar';
+import { addDays, formatDay } from '@pfa/core/calendar';
 import type { Figure } from '@pfa/core/contracts/chat';
 import type { Subject } from '@pfa/core/contracts/selection';
 import { sumCents } from '@pfa/core/money';
 import type { RecurringItem } from '@pfa/core/projection';
-import { countOf, joinList } from '@pfa/core/text';
+import { countOf } from '@pfa/core/text';
 import { presentCaveats } from '../facts/caveats.ts';
 import type { Facts } from '../facts/index.ts';
 import { keepAbout } from '../facts/rows.ts';
 import { sharingAccounts } from '../facts/slice.ts';
-import { merchantName, subjectNames } from '../wording/names.ts';
+import { merchantName, withSubject } from '../wording/names.ts';
 import { oneDay } from '../wording/periods.ts';
 import { lines, say, shortList } from '../wording/say.ts';
 import { breakdown } from './breakdown.ts';
-import { knownProjection, projectionCaveats } from './projection.ts';
+
 import type { Answer, Tool } from './tool.ts';
+import { upcoming } from './upcoming.ts';
 
 export const isSubscription = ({ kind, categoryId }: RecurringItem) =>
   kind === 'outflow' && categoryId === 'assinaturas';
-
-const withSubject = (include: Subject | undefined) =>
-  include ? ` com ${joinList(subjectNames(include))}` : '';
-
-async function stillThisMonth(
-  incoming: boolean,
-  include: Subject | undefined,
-  facts: Facts,
-): Promise<Answer> {
-  const { today } = facts;
-  const projection = await knownProjection(facts);
-  const candidates = [...projection.lines, ...(incoming ? projection.missedIncome : [])].filter(
-    ({ cents }) => cents > 0 === incoming,
-  );
-  const matching = await keepAbout(facts, include, candidates, ({ selection }) => selection?.rowIds);
-  const expected = matching.filter((line) => !projection.missedIncome.includes(line));
-  const period = { from: today, to: projection.monthEnd };
-  const sum = {
-    label: incoming ? 'A receber' : 'A pagar',
-    cents: sumCents(expected, ({ cents }) => Math.abs(cents)),
-    period,
-  };
-  const what = `${incoming ? 'receber' : 'pagar'}${withSubject(include)} até o fim de ${monthName(today)}`;
-  const items = matching.map((line) => {
-    const figure = { label: line.label, cents: Math.abs(line.cents), period: oneDay(line.day) };
-    const state = !expected.includes(line)
-      ? ' (não caiu, e já não conto com ele)'
-      : line.late && ' (em atraso)';
-    return say`${line.label}, ${formatDay(line.day, today)}: ${figure}${state}`;
-  });
-  return {
-    said: lines(
-      expected.length > 0 ? say`Há ${sum} para ${what}:` : `Não vejo mais nada para ${what}.`,
-      shortList(items),
-    ),
-    caveats: projectionCaveats(projection, facts),
-    followUps: ['Quanto vou ter no fim do mês?'],
-  };
-}
 
 async function everyMonth(
   subscriptions: boolean,
@@ -109,5 +71,5 @@ async function everyMonth(
 
 export const recurring: Tool<'recurring'> = ({ show, include }, facts) =>
   show === 'upcoming' || show === 'income'
-    ? stillThisMonth(show === 'income', include, facts)
+    ? upcoming(show === 'income', include, facts)
     : everyMonth(show === 'subscriptions', include, facts);

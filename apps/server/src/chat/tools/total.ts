@@ -2,7 +2,7 @@ import { countOf } from '@pfa/core/text';
 import type { CallOf } from '../calls.ts';
 import type { Facts } from '../facts/index.ts';
 import { totalOf } from '../facts/rows.ts';
-import { caveatsOf, describe, sliceOf, sumFigure } from '../facts/slice.ts';
+import { caveatsOf, describe, nothingIn, sliceOf, sumFigure } from '../facts/slice.ts';
 import { followUpsOn } from '../wording/followUps.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { capitalised, say, sentences } from '../wording/say.ts';
@@ -35,12 +35,12 @@ export const total: Tool<'total'> = async (call, facts) => {
   if (call.measure === 'net') return netResult(call, facts);
   const slice = sliceOf(facts, call.measure, call);
   const { cents, count } = await totalOf(facts, slice.selection);
-  const { verb, noun } = MEASURE_WORDS[call.measure];
+  const { verb } = MEASURE_WORDS[call.measure];
   const figure = sumFigure(slice, cents);
   return {
     said:
       count === 0
-        ? say`${figure}: não há nenhum ${noun} ${describe(slice)}.`
+        ? nothingIn(slice)
         : capitalised(
             say`${verb} ${figure} ${describe(slice)}, em ${countOf(count, 'transação', 'transações')}.`,
           ),

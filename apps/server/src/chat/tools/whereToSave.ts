@@ -5,7 +5,7 @@ import { divideRounded, sumCents } from '@pfa/core/money';
 import { countOf } from '@pfa/core/text';
 import type { Facts } from '../facts/index.ts';
 import { groupsOf, totalOf } from '../facts/rows.ts';
-import { caveatsOf, describe, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
+import { caveatsOf, describe, nothingIn, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
 import { oneDay } from '../wording/periods.ts';
 import { bullets, lines, say, type Said } from '../wording/say.ts';
 import { fullMonths } from './average.ts';
@@ -70,8 +70,7 @@ async function saveOn(recent: Slice, facts: Facts): Promise<Said> {
     recent,
     sumCents(merchants, ({ cents }) => cents),
   );
-  if (merchants.length === 0)
-    return say`${spent}: não há nenhum gasto ${describe(recent)}, então não há o que cortar aí.`;
+  if (merchants.length === 0) return nothingIn(recent);
   const saving = {
     label: `Economia com ${TRIM_PERCENT}% a menos`,
     cents: divideRounded(spent.cents * TRIM_PERCENT, 100),

@@ -1,22 +1,17 @@
 import { categoryName } from '@pfa/core/categories';
 import type { Subject } from '@pfa/core/contracts/selection';
 import { BRANDS, MERCHANT_KINDS } from '@pfa/core/merchants';
-import { capitalise, foldText, joinList } from '@pfa/core/text';
+import { titleCase } from '@pfa/core/projection';
+import { foldText, joinList } from '@pfa/core/text';
 import type { AccountChoice } from '../calls.ts';
 
 const LONGEST_NAME = 40;
-const SMALL_WORDS = new Set(['de', 'da', 'do', 'das', 'dos', 'e']);
-const ACRONYMS = new Set(['pix', 'ted', 'doc', 'iof', 'iptu', 'ipva']);
+const GENERIC_WORD = /^(banco|d[aeo]s?|e)$/;
 const BRAND_NAMES = new Map(BRANDS.map(({ name }) => [foldText(name), name]));
-
-function titleWord(word: string, index: number): string {
-  if (ACRONYMS.has(word)) return word.toUpperCase();
-  return index > 0 && SMALL_WORDS.has(word) ? word : capitalise(word);
-}
 
 /** "BAR DO ZECA" gives "Bar do Zeca", and "IFOOD" gives "iFood". */
 export function merchantName(text: string): string {
-  const name = BRAND_NAMES.get(foldText(text)) ?? text.toLowerCase().split(/\s+/).map(titleWord).join(' ');
+  const name = BRAND_NAMES.get(foldText(text)) ?? titleCase(text);
   const letters = [...name];
   return letters.length > LONGEST_NAME ? `${letters.slice(0, LONGEST_NAME).join('')}…` : name;
 }
@@ -29,6 +24,9 @@ export function subjectNames({ categories = [], kinds = [], merchants = [] }: Su
   ];
 }
 
+export const withSubject = (include: Subject | undefined): string =>
+  include ? ` com ${joinList(subjectNames(include))}` : '';
+
 export const isCard = ({ type }: AccountChoice): boolean => type === 'credit';
 
 /** The account's name, with its bank's unless it already says it: "Aurora Gold", "Poupança (Banco Ipê)". */
@@ -36,14 +34,15 @@ export function accountName({ name, institutionName }: AccountChoice): string {
   const words = foldText(name).split(' ');
   const namesBank = foldText(institutionName)
     .split(' ')
-    .some((word) => word !== 'banco' && !SMALL_WORDS.has(word) && words.includes(word));
+    .some((word) => !GENERIC_WORD.test(word) && words.includes(word));
   return namesBank ? name : `${name} (${institutionName})`;
 }
 
 /** "cartão Aurora Gold" or "conta Corrente (Banco Ipê)", which take "o" and "a". */
-export function accountWords(account: AccountChoice): string {
+function accountWords(account: AccountChoice): string {
   const name = accountName(account);
-  if (/^(conta|cartao|poupanca|carteira)\b/.test(foldText(name))) return name;
+  if (/^(conta|cartao|poupanca|carteira)\b/.test(foldText(name)))
+    return name.charAt(0).toLowerCase() + name.slice(1);
   return `${isCard(account) ? 'cartão' : 'conta'} ${name}`;
 }
 

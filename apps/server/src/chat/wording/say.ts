@@ -13,7 +13,7 @@ type Part = Said | Figure | string | number | false | null | undefined;
 const WRITTEN_AMOUNT = /R\$[\s\-−–]*[\d.,]*|\d[\d.,]*(\s+mil)?\s+reais/gi;
 
 /** A bank's or a user's text can hold something that looks like one of our amounts. */
-const withoutAmounts = (text: string) => text.replace(WRITTEN_AMOUNT, '…');
+const withoutAmounts = (text: string) => text.replace(/ \(R\$ [\d.,]+\)/g, '').replace(WRITTEN_AMOUNT, '…');
 
 function toSaid(part: Part): Said {
   if (typeof part === 'string' || typeof part === 'number') {
