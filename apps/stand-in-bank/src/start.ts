@@ -3,7 +3,7 @@ import { createServer as createSecureServer } from 'node:https';
 import { isIPv6 } from 'node:net';
 import { Quota } from './api/quota.ts';
 import { forgetRecords } from './auth/adapter.ts';
-import { decide } from './auth/decide.ts';
+import { browserTrusting } from './auth/decide.ts';
 import { Behaviours } from './behaviours.ts';
 import { Consents } from './consents.ts';
 import type { Bank } from './context.ts';
@@ -29,15 +29,15 @@ function browserHost({ host = LOOPBACK, redirectUris: [redirectUri] }: StandInOp
 
 async function openServers(store: Store, options: StandInOptions) {
   const { keys, ports } = store.state;
-  const tls = { ca: keys.caPem, cert: keys.server.certPem, key: keys.server.keyPem, requestCert: true };
-  const secure = createSecureServer({ ...tls, keepAliveTimeout });
-  const pages = createPlainServer({ keepAliveTimeout });
+  const tls = { cert: keys.server.certPem, key: keys.server.keyPem, keepAliveTimeout };
+  const secure = createSecureServer({ ...tls, ca: keys.caPem, requestCert: true });
+  const pages = options.secureConsentPage ? createSecureServer(tls) : createPlainServer({ keepAliveTimeout });
   ports.pages = await listen(pages, options.host ?? LOOPBACK, ports.pages);
   ports.secure = await listen(secure, LOOPBACK, ports.secure);
   store.save();
   const origins = {
     secure: `https://${LOOPBACK}:${ports.secure}`,
-    pages: `http://${browserHost(options)}:${ports.pages}`,
+    pages: `${options.secureConsentPage ? 'https' : 'http'}://${browserHost(options)}:${ports.pages}`,
   };
   return { secure, pages, origins };
 }
@@ -71,7 +71,7 @@ export async function startStandInBank(options: StandInOptions): Promise<StandIn
     ...controlsOf(bank, quota),
     credentials: issueCredentials(bank),
     otherReceiver: store.state.keys.otherReceiver,
-    decide,
+    decide: browserTrusting(store.state.keys.caPem),
     tripwireHits,
     takeTripwireHits: () => tripwireHits.splice(0),
     observe(observer) {

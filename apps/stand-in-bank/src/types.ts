@@ -93,6 +93,8 @@ export interface StandInOptions {
   now: () => Date;
   /** Where the consent page listens. The mTLS side stays on loopback. */
   host?: string;
+  /** Serves the consent page over https too, as production demands. Browsers don't trust its certificate. */
+  secureConsentPage?: boolean;
   /** The receiver's redirect URIs, as its software statement lists them. */
   redirectUris: string[];
   /** Serve the fictitious demonstration institutions, to any CPF. */
