@@ -1,5 +1,4 @@
+import { runProgram } from '../apps/server/src/commands/program.ts';
 import { buildWebIfOutdated } from './webBuild.ts';
 
-buildWebIfOutdated();
-process.argv.splice(2, 0, 'demo');
-await import('../apps/server/src/cli.ts');
+await runProgram(['demo', ...process.argv.slice(2)], buildWebIfOutdated);

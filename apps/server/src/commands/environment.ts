@@ -36,12 +36,15 @@ export const commonEnvironment = z.object({
 });
 
 export const productionEnvironment = commonEnvironment.extend({
-  PUBLIC_URL: httpsUrl.transform((url) => new URL(url).origin),
+  PUBLIC_URL: httpsUrl
+    .transform((text) => new URL(text))
+    .refine(({ pathname }) => pathname === '/', 'must have no path')
+    .transform(({ origin }) => origin),
   ENCRYPTION_KEY: required
     .transform((text) => Buffer.from(text, 'base64'))
     .refine((key) => key.length === 32, 'must be 32 bytes in base64 (openssl rand -base64 32)'),
   SMTP_URL: urlOf(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
-  MAIL_FROM: required,
+  MAIL_FROM: required.includes('@', 'must hold an e-mail address'),
   TRUSTED_PROXIES: list.pipe(
     z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')),
   ),

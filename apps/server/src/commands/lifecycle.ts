@@ -19,11 +19,28 @@ export async function announce({ settings, unscoped, now }: Services): Promise<v
   console.log(`Personal Finance AI: ${settings.publicUrl}${code ? `\nConvite: ${code}` : ''}`);
 }
 
-export function stopOnSignal(stop: () => Promise<void>): void {
+/** Runs until a signal asks for a graceful stop. */
+export function superviseProcess(stop: () => Promise<void>, log: Logger): void {
+  // The job queue does not await the completion of a job, which fails while the database is away.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'background work failed'));
+  // Node would print the error's message, which can quote a user's data.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+
+  async function stopAndExit() {
+    log.info('stopping');
+    await stop();
+    process.exit(0);
+  }
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      stopping ??= stop().then(() => process.exit(0));
+      stopping ??= stopAndExit().catch((err: unknown) => {
+        log.error({ err }, 'stop failed');
+        process.exit(1);
+      });
     });
   }
 }

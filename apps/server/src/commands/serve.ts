@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import type { z } from 'zod';
 import { lockDataDir } from '../db/embedded.ts';
 import { createLogger } from '../log.ts';
 import { smtpMailer } from '../mail/mailer.ts';
@@ -5,8 +8,10 @@ import { availablePort, type Address } from '../ports.ts';
 import { startServer } from '../server.ts';
 import { returnUrlAt, type Settings } from '../settings.ts';
 import { StartupError } from '../startupError.ts';
+import { version } from '../version.ts';
+import { checkEncryptionKey } from './encryptionKey.ts';
 import { modelSettingsOf, productionEnvironment, readEnvironment } from './environment.ts';
-import { announce, openEngine, stopOnSignal } from './lifecycle.ts';
+import { announce, openEngine, superviseProcess } from './lifecycle.ts';
 
 export interface ServeOptions extends Address {
   dataDir: string;
@@ -14,10 +19,8 @@ export interface ServeOptions extends Address {
   role: 'all' | 'api' | 'worker';
 }
 
-export async function runServe({ host, port, dataDir, webDir, role }: ServeOptions): Promise<void> {
-  const env = readEnvironment(productionEnvironment);
-  if (role !== 'all' && !env.DATABASE_URL) throw new StartupError(`--role ${role} needs DATABASE_URL.`);
-  const settings: Settings = {
+function settingsOf(env: z.output<typeof productionEnvironment>, webDir: string): Settings {
+  return {
     publicUrl: env.PUBLIC_URL,
     encryptionKey: env.ENCRYPTION_KEY,
     openFinance: {
@@ -39,14 +42,26 @@ export async function runServe({ host, port, dataDir, webDir, role }: ServeOptio
     passkeyOrigins: env.PASSKEY_ORIGINS,
     rateLimits: true,
   };
-  const api = role === 'worker' ? undefined : { host, port: await availablePort({ host, port }) };
-  const worker = role === 'api' ? undefined : { sweeps: true };
+}
+
+export async function runServe({ host, port, dataDir, webDir, role }: ServeOptions): Promise<void> {
+  const env = readEnvironment(productionEnvironment);
+  const settings = settingsOf(env, webDir);
+  if (role !== 'all' && !env.DATABASE_URL) throw new StartupError(`--role ${role} needs DATABASE_URL.`);
+  if (role !== 'worker' && !existsSync(join(webDir, 'index.html')))
+    throw new StartupError(`There is no web build in ${webDir}. Run "npm run build" or give --web-dir.`);
+  const address = { host, port };
+  await availablePort(address);
   if (!env.DATABASE_URL) lockDataDir(dataDir);
 
   const log = createLogger(env.LOG_LEVEL ?? 'info');
   const engine = await openEngine(env.DATABASE_URL, dataDir, log);
+  await checkEncryptionKey(engine, settings.encryptionKey, 'ENCRYPTION_KEY');
   const mailer = smtpMailer(env.SMTP_URL, env.MAIL_FROM);
-  const server = await startServer({ settings, engine, mailer, log, now: () => new Date() }, { api, worker });
-  stopOnSignal(server.stop);
-  if (api) await announce(server.services);
+  const worker = { sweeps: true };
+  const roles = { all: { api: address, worker }, api: { api: address }, worker: { health: address, worker } };
+  const server = await startServer({ settings, engine, mailer, log, now: () => new Date() }, roles[role]);
+  superviseProcess(server.stop, log);
+  if (role !== 'worker') await announce(server.services);
+  log.info({ role, version }, 'started');
 }

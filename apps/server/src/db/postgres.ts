@@ -1,43 +1,82 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from '../log.ts';
 import { migrationsFolder } from '../paths.ts';
+import { StartupError } from '../startupError.ts';
 import type { Engine } from './engine.ts';
+import { inTurn, localLocks } from './locks.ts';
 
-export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
-  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 10_000 });
+export const POOL_SIZE = 20;
+
+function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ ...config, keepAlive: true, application_name: 'personal-finance-ai' });
   // Without these listeners a database restart would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  return pool;
+}
 
-  /** Ending the connection releases its advisory locks, as does a crash. */
-  async function onOwnConnection<T>(work: (client: pg.PoolClient) => Promise<T>): Promise<T> {
+/** Drizzle's own transactions keep their connection for good when BEGIN fails, so restarts would drain the pool. */
+function databaseOn(pool: pg.Pool): NodePgDatabase {
+  const handleOn = (client: pg.Pool | pg.PoolClient) => drizzle(client, { casing: 'snake_case' });
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const db = handleOn(pool);
+  db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return work(client).finally(() => client.release(true));
-  }
+    const handle = handles.get(client) ?? handleOn(client);
+    handles.set(client, handle);
+    return handle.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
 
-  await onOwnConnection(async (client) => {
-    await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
-    await migrate(drizzle(client), { migrationsFolder });
-  });
+/**
+ * One session, outside the pool, holds all of a process's locks: work under a lock can always get a connection,
+ * and a crash frees them. A session may take its own lock again, so they are also held locally.
+ */
+function advisoryLocks(session: pg.Pool): Engine['tryExclusive'] {
+  const tryLocally = localLocks();
+  async function ask(lockFunction: string, key: string) {
+    const statement = `select ${lockFunction}(hashtextextended($1, 0)) as done`;
+    return (await session.query<{ done: boolean }>(statement, [key])).rows[0]?.done === true;
+  }
+  return async (key, work) => {
+    let isOurs = false;
+    await tryLocally(key, async () => {
+      isOurs = await ask('pg_try_advisory_lock', key);
+      if (isOurs) await work().finally(() => ask('pg_advisory_unlock', key));
+    });
+    return isOurs;
+  };
+}
+
+/** No user's data is in these steps, so the database's own message is safe to show. */
+const refusal = (what: string) => (error: NodeJS.ErrnoException) => {
+  const { message, code } = error.cause instanceof pg.DatabaseError ? error.cause : error;
+  throw new StartupError(`${what}: ${message || code}.`);
+};
+
+export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
+  const pool = openPool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 }, log);
+  const lockSession = openPool({ connectionString, max: 1, idleTimeoutMillis: 0 }, log);
+  const db = databaseOn(pool);
+  const tryExclusive = advisoryLocks(lockSession);
+
+  await pool.query('select 1').catch(refusal('Cannot use the database at DATABASE_URL'));
+  await inTurn({ tryExclusive }, 'migrations', () => migrate(db, { migrationsFolder })).catch(
+    refusal('Cannot create or update the tables at DATABASE_URL'),
+  );
 
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db,
     snapshot: { isolationLevel: 'repeatable read' },
     jobConnection: { executeSql: (text, values) => pool.query(text, values) },
-    tryExclusive: (key, work) =>
-      onOwnConnection(async (client) => {
-        const { rows } = await client.query<{ held: boolean }>(
-          'select pg_try_advisory_lock(hashtextextended($1, 0)) as held',
-          [key],
-        );
-        if (!rows[0]?.held) return false;
-        await work();
-        await client.query('select pg_advisory_unlock_all()');
-        return true;
-      }),
+    tryExclusive,
     maintain: async () => {},
-    close: () => pool.end(),
+    async close() {
+      await pool.end();
+      await lockSession.end();
+    },
   };
 }

@@ -1,7 +1,11 @@
 import PgBoss from 'pg-boss';
 import type { Engine } from '../db/engine.ts';
+import { inTurn } from '../db/locks.ts';
 import type { Logger } from '../log.ts';
 import type { Services } from '../services.ts';
+
+/** Under the ten seconds that container runtimes allow. A job that is cut short is found again by a sweep. */
+const STOP_GRACE_MS = 8000;
 
 /** Payloads hold ids only, since finished jobs are kept for days. */
 export type JobPayload = Record<string, string>;
@@ -24,9 +28,11 @@ export interface JobQueue {
 }
 
 export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQueue> {
-  const boss = new PgBoss({ db: engine.jobConnection });
+  const boss = new PgBoss({ db: engine.jobConnection, cronMonitorIntervalSeconds: 10 });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
-  await boss.start();
+  // Creating a queue creates tables, and two at once deadlock.
+  const changeQueues = (change: () => Promise<unknown>) => inTurn(engine, 'job queues', change);
+  await changeQueues(() => boss.start());
 
   const declared = new Set<string>();
   const localWorkers = new Map<string, string[]>();
@@ -34,7 +40,9 @@ export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQue
 
   async function declare(name: string) {
     if (declared.has(name)) return;
-    await boss.createQueue(name, { name, policy: 'short', retryLimit: 0, expireInMinutes: 30 });
+    await changeQueues(() =>
+      boss.createQueue(name, { name, policy: 'short', retryLimit: 0, expireInMinutes: 30 }),
+    );
     declared.add(name);
   }
 
@@ -57,7 +65,7 @@ export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQue
         }
         wake(job.name);
       };
-      const polling = { pollingIntervalSeconds: job.cron ? 15 : 2 };
+      const polling = { pollingIntervalSeconds: job.cron ? 10 : 2 };
       const workers = Array.from({ length: job.concurrency ?? 1 }, () =>
         boss.work(job.name, polling, handle),
       );
@@ -68,6 +76,6 @@ export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQue
       await send(job, {});
       await boss.schedule(job.name, job.cron, {}, { singletonKey: job.name, tz: 'America/Sao_Paulo' });
     },
-    stop: () => boss.stop({ graceful: true, wait: true, timeout: 20_000 }),
+    stop: () => boss.stop({ graceful: true, wait: true, timeout: STOP_GRACE_MS }),
   };
 }

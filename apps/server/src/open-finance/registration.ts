@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { bankRegistrations } from '../db/schema/consents.ts';
 import { StartupError } from '../startupError.ts';
+import type { Vault } from '../vault.ts';
 import { allow } from './allowList.ts';
 import type { ReceiverContext } from './context.ts';
 import { fault } from './faults.ts';
@@ -33,6 +34,11 @@ const registered = z.object({
   registration_access_token: z.string().optional(),
 });
 
+const sealContext = (institutionId: string) => `registration:${institutionId}`;
+
+export const openRegistrationToken = (vault: Vault, { accessTokenSealed, institutionId }: Registration) =>
+  vault.open(accessTokenSealed, sealContext(institutionId));
+
 async function describeClient({ settings, gateway, log }: ReceiverContext) {
   const statement = await fetchSoftwareStatement(settings, gateway).catch((error: unknown) => {
     if (!(error instanceof StartupError)) throw error;
@@ -55,10 +61,9 @@ async function register(
   old?: Registration,
 ) {
   const { gateway, vault, engine, settings } = context;
-  const sealContext = `registration:${institutionId}`;
   const send = gateway.passage([...allow('POST', endpoint), ...allow('PUT', endpoint, '/{id}')]);
   const client = await describeClient(context);
-  const oldToken = old ? vault.open(old.accessTokenSealed, sealContext) : '';
+  const oldToken = old ? openRegistrationToken(vault, old) : '';
   const call = old
     ? withBearer(
         jsonCall('PUT', `${endpoint}/${old.clientId}`, { ...client, client_id: old.clientId }),
@@ -69,7 +74,7 @@ async function register(
   const row = {
     institutionId,
     clientId: reply.client_id,
-    accessTokenSealed: vault.seal(reply.registration_access_token ?? oldToken, sealContext),
+    accessTokenSealed: vault.seal(reply.registration_access_token ?? oldToken, sealContext(institutionId)),
     redirectUris: settings.redirectUris,
   };
   await engine.db

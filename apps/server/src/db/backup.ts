@@ -1,0 +1,114 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { compose, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { getTableName, is, sql, type SQL } from 'drizzle-orm';
+import { getTableConfig, PgTable } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { StartupError } from '../startupError.ts';
+import { version } from '../version.ts';
+import type { Db } from './engine.ts';
+import * as schema from './schema/index.ts';
+
+// A backup is gzipped lines: this header, then a table's name and a JSON array of its rows, many times over.
+const header = z.object({ version: z.string(), migration: z.string() });
+
+const BATCH_ROWS = 1000;
+
+/** Every table of the schema, each after those that it refers to. */
+function tablesByName(): Map<string, PgTable> {
+  const ordered = new Map<string, PgTable>();
+  function add(table: PgTable) {
+    const parents = getTableConfig(table).foreignKeys.map((key) => key.reference().foreignTable);
+    parents.filter((parent) => parent !== table).forEach(add);
+    ordered.set(getTableName(table), table);
+  }
+  for (const exported of Object.values(schema)) if (is(exported, PgTable)) add(exported);
+  return ordered;
+}
+
+async function texts(db: Db, query: SQL): Promise<string[]> {
+  const { rows } = (await db.execute(query)) as { rows: { text: string }[] };
+  return rows.map(({ text }) => text);
+}
+
+async function lastMigration(db: Db): Promise<string> {
+  const query = sql`select hash as text from drizzle.__drizzle_migrations order by id desc limit 1`;
+  return (await texts(db, query)).join();
+}
+
+/** Line readers also break at the two Unicode separators, which a bank's text may hold. */
+const oneLine = (json: string) => json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+
+async function* backupLines(tx: Db, count: (rows: number) => void): AsyncGenerator<string> {
+  yield `${JSON.stringify({ version, migration: await lastMigration(tx) })}\n`;
+  const nextBatch = () => texts(tx, sql.raw(`fetch ${BATCH_ROWS} from backup`));
+  for (const [name, table] of tablesByName()) {
+    await tx.execute(sql`declare backup cursor for select to_json(t.*)::text as text from ${table} t`);
+    for (let rows = await nextBatch(); rows.length > 0; rows = await nextBatch()) {
+      count(rows.length);
+      yield `${name} ${oneLine(`[${rows.join()}]`)}\n`;
+    }
+    await tx.execute(sql`close backup`);
+  }
+}
+
+/** Writes one moment of the database, whole or not at all, and returns the number of rows. */
+export async function writeBackup(db: Db, file: string): Promise<number> {
+  const unfinished = `${file}.part`;
+  let total = 0;
+  try {
+    await db.transaction(
+      (tx) =>
+        pipeline(
+          backupLines(tx, (rows) => (total += rows)),
+          createGzip(),
+          createWriteStream(unfinished, { mode: 0o600, flush: true }),
+        ),
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    await rename(unfinished, file);
+    return total;
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
+
+async function* linesOf(file: string): AsyncGenerator<string> {
+  const input: Readable = compose(createReadStream(file), createGunzip());
+  yield* createInterface({ input });
+}
+
+async function checkHeader(tx: Db, line: string): Promise<void> {
+  const made = header.parse(JSON.parse(line));
+  if (made.migration !== (await lastMigration(tx))) {
+    throw new StartupError(
+      `This backup has the tables of version ${made.version}. Restore it with that version, then upgrade.`,
+    );
+  }
+}
+
+/** Fills a database that has no user yet, in one transaction, and returns the number of rows. */
+export function restoreBackup(db: Db, file: string): Promise<number> {
+  const tables = tablesByName();
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`lock table ${schema.users}`);
+    if ((await tx.$count(schema.users)) > 0)
+      throw new StartupError('This database already has users. Restore into a new one.');
+    await tx.execute(sql`truncate ${sql.join([...tables.values()], sql`, `)}`);
+
+    const lines = linesOf(file);
+    await checkHeader(tx, (await lines.next()).value ?? '');
+    let total = 0;
+    for await (const line of lines) {
+      const space = line.indexOf(' ');
+      const table = sql.identifier(line.slice(0, space));
+      const rows = sql`json_populate_recordset(null::${table}, ${line.slice(space)}::text::json)`;
+      total += (await texts(tx, sql`insert into ${table} select * from ${rows} returning '' as text`)).length;
+    }
+    await tx.execute(sql`analyze ${sql.join([...tables.values()], sql`, `)}`);
+    return total;
+  });
+}

@@ -1,0 +1,26 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Engine } from './engine.ts';
+
+type TryExclusive = Engine['tryExclusive'];
+
+const POLL_MS = 50;
+
+/** Locks that only this process sees. */
+export function localLocks(): TryExclusive {
+  const held = new Set<string>();
+  return async (key, work) => {
+    if (held.has(key)) return false;
+    held.add(key);
+    await work().finally(() => held.delete(key));
+    return true;
+  };
+}
+
+/** Runs `work` as soon as no process is running work under that key. */
+export async function inTurn(
+  { tryExclusive }: Pick<Engine, 'tryExclusive'>,
+  key: string,
+  work: () => Promise<unknown>,
+): Promise<void> {
+  while (!(await tryExclusive(key, async () => void (await work())))) await sleep(POLL_MS);
+}
