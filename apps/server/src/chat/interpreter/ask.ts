@@ -26,8 +26,12 @@ export function clarify(reason: CallOf<'clarify'>['reason'], tokens: readonly To
 }
 
 /** Asks back about whatever stands as a filter and can't be applied. */
-export function doubtAbout({ strangers, unusable }: Ask): ToolCall | undefined {
-  const doubtful = [...strangers, ...unusable];
+export function doubtAbout({ strangers, unusable, accounts, subjects, tokens }: Ask): ToolCall | undefined {
+  // Once the card or the shop is named, "sem multa" or "pra acabar" can't be meant as its name.
+  const isSettled = subjects.length > 0 || accounts.some(({ ids }) => ids);
+  const mayFilter = (token: Token) =>
+    !isSettled || /^(com|de|do|da|e)$/.test(tokens[tokens.indexOf(token) - 1]?.text ?? '');
+  const doubtful = [...strangers.filter(mayFilter), ...unusable];
   return doubtful.length > 0 ? clarify('unknown-words', doubtful) : undefined;
 }
 

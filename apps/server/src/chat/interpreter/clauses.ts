@@ -1,4 +1,4 @@
-import { ABOUT_MONEY, ASKS_FIGURE, INTERROGATIVES, SHAPES, VERBS } from './cueGroups.ts';
+import { ABOUT_MONEY, ASKS_FIGURE, INTERROGATIVES, MATTERS, SHAPES, VERBS } from './cueGroups.ts';
 import { COMMA, holds, is, isSlot, type Token } from './tokens.ts';
 
 interface Clause {
@@ -17,15 +17,41 @@ export interface Question {
 
 const MOST_QUESTIONS = 3;
 const isLeadIn = (token: Token) =>
-  is(token, 'filler', 'idiom', 'and', 'aside', 'tell', 'preposition', 'greeting', 'thanks', 'you', 'request');
+  is(
+    token,
+    'filler',
+    'idiom',
+    'and',
+    'aside',
+    'reason',
+    'tell',
+    'preposition',
+    'greeting',
+    'thanks',
+    'you',
+    'request',
+  );
 const firstWord = (tokens: Token[]) =>
   tokens.find((token) => is(token, ...INTERROGATIVES) || !isLeadIn(token));
 
+const givesReason = (tokens: (Token | undefined)[]) =>
+  is(tokens[0], 'reason') ||
+  /^(e (pr[ao]|por) |(e )?que (eu |a gente )?(estou|quero|preciso|acho|nao|perdi|esqueci|minha|meu) )/.test(
+    `${tokens.map((token) => token?.text).join(' ')} `,
+  );
+
 /** "Academia me custou quanto" asks in place; "fui ao mercado quanto gastei" starts anew. */
-function opensClause(token: Token, clause: Token[]): boolean {
-  if (is(token, 'aside')) return true;
+function opensClause([token, ...next]: Token[], clause: Token[]): boolean {
+  if (is(token, 'aside', 'reason')) return true;
+  if (givesReason([token, ...next]))
+    return holds(clause, ...ASKS_FIGURE) && holds(clause, ...VERBS) && clause.some(isSlot);
   if (is(token, 'tell')) return holds(clause, ...VERBS, ...ABOUT_MONEY) && !holds(clause, ...INTERROGATIVES);
   if (!is(token, ...ASKS_FIGURE, 'when', 'where')) return false;
+  if (
+    is(clause.at(-1), 'reason') ||
+    (/ que$|^quem$|^data$/.test(token?.text ?? '') && !is(clause.at(-1), 'and'))
+  )
+    return false;
   const before = clause.findLast((other) => !is(other, 'preposition', 'filler'));
   if (is(before, 'be', 'spend', 'have', 'income', 'leftOver', 'due', 'future', 'finish')) return false;
   return holds(clause, ...VERBS, ...INTERROGATIVES);
@@ -39,9 +65,9 @@ function splitClauses(tokens: readonly Token[]): Clause[] {
     if (open.length > 0) clauses.push({ tokens: open, sentence, isAsked: false });
     open = and;
   };
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
     const isMark = /^[,.?]$/.test(token.text);
-    if (isMark || opensClause(token, open)) close();
+    if (isMark || opensClause(tokens.slice(index, index + 3), open)) close();
     if (!isMark) open.push(token);
     if (
       token.text === '?' &&
@@ -63,6 +89,9 @@ function strength({ tokens, isAsked }: Clause): number {
   const asksFigure = tokens.some(
     (token, index) => is(token, ...ASKS_FIGURE) && tokens[index - 1]?.text !== 'sei',
   );
+  const isTag =
+    tokens.length < 3 && !tokens.some(isSlot) && !holds(tokens, ...INTERROGATIVES, ...MATTERS, ...SHAPES);
+  if (isTag || (is(tokens[0], 'reason') && !is(tokens[0], 'why'))) return hasSubstance(tokens) ? 0.5 : 0;
   const mark = isAsked ? 2.5 : 0;
   if (asksFigure) return 4 + mark;
   if (opensAsQuestion && hasSubstance(tokens)) return 3 + mark;
@@ -77,17 +106,23 @@ const tellsStory = (tokens: Token[]) =>
 function addsTo(head: Clause, { tokens, sentence }: Clause, isAmidStory: boolean): boolean {
   const sameSentence = sentence === head.sentence;
   const first = tokens.find((token) => !is(token, 'filler', 'aside', 'and', 'request'));
-  if (is(first, 'except', 'including') || (sameSentence && holds(tokens, 'can', 'forecast', 'compare')))
-    return true;
   if (
-    tellsStory(tokens) ||
-    holds(tokens, 'person') ||
-    (is(tokens[0], 'aside') && tokens[0]?.text.includes('que'))
+    is(first, 'except', 'including') ||
+    (holds(tokens, 'setAside') && tokens.some(isSlot)) ||
+    (is(first, 'without') && tokens.some(isSlot)) ||
+    (sameSentence && holds(tokens, 'can', 'forecast', 'compare'))
   )
+    return true;
+  const isFronted =
+    sameSentence &&
+    /^(d[eoa]s?|de tudo|entre|considerando|somando|juntando|contando|pegando)$/.test(tokens[0]?.text ?? '');
+  if (isFronted && tokens.some(isSlot) && !holds(tokens, 'story')) return true;
+  if (tellsStory(tokens) || holds(tokens, 'person') || (givesReason(tokens) && !is(tokens[0], 'and')))
     return false;
-  const givesReason = /^e (pr[ao]|que|por) /.test(tokens.map((token) => token.text).join(' '));
-  if (!sameSentence && (isAmidStory || givesReason)) return false;
-  if (!tokens.some((token) => token.isUnknown)) return sameSentence || !holds(tokens, ...INTERROGATIVES);
+  if (sentence < head.sentence || (!sameSentence && (isAmidStory || givesReason(tokens)))) return false;
+  const narrows = tokens.some(isSlot) || holds(tokens, ...SHAPES, 'all', 'each');
+  if (!tokens.some((token) => token.isUnknown))
+    return sameSentence || (narrows && !holds(tokens, ...INTERROGATIVES));
   return (
     (sameSentence && tokens.some(isSlot)) ||
     is(first, 'preposition', 'without') ||

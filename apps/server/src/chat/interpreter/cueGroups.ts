@@ -53,4 +53,5 @@ export const VERBS: Cue[] = [
   'buy',
   'pay',
   'move',
+  'change',
 ];

@@ -1,10 +1,10 @@
 import type { Ask } from './ask.ts';
-import { MATTERS, SHAPES, SPENDING } from './cueGroups.ts';
+import { INTERROGATIVES, MATTERS, SHAPES, SPENDING } from './cueGroups.ts';
 import { neighbour } from './intents/comparisons.ts';
 import type { Cue } from './lexicon.ts';
 import { periodAt, type When } from './periods/grammar.ts';
 import { calendarUnit } from './periods/spans.ts';
-import type { Recalled } from './recall.ts';
+import { distinct, type Recalled } from './recall.ts';
 import { accountsOfType, type Mention } from './slots/accounts.ts';
 import { isElliptical, pointsBack } from './story.ts';
 import { is, type Token } from './tokens.ts';
@@ -24,14 +24,29 @@ function opensWithAnd({ tokens }: Ask): boolean {
 /** Whether the question only makes sense after the one before it. */
 function leansOnEarlier(ask: Ask): boolean {
   const lacksCard = ask.has('due', 'closing') && ask.accounts.length + ask.subjects.length === 0;
-  const isWhole = ask.subjects.length > 0 && ask.periods.length > 0 && !ask.has('compare');
-  return (
-    opensWithAnd(ask) ||
-    pointsBack(ask.tokens) ||
-    ask.has('thatTime', 'other') ||
-    lacksCard ||
-    (isElliptical(ask.tokens) && !isWhole && !ask.has('byCategory'))
-  );
+  const named = [ask.subjects, ask.periods, ask.accounts].filter((slot) => slot.length > 0).length;
+  const asksItself = ask.has(...INTERROGATIVES, ...SHAPES, 'tell');
+  const isWhole =
+    ask.has('byCategory', 'share', 'offTopic', 'future') ||
+    ask.says(/^custo de vida$/) ||
+    (ask.has('average') && named > 0) ||
+    ask.periods.length > 1 ||
+    ask.strangers.length + ask.strays.length > 0 ||
+    (!ask.has('compare') &&
+      (named > 1 ||
+        (asksItself && ask.subjects.length + ask.accounts.length > 0) ||
+        (ask.has('item') && named > 0) ||
+        (named === 0 &&
+          !ask.price.cents &&
+          !asksItself &&
+          ask.excluded.length === 0 &&
+          !ask.has('all', 'both', 'more', 'less', 'high', 'usual'))));
+  const isFiltered = ask.subjects.length + ask.accounts.length > 0;
+  const points =
+    (pointsBack(ask.tokens) && !isFiltered) ||
+    (ask.has('thatTime') && ask.periods.length === 0) ||
+    (ask.has('other') && ask.periods.length === 0 && ask.subjects.length === 0);
+  return opensWithAnd(ask) || points || lacksCard || (isElliptical(ask.tokens) && !isWhole);
 }
 
 /** "E nos últimos 6?" counts in the unit of the question before. */
@@ -86,7 +101,7 @@ function accountsAfter(ask: Ask, earlier: Recalled): Mention[] {
       },
     ];
   }
-  if (ask.accounts.length === 0) return ask.has('all') ? [] : earlier.accounts;
+  if (ask.accounts.length === 0) return ask.has('all') && !ask.has('both') ? [] : earlier.accounts;
   return ask.accounts.map((mention) => ({
     ...mention,
     word: mention.word ?? (word === 'credit' ? word : undefined),
@@ -96,7 +111,9 @@ function accountsAfter(ask: Ask, earlier: Recalled): Mention[] {
 function inheritedCues(ask: Ask, earlier: Recalled): Cue[] {
   const saysSpending = ask.has(...SPENDING);
   if (ask.has(...MATTERS, 'have'))
-    return ask.has('due', 'closing', 'owe') && ask.subjects.length === 0 ? earlier.matter : [];
+    return ask.has('due', 'closing', 'owe') && ask.subjects.length === 0 && !earlier.isAboutTransactions
+      ? earlier.matter
+      : [];
   if (ask.has(...SHAPES, 'where', 'when', 'usual', 'high')) return saysSpending ? [] : earlier.matter;
   if (saysSpending) return [];
   return ask.has('howMuch') && !earlier.shape.includes('limit') && !earlier.shape.includes('average')
@@ -104,9 +121,34 @@ function inheritedCues(ask: Ask, earlier: Recalled): Cue[] {
     : [...earlier.matter, ...earlier.shape];
 }
 
+/** "E os dois juntos?" takes in what the last two questions differed by. */
+function withTurnBefore(last: Recalled, ask: Ask): Recalled {
+  const { before = last } = last;
+  const shape = last.shape.filter((cue) => cue !== 'each');
+  const periods = distinct([...before.periods, ...last.periods]);
+  const subjects = distinct([...before.subjects, ...last.subjects]);
+  const word = last.accounts[0]?.word;
+  const accounts =
+    word === 'credit' && !ask.has('compare') ? [{ word }] : distinct([...before.accounts, ...last.accounts]);
+  return { ...last, shape, periods, subjects, accounts };
+}
+
+function priceAfter({ price, tokens }: Ask, earlier: Recalled): Ask['price'] {
+  const count = tokens.find(
+    ({ cents = Infinity }, index) => cents <= 7200 && cents % 100 === 0 && tokens[index - 1]?.text === 'em',
+  )?.cents;
+  const own = count && count === price.cents ? { instalments: count / 100 } : price;
+  const isCash = tokens.some(({ text }) => text === 'a vista');
+  return {
+    cents: own.cents ?? earlier.price.cents,
+    instalments: own.instalments ?? (isCash ? undefined : earlier.price.instalments),
+  };
+}
+
 /** The earlier question with the new one's parts put in. */
-export function followUp(ask: Ask, earlier: Recalled): Ask {
+export function followUp(ask: Ask, last: Recalled): Ask {
   if (!leansOnEarlier(ask)) return ask;
+  const earlier = ask.has('both') ? withTurnBefore(last, ask) : last;
   const cues = inheritedCues(ask, earlier);
   const has = (...wanted: Cue[]) => ask.has(...wanted) || cues.some((cue) => wanted.includes(cue));
   const staysOnTransactions = earlier.isAboutTransactions && has(...TRANSACTION_MATTERS);
@@ -114,7 +156,7 @@ export function followUp(ask: Ask, earlier: Recalled): Ask {
   const keepsSubject =
     (keepsAll || has('budget')) &&
     ask.subjects.length === 0 &&
-    !(ask.has('all') && ask.accounts.length === 0);
+    !(ask.has('all') && !ask.has('both') && ask.accounts.length === 0);
   const keepsAccounts =
     keepsAll ||
     (has(...CARD_MATTERS) && !earlier.isAboutTransactions) ||
@@ -124,7 +166,7 @@ export function followUp(ask: Ask, earlier: Recalled): Ask {
   return {
     ...ask,
     has,
-    says: (pattern) => ask.says(pattern),
+
     periods: keepsAll || staysOnTransactions ? periodsAfter(ask, earlier) : ask.periods,
     subjects:
       keepsSubject || (addsSubject && ask.subjects.length === 1 && earlier.subjects.length > 0)
@@ -134,9 +176,6 @@ export function followUp(ask: Ask, earlier: Recalled): Ask {
           : ask.subjects,
     excluded: keepsSubject ? [...earlier.excluded, ...ask.excluded] : ask.excluded,
     accounts: keepsAccounts ? accountsAfter(ask, earlier) : ask.accounts,
-    price: {
-      cents: ask.price.cents ?? earlier.price.cents,
-      instalments: ask.price.instalments ?? earlier.price.instalments,
-    },
+    price: priceAfter(ask, earlier),
   };
 }

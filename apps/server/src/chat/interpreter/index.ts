@@ -56,11 +56,13 @@ function readQuestion(question: Question, earlier: Recalled | undefined, context
   const own = askOf(earlier ? withUnit(tokens, earlier, context.today) : tokens, context);
   const talk = question.story.some((clause) => holds(clause, ...ABOUT_MONEY)) ? undefined : smallTalk(own);
   if (talk) return { calls: [talk].flat(), understood: true };
-  const ask = earlier ? followUp(own, earlier) : own;
+  const leansOnStory =
+    unplaced.length > 0 || tokens.filter(isSlot).length > question.tokens.filter(isSlot).length;
+  const ask = earlier && !leansOnStory ? followUp(own, earlier) : own;
   const reading = readingOf(ask);
   const isFiltered = ask.subjects.length + ask.accounts.length > 0;
   const dangles =
-    (!earlier &&
+    (ask === own &&
       !isFiltered &&
       (unplaced.length > 0 || (pointsBack(tokens) && ask.has('howMuch', 'howMany')))) ||
     (ask.has('thatTime') && !earlier && ask.periods.length === 0);
@@ -82,16 +84,27 @@ function sharePeriod(question: Question, next: Question | undefined): Question {
 export function interpret(message: string, context: QuestionContext): Reading {
   const tokens = tokensOf(message, context);
   if (givesOrder(tokens)) return { calls: [{ tool: 'read-only' }], understood: true };
-  const recallLast = (calls: ToolCall[]) =>
-    calls.map((call) => recall(call, context.today, context.accounts)).findLast(Boolean);
-  let earlier = recallLast(context.earlier.slice(-2).flatMap((turn) => turn.calls));
+  const calledBefore = context.earlier.slice(-2).flatMap((turn) => turn.calls);
   const readings = questionsIn(tokens).map((question, index, all) => {
-    const reading = readQuestion(sharePeriod(question, all[index + 1]), earlier, context);
-    earlier = recallLast(reading.calls) ?? earlier;
+    const reading = readQuestion(
+      sharePeriod(question, all[index + 1]),
+      recall(calledBefore, context),
+      context,
+    );
+    calledBefore.push(...reading.calls);
     return reading;
   });
+  // "Vi um sofá de 2 mil e queria comprar. Que tal?" asks in no one clause.
+  const purchase = readings.some(({ understood }) => understood)
+    ? undefined
+    : canSpend(askOf(tokens, context));
+
   const kept = readings.filter(({ calls: [call] }) => call?.tool !== 'talk' && call?.tool !== 'refusal');
-  const chosen = kept.length > 0 ? kept : readings.slice(-1);
+  const chosen = purchase
+    ? [{ calls: [purchase].flat(), understood: true }]
+    : kept.length > 0
+      ? kept
+      : readings.slice(-1);
   // Through JSON, equal calls fall together and arguments that were left out disappear.
   const calls = [...new Set(chosen.flatMap((reading) => reading.calls.map((call) => JSON.stringify(call))))];
   if (calls.length === 0) return { calls: [clarify('unclear')], understood: false };

@@ -1,6 +1,6 @@
 import { monthOf, periodOfMonth, type Day, type Period } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
-import type { AccountChoice, Filter, ToolCall } from '../calls.ts';
+import type { AccountChoice, Filter, QuestionContext, ToolCall } from '../calls.ts';
 import type { Cue } from './lexicon.ts';
 import type { When } from './periods/grammar.ts';
 import { calendarUnit, shift, type Unit } from './periods/spans.ts';
@@ -14,6 +14,7 @@ export interface Recalled extends Pick<Slots, 'periods' | 'subjects' | 'excluded
   /** What was asked of it, which only "e em maio?" and the like keep. */
   shape: Cue[];
   isAboutTransactions: boolean;
+  before?: Recalled;
 }
 
 const MEASURES = { spending: 'spend', income: 'income', net: 'net' } as const;
@@ -91,7 +92,7 @@ function mentionOf(ids: string[], linked: readonly AccountChoice[]): Mention {
   return { ids, word: others.length === 0 ? type : undefined };
 }
 
-const distinct = <T>(items: (T | undefined)[]): T[] => [
+export const distinct = <T>(items: (T | undefined)[]): T[] => [
   ...new Map(items.flatMap((item) => (item ? [[JSON.stringify(item), item] as const] : []))).values(),
 ];
 
@@ -111,13 +112,18 @@ function filtersOf(call: ToolCall, today: Day): Filter[] {
   return [call as Filter];
 }
 
-export function recall(call: ToolCall, today: Day, linked: readonly AccountChoice[]): Recalled | undefined {
-  const cues = cuesOf(call);
+/** The last of the calls that gave a figure. */
+export function recall(calls: readonly ToolCall[], context: QuestionContext): Recalled | undefined {
+  const { today, accounts: linked } = context;
+  const at = calls.findLastIndex(cuesOf);
+  const call = calls[at];
+  const cues = call && cuesOf(call);
   if (!cues) return undefined;
   const filters = filtersOf(call, today);
   const months = call.tool === 'average' ? call.months : undefined;
   const averaged = months ? [{ ...whenOf({ from: shift(today, 'month', -months), to: today }), months }] : [];
   return {
+    before: recall(calls.slice(0, at), context),
     matter: cues[0],
     shape: [...cues[1]],
     isAboutTransactions: 'measure' in call,

@@ -1,5 +1,5 @@
 import type { Question } from './clauses.ts';
-import { MATTERS, SPENDING } from './cueGroups.ts';
+import { INTERROGATIVES, MATTERS, SPENDING } from './cueGroups.ts';
 import type { Cue } from './lexicon.ts';
 import { COMMA, FULL_STOP, holds, is, isSlot, namesAccount, type Token } from './tokens.ts';
 
@@ -9,7 +9,10 @@ const LENT_CUES: Cue[] = ['bill', 'limit', 'budget', 'balance', 'instalment', 'f
 function stretch(story: Token[][], isWanted: (token: Token) => unknown): Token[] {
   const clause = story.find((tokens) => tokens.some(isWanted)) ?? [];
   const tokens = clause.slice(clause.findIndex(isWanted), clause.findLastIndex(isWanted) + 1);
-  return [...tokens.filter((token) => isWanted(token) || is(token, 'preposition', 'and', 'or')), COMMA];
+  return [
+    ...tokens.filter((token) => isWanted(token) || token === COMMA || is(token, 'preposition', 'and', 'or')),
+    COMMA,
+  ];
 }
 
 export const pointsBack = (tokens: readonly Token[]): boolean =>
@@ -20,8 +23,16 @@ export const pointsBack = (tokens: readonly Token[]): boolean =>
 export const isElliptical = (tokens: readonly Token[]): boolean =>
   !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money');
 
-function needsSubject(tokens: Token[]): boolean {
-  if (tokens.some((token) => token.subject)) return false;
+const isNamedPayee = (token: Token) => token.subject?.merchants && token.text !== 'pix';
+
+function needsSubject(tokens: Token[], story: Token[][]): boolean {
+  const subjects = tokens.filter((token) => token.subject);
+  const isPayee = (token: Token) => isNamedPayee(token) && !token.within;
+  if (subjects.length > 0)
+    return (
+      subjects.every(({ text }) => text === 'pix') && !holds(tokens, 'all') && story.flat().some(isPayee)
+    );
+  if (holds(tokens, 'both')) return story.flat().filter((token) => token.when).length < 2;
   if (holds(tokens, 'instalment', 'budget'))
     return !tokens.some(({ text }) => /^(tod[oa]s|tudo|minhas|meus?)$/.test(text));
   if (holds(tokens, ...MATTERS, 'have', 'byCategory', 'share')) return false;
@@ -69,8 +80,8 @@ function periodFrom(tokens: Token[], story: Token[][], leans: boolean): Token[] 
   const isUsable = ({ when, text }: Token) =>
     when &&
     (pointed ||
-      (/ |.{4}/.test(text) && !/^(semana|quinzena)$/.test(text) && !when.isEnd && (leans || when.unit)));
-  const lent = stretch(story, isUsable);
+      (!/^(mes|ano|semana|quinzena|mar|set|out|dom)$/.test(text) && !when.isEnd && (leans || when.unit)));
+  const lent = stretch(holds(tokens, 'both') ? [story.flat()] : story, isUsable);
   return tokens.some((token) => /pra ca$|^desde/.test(token.text)) ? [] : lent;
 }
 
@@ -83,19 +94,32 @@ export interface Completed {
 /** Adds what the question leaves to the story around it, and nothing else from that story. */
 export function withStory({ tokens: own, story }: Question): Completed {
   if (story.length === 0) return { tokens: own, unplaced: [] };
+  const isBare =
+    !own.some(isSlot) &&
+    !holds(own, ...MATTERS) &&
+    (!holds(own, ...INTERROGATIVES) || holds(own, 'still', 'remaining'));
   const matters =
-    isElliptical(own) && !own.some((token) => token.subject)
+    (isElliptical(own) || isBare) && !own.some((token) => token.subject)
       ? stretch(story, (token) => is(token, ...LENT_CUES))
       : [];
   const asked = [...own, ...matters.filter((token) => is(token, ...LENT_CUES))];
   const accounts = needsAccount(own)
     ? stretch(story, (token) => namesAccount(token) && token.accountWord !== 'cash')
     : [];
-  const wantsSubject = needsSubject(asked);
-  const named = (token: Token) => token.subject?.merchants && token.subject.merchants[0] !== 'PIX';
-  const clauses = story.some((clause) => clause.some(named))
-    ? story.filter((clause) => clause.some(named))
-    : story;
+  const isHeaded = story.some(
+    (clause) =>
+      clause.some(isSlot) &&
+      clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and')),
+  );
+  const wantsSubject =
+    needsSubject(asked, story) ||
+    (isHeaded && !own.some((token) => token.subject) && !holds(own, 'all', ...MATTERS, 'have'));
+  const naming = story.filter((clause) => clause.some(isNamedPayee));
+  const clauses = holds(own, 'both')
+    ? [story.flatMap((clause) => [...clause, COMMA])]
+    : naming.length > 0
+      ? naming
+      : story;
   const subjects = wantsSubject ? stretch(clauses, (token) => token.subject) : [];
   const leans = [...subjects, ...accounts].some(isSlot) || !own.some(isSlot);
   const amounts =
@@ -112,8 +136,9 @@ export function withStory({ tokens: own, story }: Question): Completed {
     wantsSubject &&
     ![...subjects, ...accounts].some(isSlot) &&
     (pointsBack(own) || (isElliptical(asked) && !holds(own, 'all')));
+  const kept = subjects.some(isSlot) ? asked.filter(({ text }) => text !== 'pix') : asked;
   return {
-    tokens: [...asked, FULL_STOP, ...lent],
+    tokens: [...kept, FULL_STOP, ...lent],
     unplaced: isLost ? story.flat().filter((token) => token.isUnknown) : [],
   };
 }

@@ -48,8 +48,47 @@ const NOT_A_NAME =
 
 const BEFORE_ADJECTIVE = /^(?:ser|sou|estou|fiquei|fico|ando|tao|meio|bem|super)$/;
 
+/** Dictation splits brands: "net flix", "i food". */
+function joinBrands(words: Word[]): Word[] {
+  const joined: Word[] = [];
+  for (const word of words) {
+    const last = joined.at(-1);
+    const text = last && (last.typed.length === 1 ? last.typed.toLowerCase() : last.text) + word.text;
+    const isBrand =
+      last &&
+      text &&
+      !hasOwnSense(word.text) &&
+      LEXICON.longestAt([text], 0)?.values.some(({ subject }) => subject?.merchants);
+    if (isBrand) joined.splice(-1, 1, { text, typed: `${last.typed} ${word.typed}` });
+    else joined.push(word);
+  }
+  return joined;
+}
+
+/** "Em abril, quer dizer, em maio" is May alone. */
+function withCorrections(tokens: Token[]): Token[] {
+  const kindOf = (token: Token) =>
+    token.when ? 'when' : token.subject ? 'subject' : token.accountIds ? 'account' : token.cents && 'amount';
+  const retracted = tokens.flatMap((token, index) => {
+    const next = is(token, 'correction') ? tokens.slice(index + 1, index + 5).find(kindOf) : undefined;
+    return (
+      (next &&
+        tokens.slice(Math.max(0, index - 4), index).findLast((other) => kindOf(other) === kindOf(next))) ??
+      []
+    );
+  });
+  return tokens.filter((token) => !retracted.includes(token));
+}
+
 function spelledWords(text: string, names?: UserNames): Word[] {
-  const corrected = splitWords(text).map((word) => {
+  const corrected = joinBrands(splitWords(text)).map((word, index, words) => {
+    if (
+      word.text === 'mas' &&
+      /^(gast|torr|pag)\w+ (em|com|n[oa]|que|do|de|ess[ea])$/.test(
+        `${words[index - 1]?.text} ${words[index + 1]?.text}`,
+      )
+    )
+      return { ...word, text: 'mais' };
     if (hasOwnSense(word.text) || names?.knows(word.text)) return word;
     const spelled = correctSpelling(word.text);
     return { ...word, text: spelled ?? names?.correctSpelling(word.text) ?? word.text };
@@ -177,4 +216,4 @@ class Reader {
 }
 
 export const tokensOf = (text: string, context: Omit<QuestionContext, 'earlier'>): Token[] =>
-  new Reader(text, context).tokens;
+  withCorrections(new Reader(text, context).tokens);

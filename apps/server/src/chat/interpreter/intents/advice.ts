@@ -16,7 +16,10 @@ function categoriesOf({ subjects, tokens }: Ask): CategoryId[] {
 
 export const budget: Intent = (ask) => {
   if (ask.has('budget') && ask.has('create')) return { tool: 'propose-budget' };
-  if (ask.has('can') && ask.price.cents) return undefined;
+  if (ask.has('can', 'buy') && ask.price.cents) return undefined;
+  const weighsOnIt =
+    ask.has('share', 'byCategory') && ask.says(/^(mais|pes.*|maior.*)$/) && !ask.has('overrun', 'remaining');
+  if (weighsOnIt) return undefined;
   const categories = categoriesOf(ask);
   const asksWhatIsLeft =
     ask.has('remaining', 'limit', 'leftOver') ||
@@ -45,7 +48,7 @@ export const canSpend: Intent = (ask) => {
   }
   const asksRoom =
     ask.has('can') || (ask.has('have', 'remaining') && ask.has('howMuch') && ask.says(/^gastar$/));
-  return asksRoom && ask.has('buy') && !namesCard(ask) ? { tool: 'can-spend' } : undefined;
+  return asksRoom && ask.has('buy') && ask.accounts.length === 0 ? { tool: 'can-spend' } : undefined;
 };
 
 export const whereToSave: Intent = (ask) => {

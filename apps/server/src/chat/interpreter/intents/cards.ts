@@ -27,8 +27,11 @@ export const limit: Intent = (ask) => {
   const hasRoom =
     ask.has('remaining', 'leftOver', 'balance', 'can', 'overrun') ||
     (ask.has('have') && !ask.has('spend', 'owe'));
+  const isOnCard =
+    namesCard(ask) ||
+    (ask.accounts.some(({ ids, word }) => ids && !word) && ask.has('can') && ask.has('buy'));
   const isImplied =
-    namesCard(ask) &&
+    isOnCard &&
     hasRoom &&
     !ask.has('bill', 'due', 'owe', 'instalment', 'subscription', 'when') &&
     ask.subjects.length === 0;
@@ -51,7 +54,8 @@ function isAboutBill(ask: Ask): boolean {
   if (ask.has('bill')) return true;
   const namesBank = ask.accounts.some(({ ids }) => ids);
   if (ask.subjects.length > 0 || !(namesCard(ask) || namesBank)) return false;
-  if (ask.has('due', 'wasDue', 'closing', 'owe')) return true;
+  if (ask.has('due', 'wasDue', 'closing', 'owe') || (ask.has('when') && ask.says(/^(pago|pagar|paga)$/)))
+    return true;
   const isSubject = !followsPreposition(ask.tokens, ask.tokens.findIndex(namesAccount));
   const isCurrent = ask.says(/^(esta|estao|veio|vem|vir|valor)$/);
   return (

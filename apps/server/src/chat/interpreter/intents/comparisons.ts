@@ -2,8 +2,10 @@ import { addDays, daysBetween, isWithin, type Period } from '@pfa/core/calendar'
 import { ascending } from '@pfa/core/collections';
 import type { Filter } from '../../calls.ts';
 import { accountGroups, type Ask } from '../ask.ts';
+import { INTERROGATIVES, SHAPES, SPENDING } from '../cueGroups.ts';
 import type { When } from '../periods/grammar.ts';
 import { calendarUnit } from '../periods/spans.ts';
+import { holds, is } from '../tokens.ts';
 
 const MOST_SIDES = 6;
 
@@ -39,8 +41,23 @@ function impliedPeriods(ask: Ask): Period[] {
 /** The sides of a comparison, when the question makes one. */
 export function sidesOf(ask: Ask, filter: Filter): Filter[] | undefined {
   const periods = periodsOf(ask);
-  const weighs = ask.has('more', 'less', 'largest', 'smallest', 'high', 'save') && ask.has('than', 'which');
-  const contrasts = weighs || ask.has('compare', 'or', 'each', 'change');
+  const degree = ask.tokens.findIndex((token) =>
+    is(token, 'more', 'less', 'largest', 'smallest', 'high', 'save', 'net'),
+  );
+  const hasThan = degree >= 0 && holds(ask.tokens.slice(degree), 'than');
+  const weighs = hasThan || (degree >= 0 && ask.has('which', 'where'));
+  const isBareComparative =
+    ask.has('more', 'less') &&
+    ask.has('spend') &&
+    !ask.has(...INTERROGATIVES, ...SHAPES, 'than', 'or') &&
+    !ask.price.cents &&
+    is(ask.tokens[degree - 1], 'spend', 'filler');
+  const changed =
+    ask.has('change') ||
+    (ask.says(/^economizei$/) && ask.subjects.length > 0) ||
+    (isBareComparative && ask.subjects.length < 2) ||
+    (ask.says(/^cairam$|^caiu$/) && ask.says(/^(gastos?|despesas?)$/));
+  const contrasts = weighs || changed || ask.has('compare', 'or', 'each');
   const sides = (filters: Filter[]) => filters.slice(0, MOST_SIDES).map((side) => ({ ...filter, ...side }));
   if (periods.length > 1 && (contrasts || !joined(periods)))
     return sides(periods.map((period) => ({ period })));
@@ -50,12 +67,11 @@ export function sidesOf(ask: Ask, filter: Filter): Filter[] | undefined {
     !ask.says(/^x$/) &&
     ask.has('howMuch', 'howMany');
   if (!contrasts || isEither) return undefined;
-  if (ask.subjects.length > 1 && !ask.has('change'))
-    return sides(ask.subjects.map((include) => ({ include })));
+  if (ask.subjects.length > 1 && !changed) return sides(ask.subjects.map((include) => ({ include })));
   const accounts = accountGroups(ask);
   if (accounts.length > 1) return sides(accounts.map((accountIds) => ({ accountIds })));
+  if (ask.has('income') && ask.has(...SPENDING) && !changed) return undefined;
   const isOverTime =
-    ask.has('compare', 'change') ||
-    (weighs && ask.has('than') && periods.length > 0 && !ask.has('which', 'what', 'where'));
+    changed || ask.has('compare') || (hasThan && periods.length > 0 && !ask.has('which', 'what', 'where'));
   return isOverTime ? sides(impliedPeriods(ask).map((period) => ({ period }))) : undefined;
 }

@@ -38,7 +38,7 @@ function isOrderAt(tokens: readonly Token[], index: number): boolean {
   const lead = before.slice(before.findLastIndex((token) => !isCourtesy(token) && token.text !== ',') + 1);
   const opensClause =
     lead.length === before.length ||
-    lead.some((token) => token.text === ',' || is(token, 'aside', 'request'));
+    lead.some((token) => token.text === ',' || is(token, 'aside', 'request', 'and'));
   const isInfinitive = /r( |$)/.test(verb.text);
   const isRequested =
     holds(lead, 'request') || (holds(after, 'request') && after.some((token) => /mim$/.test(token.text)));

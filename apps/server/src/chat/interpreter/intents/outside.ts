@@ -22,7 +22,7 @@ const isPersonal = (ask: Ask) =>
   ask.says(/^(meus?|minhas?|gastei|paguei|tenho|recebi|usei)$/) || ask.periods.length > 0;
 
 export const glossary: Intent = (ask) => {
-  if (ask.says(/^(gastei|paguei|usei)$/) && ask.has('howMuch')) return undefined;
+  if ((ask.says(/^(gastei|paguei|usei)$/) && ask.has('howMuch')) || ask.has('forecast')) return undefined;
   const asksHow =
     ask.has('how', 'compare') &&
     !isPersonal(ask) &&
@@ -75,7 +75,8 @@ export const notInData: Intent = (ask) => {
   const asksForItems = ask.has('itemised') && (!ask.has('howMuch') || ask.subjects.length > 0);
   if (asksForItems || asksWhatWasBought) return { tool: 'not-in-data', about: 'items' };
   if (ask.has('score') && !ask.has('spend')) return { tool: 'not-in-data', about: 'credit-score' };
-  if (ask.has('investments')) return { tool: 'not-in-data', about: 'investments' };
+  if (ask.has('investments') && !ask.subjects.some(({ categories, kinds }) => categories ?? kinds))
+    return { tool: 'not-in-data', about: 'investments' };
   if (ask.has('market')) return { tool: 'not-in-data', about: 'market' };
   return ask.has('notShared') ? { tool: 'not-in-data', about: 'other' } : undefined;
 };
@@ -84,7 +85,7 @@ export const smallTalk: Intent = (ask) => {
   if (ask.has('privacy')) return { tool: 'talk', about: 'privacy' };
   if (ask.has(...ABOUT_MONEY, 'howMuch') || ask.tokens.some((token) => isSlot(token) && !token.when))
     return undefined;
-  if (ask.strangers.length + ask.strays.length > 1) return undefined;
+  if (ask.tokens.filter(({ isUnknown }) => isUnknown).length > 1) return undefined;
   if (ask.has('help') || ask.says(/^ajud/)) return { tool: 'talk', about: 'help' };
   if (ask.periods.length > 0 || ask.strangers.length > 0 || ask.has('which', 'what', 'where', 'when'))
     return undefined;

@@ -1,5 +1,5 @@
 import { lastDayOf, monthOf } from '@pfa/core/calendar';
-import { clarify, doubtAbout, withAccounts, type Ask, type Intent } from '../ask.ts';
+import { clarify, doubtAbout, namesCard, withAccounts, type Ask, type Intent } from '../ask.ts';
 import { SHAPES, SPENDING } from '../cueGroups.ts';
 import { unionOf } from '../slots/subjects.ts';
 
@@ -31,10 +31,17 @@ export const recurring: Intent = (ask) => {
   const include = unionOf(ask.subjects);
   if (
     ask.has('fixedBills') ||
-    (ask.has('perMonth') && ask.has('what', 'which') && ask.says(/^pag(o|ando)$/) && !include)
+    (ask.has('perMonth') &&
+      !ask.has('howMuch', 'average') &&
+      ask.says(/^(pago|pagando|cobram|cobra|cobrado|debitado|sai|desconta)$/) &&
+      ask.subjects.every(({ kinds }) => kinds?.[0] === 'services'))
   )
-    return ask.excluded.length > 0 ? clarify('unclear') : { tool: 'recurring', show: 'fixed', include };
+    return ask.excluded.length > 0
+      ? clarify('unclear')
+      : { tool: 'recurring', show: 'fixed', include: ask.has('fixedBills') ? include : undefined };
   const awaitsIncome = ask.has('toReceive') || (ask.has('when') && ask.says(/^(recebo|entra)$/));
+  if (ask.periods.some(({ period }) => period && monthOf(period.from) > monthOf(ask.today)))
+    return awaitsIncome || ask.has('upcoming', 'owe') ? clarify('period') : undefined;
   if (awaitsIncome && !ask.has('perMonth', 'average', 'usual', 'balance', 'leftOver'))
     return doubtAbout(ask) ?? { tool: 'recurring', show: 'income' };
   const isToPay =
@@ -46,18 +53,33 @@ export const recurring: Intent = (ask) => {
 };
 
 export const projection: Intent = (ask) => {
+  if (
+    namesCard(ask) ||
+    (ask.has('bill') && !ask.has('balance', 'leftOver', 'red', 'money') && !ask.says(/^(sobrar|depois.*)$/))
+  )
+    return undefined;
   const [when] = ask.periods;
   const endsAhead = when?.isEnd && when.ahead && monthOf(when.ahead.to) === monthOf(ask.today);
+  const isLaterThisMonth =
+    when?.ahead &&
+    when.ahead.to > ask.today &&
+    !when.unit &&
+    monthOf(when.ahead.to) === monthOf(ask.today) &&
+    ask.says(/^(sobra|da|chega|dura)$/);
   const isToCome = when?.period && when.period.from > ask.today;
   const looksAhead =
     ask.has('future', 'finish') &&
-    ask.has('have', 'balance', 'leftOver', 'red', 'money', 'remaining', 'howMuch', 'how', 'be');
+    (ask.has('have', 'balance', 'leftOver', 'red', 'money') ||
+      (ask.has('remaining', 'howMuch', 'how', 'be') &&
+        !ask.has('toReceive', 'offTopic') &&
+        ask.strangers.length === 0));
   const tellsPast =
     ask.has('closed') || ask.says(/^(gastei|paguei|recebi|sobrou|torrei|foi|saiu|entrou|tinha)$/);
   const isAsked =
     ask.has('forecast') ||
     looksAhead ||
     endsAhead ||
+    isLaterThisMonth ||
     (isToCome && ask.has('have', 'balance', 'money')) ||
     ask.says(/^(sobrar|sobrara|restar|terei)$/);
   if (
@@ -95,7 +117,7 @@ export const balance: Intent = (ask) => {
     isThere ||
     isInAccount ||
     (!isDated &&
-      (ask.has('red') ||
+      ((ask.has('red') && ask.has('be')) ||
         (ask.has('money') && ask.has('how', 'howMuch') && !ask.has('be')) ||
         ask.says(/^(estou com|minha grana)$/)));
   const isFlow = ask.has(...SPENDING, 'income', 'net', 'closed', ...SHAPES) || ask.subjects.length > 0;

@@ -2,9 +2,9 @@ import { monthOf } from '@pfa/core/calendar';
 import { capitalise } from '@pfa/core/text';
 import type { CallOf, Filter, Measure, ToolCall } from '../../calls.ts';
 import { clarify, namesCard, withAccounts, type Ask, type Intent } from '../ask.ts';
-import { SHAPES, SPENDING } from '../cueGroups.ts';
+import { INTERROGATIVES, SHAPES, SPENDING } from '../cueGroups.ts';
 import { unionOf } from '../slots/subjects.ts';
-import { is } from '../tokens.ts';
+import { followsPreposition, is } from '../tokens.ts';
 import { joined, periodsOf, sidesOf } from './comparisons.ts';
 
 type Shape = (ask: Ask, base: Filter & { measure: Measure }) => ReturnType<Intent>;
@@ -17,8 +17,9 @@ function measureOf(ask: Ask): Measure {
   const isSalary = ask.subjects.some(({ categories }) => categories?.includes('salario'));
   const isCharge =
     ask.says(/^(caiu|cairam|entrou)$/) &&
-    (namesCard(ask) || ask.has('expense') || ask.tokens.some(({ within }) => within));
+    (namesCard(ask) || ask.has('expense') || ask.says(/^gasto$/) || ask.tokens.some(({ within }) => within));
   const receives = (ask.has('income') && !isCharge) || (isSalary && !ask.has('spend'));
+  if (ask.says(/^economizei$/) && (ask.has('compare', 'than') || ask.subjects.length > 0)) return 'spending';
   if (ask.has('net', 'leftOver', 'red', 'closed', 'balance') || (receives && ask.has(...SPENDING)))
     return 'net';
   return receives ? 'income' : 'spending';
@@ -68,6 +69,13 @@ const comparison: Shape = (ask, { measure, ...filter }) => {
     : { tool: 'compare', measure, sides };
 };
 
+/** "Qual compra mais pesou?" wants one row, whatever the adjective or verb. */
+const asksForOneRow = (ask: Ask) =>
+  ask.says(/^qual$/) &&
+  ask.says(/^mais$/) &&
+  ask.says(/^(compra|pedido|despesa|facada|paulada|pagamento|transacao|unico)$/) &&
+  !ask.has('byCategory');
+
 function groupingOf(ask: Ask): CallOf<'breakdown'>['by'] | undefined {
   const ranks = ask.has('more', 'less', 'largest', 'smallest', 'share');
   if (ask.has('byMonth')) return 'month';
@@ -77,16 +85,20 @@ function groupingOf(ask: Ask): CallOf<'breakdown'>['by'] | undefined {
   if (ask.has('byMerchant') && (ranks || ask.has('which') || ask.says(/^(por|cada)$/))) return 'merchant';
   const isOneSubject = ask.subjects.length === 1 && (ask.subjects[0]?.categories?.length ?? 1) === 1;
   if (ask.has('byCategory') && (ask.subjects.length === 0 || (ranks && !isOneSubject))) return 'category';
+  const opener = ask.tokens.find((token) => is(token, ...INTERROGATIVES));
+  const isOfMoney = ask.has(...SPENDING, 'money', 'income', 'share') || ask.says(/^(fui|compro|foi)$/);
   const asksOnWhat =
-    ask.has('where') ||
-    ask.says(/^((em|com|de|no) (o )?que|quem)$/) ||
-    (ask.has('what', 'which') && ask.says(/^(mais|menos)$/));
+    (isOfMoney && (ask.has('where') || /^((em|com|de|no) (o )?que|quem)$/.test(opener?.text ?? ''))) ||
+    (isOfMoney &&
+      (is(opener, 'what', 'which') || is(ask.tokens[0], 'than')) &&
+      (ask.says(/^(mais|menos)$/) || (ask.has('what') && ask.has('money'))));
+  if (asksForOneRow(ask)) return undefined;
   const isOneRow =
     ask.has('latest') ||
     (ask.has('largest', 'smallest') && ask.has('item', 'expense', 'spend') && !ask.has('share'));
   if (!(ask.has('share') && !(ask.has('howMuch') && isOneSubject)) && (!asksOnWhat || isOneRow))
     return undefined;
-  if (ask.has('item') && ask.says(/^(compra|pedido)$/)) return undefined;
+
   return isOneSubject || ask.says(/^quem$/) ? 'merchant' : 'category';
 }
 
@@ -97,14 +109,19 @@ const breakdown: Shape = (ask, base) => {
   return { tool: 'breakdown', ...base, by, least: least || undefined };
 };
 
-const count: Shape = (ask, base) => (ask.has('howMany') ? { tool: 'count', ...base } : undefined);
+const count: Shape = (ask, base) => {
+  if (!ask.has('howMany')) return undefined;
+  const countsRows = ask.has('times', 'item', 'income', ...SPENDING) || ask.subjects.length > 0;
+  return countsRows && !ask.says(/^(dias|meses|pessoas)$/) ? { tool: 'count', ...base } : clarify('unclear');
+};
 
 const find: Shape = (ask, base) => {
   const isPlural = ask.says(
     /^(maiores|menores|ultim[oa]s|principais|top|recentes|mais (car|alt|barat)[oa]s|mais recentes)$/,
   );
   const rows = Math.min(MOST_ROWS, (rowCount(ask)?.cents ?? 0) / 100) || (isPlural ? SOME_ROWS : undefined);
-  if (ask.has('largest')) return { tool: 'find', ...base, order: 'largest', limit: rows };
+  if (ask.has('largest') || asksForOneRow(ask))
+    return { tool: 'find', ...base, order: 'largest', limit: rows };
   if (ask.has('smallest')) return { tool: 'find', ...base, order: 'smallest', limit: rows };
   const isSteady =
     ask.subjects.some(({ kinds = [] }) => kinds.some((kind) => STEADY_KINDS.includes(kind))) ||
@@ -153,16 +170,51 @@ function guess(ask: Ask, call: ToolCall): ToolCall {
     call.tool === 'total' &&
     !call.include &&
     ask.has('spend') &&
-    !ask.has('except', 'without');
+    !ask.has('except', 'without') &&
+    followsPreposition(ask.tokens, ask.tokens.indexOf(name));
   return isLookedUp
     ? { ...call, include: { merchants: [capitalise(name.typed.slice(0, 40))] } }
     : clarify('unknown-words', doubtful);
 }
 
+/** "Quanto está a gasolina?" is about prices out there, and "quanto está o Uber este mês?" about the user. */
+function asksMarketPrice(ask: Ask): boolean {
+  const isPresent =
+    ask.says(/^(esta|estao|fica|sai|cobra|gasta|anda)$/) &&
+    !ask.has('expense') &&
+    !ask.says(/^(meus?|minhas?|eu|a gente|ja|gasto|de|me)$/);
+  return (
+    isPresent &&
+    ask.subjects.some(({ merchants }) => !merchants) &&
+    ask.periods.every(({ period }) => period?.from === ask.today)
+  );
+}
+
+/** The sum is the default reading, but not of a question that shows signs of asking for something else. */
+function asksForSum(ask: Ask): boolean {
+  if (
+    ask.has('define', 'limit', 'toReceive', 'forecast', 'can') ||
+    ask.says(/^(deveria|devia|devo|ideal|custa)$/)
+  )
+    return ask.has('howMuch') && ask.says(/^(gastei|paguei)$/);
+  if (asksMarketPrice(ask)) return false;
+  if (ask.has('howMuch', 'total')) return true;
+  if (ask.has('act', 'buy', 'future', 'why') && !ask.has(...SPENDING, 'income')) return false;
+  const isTerse =
+    !ask.has('story', 'how', 'which', 'what', 'where', 'order', 'move') &&
+    !ask.tokens.some(({ isUnknown }) => isUnknown);
+  return (
+    isTerse ||
+    ask.has(...SPENDING, 'income', 'net', 'leftOver', 'red', 'closed') ||
+    (ask.has('how') && ask.has('be'))
+  );
+}
+
 export const transactions: Intent = (ask) => {
   const isNamed =
     ask.subjects.length + ask.excluded.length > 0 ||
-    (ask.periods.length > 0 && (ask.accounts.length > 0 || ask.has('howMuch', 'total', 'red')));
+    (ask.periods.length > 0 &&
+      (ask.periods.length + ask.accounts.length > 1 || ask.has('howMuch', 'total', 'red')));
   const isAsked =
     ask.has(...SPENDING, 'income', 'net', 'leftOver', 'item', 'closed') ||
     (ask.has(...SHAPES, 'where') &&
@@ -187,6 +239,7 @@ export const transactions: Intent = (ask) => {
       (found, shape) => found ?? shape({ ...ask, subjects }, base),
       undefined,
     );
+    if (!shaped && !asksForSum(ask)) return clarify('unclear');
     return [shaped ?? { tool: 'total' as const, ...base }].flat().map((call) => guess(ask, call));
   });
 };

@@ -118,7 +118,7 @@ const TABLE: [string, Build][] = [
   [`(?:ultim[oa]s ${COUNT}|${COUNT} ultim[oa]s) ${UNIT} (?:fechad|complet|chei|inteir)[oa]s`, (today, a, b, unit) => fullUnits(today, a ?? b, unit)],
   [`${COUNT} ${UNIT} (?:anteriores|passad[oa]s|fechad[oa]s)`, fullUnits],
   [`(?:ultim[oa]s ${COUNT}|${COUNT} ultim[oa]s) dias(?= de ${MONTH} | do mes )`, (_, a, b) => lastDaysOfMonth(Math.min(28, countOf(a ?? b)))],
-  [`(?:ultim[oa]s ${COUNT}|${COUNT} ultim[oa]s|[nd]?es[st][ea]s ${COUNT}) ${UNIT}`, (today, a, b, c, unit) => rolling(today, a ?? b ?? c, unit)],
+  [`(?:ultim[oa]s? ${COUNT}|${COUNT} ultim[oa]s|[nd]?es[st][ea]s ${COUNT}) ${UNIT}`, (today, a, b, c, unit) => rolling(today, a ?? b ?? c, unit)],
   [`${COUNT} ${UNIT} (?:pra (?:ca|tras)|ate (?:hoje|agora))`, rolling],
   ['ultimos meses', (today) => rolling(today, '3', 'meses')],
   ['ultimas 24 (?:horas|h)', (today) => rolling(today, '2', 'dias')],

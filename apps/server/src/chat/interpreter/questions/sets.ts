@@ -27,7 +27,7 @@ function verdictOf(expected: string, got: string): Outcome['verdict'] {
  * Asks every question of a set. A line is `question => reading`, with "|" between readings that are all right and
  * "no" for any reply that gives no figure. A question that starts with ">" follows up the one before it.
  */
-export function play(setName: string): Outcome[] {
+export function play(setName: string, { inOneThread = false } = {}): Outcome[] {
   const lines = readFileSync(new URL(setName, FOLDER), 'utf8').split('\n');
   let earlier: Turn[] = [];
   return lines
@@ -35,7 +35,7 @@ export function play(setName: string): Outcome[] {
     .map((line) => {
       const [asked = '', expected = ''] = line.split(' => ');
       const question = asked.replace(/^> /, '');
-      if (question === asked) earlier = [];
+      if (question === asked && !inOneThread) earlier = [];
       const reading = interpret(question, { ...PERSON, earlier });
       earlier = [...earlier, { question, calls: reading.calls }];
       const got = notationOf(reading, PERSON.today);

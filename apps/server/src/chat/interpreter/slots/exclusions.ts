@@ -16,6 +16,13 @@ function opensExclusion(tokens: readonly Token[], index: number): boolean {
   return isName(next) || is(next, 'instalment', 'fixedBills', 'bill');
 }
 
+function namesBefore(tokens: readonly Token[], index: number): Token[] {
+  const before = tokens.slice(0, index);
+  return before.slice(
+    before.findLastIndex((token) => token.text === ',' || !(isName(token) || isLink(token))) + 1,
+  );
+}
+
 /** The tokens that "sem", "fora" or "tirando" rule out: up to the first name, and on through a list of names. */
 export function excludedTokens(tokens: readonly Token[]): Set<Token> {
   const excluded = new Set<Token>();
@@ -23,7 +30,10 @@ export function excludedTokens(tokens: readonly Token[]): Set<Token> {
   tokens.forEach((token, index) => {
     const goesOn =
       isName(token) || isLink(token) || (is(token, 'preposition') && is(tokens[index - 1], 'and'));
-    if (opensExclusion(tokens, index)) state = 'seeking';
+    const endsClause = /^[,.?]?$/.test(tokens[index + 1]?.text ?? '');
+    if (is(token, 'setAside') && (endsClause || !is(token, 'except')))
+      for (const name of namesBefore(tokens, index)) excluded.add(name);
+    else if (opensExclusion(tokens, index)) state = 'seeking';
     else if (state === 'listing' && !goesOn) state = 'outside';
     else if (
       state === 'seeking' &&

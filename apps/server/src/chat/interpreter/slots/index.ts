@@ -1,9 +1,10 @@
 import { addMonths, monthOf, type Day } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
 import type { AccountChoice } from '../../calls.ts';
+import { ASKS_FIGURE } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
 import type { When } from '../periods/grammar.ts';
-import { followsPreposition, holds, is, type Token } from '../tokens.ts';
+import { followsPreposition, holds, is, namesAccount, type Token } from '../tokens.ts';
 import { mentionsIn, resolveMentions, type Mention } from './accounts.ts';
 import { priceIn, type Price } from './amounts.ts';
 import { excludedTokens } from './exclusions.ts';
@@ -19,7 +20,7 @@ export interface Slots {
   price: Price;
   /** Words that stand where a filter would, and name nothing known. */
   strangers: Token[];
-  /** Other words that mean nothing known. */
+  /** Other unknown words that may be nouns, and so filters of a question that names no subject. */
   strays: Token[];
   /** Filters that were understood, but that no tool applies. */
   unusable: Token[];
@@ -47,8 +48,68 @@ function standsAsFilter(tokens: readonly Token[], index: number): boolean {
   const isListed = is(before, 'and', 'or') && (index === 1 || Boolean(tokens[index - 2]?.subject));
   const qualifies =
     tokens[index]?.isUnknown &&
+    !/(nte|[ai]d[oa]s?|vel)$/.test(tokens[index].text) &&
     (before?.subject ?? before?.accountWord ?? is(before, 'bill', 'balance', 'limit'));
-  return followsPreposition(tokens, index) || isListed || Boolean(qualifies);
+  const isPurpose =
+    before?.text === 'pra' &&
+    /[aei]r$/.test(tokens[index]?.text ?? '') &&
+    tokens.some((token) => token.subject);
+  return (
+    (followsPreposition(tokens, index) && !isPurpose) ||
+    isListed ||
+    Boolean(qualifies) ||
+    (Boolean(tokens[index]?.isUnknown) && is(before, 'determiner'))
+  );
+}
+
+/** After "me", "já" or "vezes" comes a verb; after an article or "gastei" may come what was bought. */
+function mayBeNoun(tokens: readonly Token[], index: number): boolean {
+  const before = tokens[index - 1];
+  if (!before || before.isUnknown || before.when || /^[,.]$/.test(before.text)) return true;
+  if (is(before, 'howMuch') && /[ae]m$/.test(tokens[index]?.text ?? '')) return false;
+  return is(
+    before,
+    'determiner',
+    'spend',
+    'expense',
+    'item',
+    'income',
+    'be',
+    'total',
+    'average',
+    'only',
+    'and',
+    'or',
+    ...ASKS_FIGURE,
+  );
+}
+
+/** A known word that here names something bought: "com aplicativo", "no trabalho", "com as contas". */
+function isOutOfPlace(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  const link =
+    tokens.slice(Math.max(0, index - 3), index).findLast((other) => !is(other, 'determiner'))?.text ?? '';
+  if (!token || token.subject || token.when) return false;
+  if (/^contas?$/.test(token.text) && tokens[index - 1]?.text === 'as' && !followsPreposition(tokens, index))
+    return !holds(tokens, 'all', 'have', 'balance', 'how');
+  if (!holds(tokens, 'spend', 'expense')) return false;
+  const isNoun =
+    is(token, 'story', 'byMerchant') ||
+    /^(app|aplicativo|negocio|pessoal|galera|cara|banco|bancos|carne|vida|casa)$/.test(token.text);
+  if (/^(com|de)$/.test(link) && /^contas?$/.test(token.text))
+    return !tokens.some((other) => other.accountIds);
+  if (/^bancos?$/.test(token.text) && (link !== 'com' || tokens[index + 1]?.accountIds)) return false;
+  return /^(com|em|n[oa]s?)$/.test(link) && isNoun && !holds(tokens, 'which', 'each', 'largest', 'more');
+}
+
+/** "A conta do restaurante" and "faz a conta" name no account. */
+function isOtherConta(tokens: readonly Token[], index: number): boolean {
+  if (tokens[index]?.text !== 'conta' || tokens.some((token) => token.accountIds)) return false;
+  const isOfSubject = /^d[eoa]$/.test(tokens[index + 1]?.text ?? '') && Boolean(tokens[index + 2]?.subject);
+  return (
+    isOfSubject ||
+    (!followsPreposition(tokens, index) && !/^(minha|nossa)$/.test(tokens[index - 1]?.text ?? ''))
+  );
 }
 
 /** "Em maio" within "em 2026", or "hoje" beside "este mês", adds nothing to the other period. */
@@ -69,20 +130,36 @@ export function slotsOf(tokens: readonly Token[], today: Day, accounts: readonly
   const kept = tokens.filter((token) => !out.has(token));
   const included = subjectsIn(tokens, (index) => !isOut(index));
   const isForeign = (token: Token) => token.isUnknown ?? (!token.subject && is(token, ...NAMES_SOMETHING));
-  const strangers = tokens.filter((token, index) => isForeign(token) && standsAsFilter(tokens, index));
+  const strangers = tokens.filter(
+    (token, index) => (isForeign(token) && standsAsFilter(tokens, index)) || isOutOfPlace(tokens, index),
+  );
+  const isNegation = (token: Token) => {
+    const next = tokens
+      .slice(tokens.indexOf(token) + 1)
+      .find((other) => !is(other, 'preposition', 'determiner', 'be', 'filler'));
+    return (
+      (is(token, 'not') || token.text === 'sem') &&
+      next !== undefined &&
+      !out.has(next) &&
+      (Boolean(next.subject) || namesAccount(next))
+    );
+  };
   const isUnusable = (token: Token) =>
     (is(token, 'unsupported') && !token.when) ||
+    isNegation(token) ||
     (out.has(token) &&
       (token.when ?? (is(token, ...CANNOT_EXCLUDE) && ![...out].some((other) => other.subject))));
   return {
     periods: holds(kept, 'allTime') ? [allTime(today)] : periodsIn(kept),
     subjects: included.subjects,
     excluded: subjectsIn(tokens, isOut).subjects,
-    accounts: mentionsIn(kept),
+    accounts: mentionsIn(kept.filter((_, index) => !isOtherConta(kept, index))),
     excludedAccountIds: resolveMentions(mentionsIn([...out]), accounts).flat(),
     price: priceIn(tokens),
     strangers,
-    strays: tokens.filter((token) => token.isUnknown && !strangers.includes(token)),
+    strays: tokens.filter(
+      (token, index) => token.isUnknown && !strangers.includes(token) && mayBeNoun(tokens, index),
+    ),
     unusable: [...included.clash, ...tokens.filter(isUnusable)],
   };
 }

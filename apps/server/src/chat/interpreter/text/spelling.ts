@@ -64,8 +64,11 @@ export function spellerOf(keywords: readonly string[], others: readonly string[]
 
   return (typed: string): string | undefined => {
     if (known.has(typed) || typed.length < 3 || typed.length > 20 || /\d/.test(typed)) return typed;
-    const bySame = bySound.get(soundOf(typed))?.[0];
+    // Without its cedilla, the "ç" of "março" looks like a hard "c".
+    const bySame = (bySound.get(soundOf(typed)) ??
+      bySound.get(soundOf(typed.replace(/(?<=.)ss?(?=[aou])/, 'c'))))?.[0];
     if (bySame || typed.length < 4) return bySame;
-    return swapsOf(typed).find((swapped) => known.has(swapped)) ?? slipOf(typed);
+    const singular = typed.length > 4 ? [typed.replace(/s$/, '')] : [];
+    return [...singular, ...swapsOf(typed)].find((other) => known.has(other)) ?? slipOf(typed);
   };
 }

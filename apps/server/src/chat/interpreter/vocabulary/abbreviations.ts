@@ -1,9 +1,9 @@
 /** The standard spelling, then the short, spoken and regional forms that stand for it. */
 export const ABBREVIATIONS: Record<string, string> = {
-  quanto: 'qto qnt qnto qt qanto quantu cuanto kuanto kanto qnts quant qntu qtu quato qunto qaunto',
+  quanto: 'qto qnt qnto qt qanto quantu cuanto kuanto kanto quant qntu qtu quato qunto qaunto',
   quanta: 'qta qnta',
   quantos: 'qtos qntos qts',
-  quantas: 'qtas qntas',
+  quantas: 'qtas qntas qnts',
   quantidade: 'qtd qtde',
   quando: 'qdo qnd qndo qd quano',
   qual: 'ql qal cual kual',
@@ -14,7 +14,8 @@ export const ABBREVIATIONS: Record<string, string> = {
   'por que': 'praq',
   com: 'c cm cum',
   'com o': 'co',
-  como: 'cmo comu',
+  como: 'cmo comu cuma',
+  'como e': 'cume',
   sem: 's',
   de: 'd di',
   do: 'du',

@@ -3,7 +3,7 @@ export const OTHER_CUES = {
   /** Orders that can only mean moving money or changing something at the bank. */
   order: `pague, paga, quite, quita, transfira, transfere, transfiram, agende, agenda, programe, bloqueie, bloqueia, desbloqueie, desbloqueia, cancele, cancela, deposite, deposita,
     saque, saca, resgate, resgata, aplique, aplica, invista, investe, parcele, estorne, estorna, conteste, contesta, antecipe, antecipa, recarregue, recarrega, contrate, contrata,
-    aumente, aumenta, libere, libera, encerre, encerra, renegocie, renegocia, emita, emite, efetue, efetua, providencie, empresta, empreste, pixa, suspenda, suspende, compre, solicite, solicita, cadastre, cadastra`,
+    aumente, aumenta, libere, libera, encerre, encerra, renegocie, renegocia, emita, emite, efetue, efetua, providencie, empresta, empreste, pixa, suspenda, suspende, compre, solicite, solicita, cadastre, cadastra, fosse (feita|feito|realizada|realizado|providenciada|providenciado|paga|pago|efetuada|efetuado|agendada|agendado|transferido|transferida|bloqueado|cancelada|cancelado)`,
   /** The same acts, which are orders only after a request. */
   act: `pagar, quitar, transferir, agendar, programar, bloquear, desbloquear, cancelar, depositar, sacar, resgatar, aplicar, estornar, contestar, antecipar, recarregar, contratar,
     aumentar, liberar, renegociar, emitir, efetuar, providenciar, emprestar, suspender, solicitar, cadastrar, pagasse, transferisse, cancelasse, bloqueasse, agendasse, efetuasse`,
@@ -15,8 +15,7 @@ export const OTHER_CUES = {
     vale [mais] a pena, compensa, (e|eh) (bom|boa|ruim|melhor|perigoso), o que acontece, definicao, conceito, rende, rendem, nao entendo, duvida sobre`,
   greeting:
     'oi, oie, ola, opa, alo, hey, hello, hi, eai, eae, iae, e ai, salve, coe, bom dia, boa (tarde|noite), tudo (bem|bom|certo|joia), como vai [voce], saudacoes, boas',
-  thanks:
-    'obrigado, grato, grata, agradeco, agradecido, agradecida, tchau, ate (logo|mais), flw, tmj, beleza, ok, certo, entendi, otimo, perfeito, legal, massa, joia, ta bom, esta bom, maravilha',
+  thanks: `obrigado, grato, grata, agradeco, agradecido, agradecida, tchau, ate (logo|mais), flw, tmj, beleza, ok, certo, entendi, otimo, perfeito, legal, massa, joia, ta bom, esta bom, maravilha, deus (te|lhe) (abencoe|pague), fica com deus, muito gentil, ajudou [muito], show, top, bacana, demorou, fechou, saquei tudo`,
   help: `ajuda, help, socorro, menu, o que voce (faz|sabe|pode|consegue|responde), o que [eu] posso (perguntar|te perguntar|fazer aqui), quem e voce, como voce (funciona|pode), pra que voce serve,
     como (funciona|uso|usar) (isso|o app|esse app|o aplicativo|o chat), voce e (um robo|uma ia|humano|uma pessoa), (qual|como) [e] [o] seu nome`,
   privacy:
@@ -40,5 +39,5 @@ export const OTHER_CUES = {
     python, javascript, programacao, codigo em, emagrecer, dieta, treino, sintoma, sintomas, dor, febre, gripe, pressao, dose, bateria, gigas, gb, caracteres, idade, altura, peso, bagagem,
     cartao (de aniversario|de natal|de visita|vermelho|amarelo|postal|de memoria|do sus|de vacina|de embarque), banco de (dados|horas|sangue|praca), (quanto|qual) custa, quanto custam, preco (do|da|de), 
     (indica|indique|recomenda|recomende|sugere|sugira) (um|uma) (filme|serie|livro|musica|restaurante|lugar|nome), (uma|a) historia, musica do, letra da, cozinhar, assar, plantar, consertar, instalar, formatar,
-    (ganhou|venceu|ganha|vence) o jogo, jogo do, transito, noticia, noticias, fofoca, biblia, versiculo, oracao, curriculo, cantada, em ingles, minecraft, free fire, fortnite, seguidores, dormir, ingredientes, xicara, xicaras`,
+    (ganhou|venceu|ganha|vence) o jogo, jogo do, transito, noticia, noticias, fofoca, biblia, versiculo, oracao, curriculo, cantada, em ingles, minecraft, free fire, fortnite, seguidores, dormir, ingredientes, xicara, xicaras, salario minimo`,
 };

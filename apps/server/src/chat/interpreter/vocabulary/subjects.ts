@@ -15,10 +15,10 @@ export const CATEGORY_WORDS: Record<CategoryId, string> = {
   lazer:
     'lazer, diversao, diversoes, entretenimento, role, roles, rolezinho, rolezinhos, curticao, divertimento, divertimentos, me (divertir|divertindo), farra, recreacao',
   compras: 'categoria [de] compras, shopping',
-  assinaturas: 'assinatura, assinaturas, servicos (de|por) assinatura',
+  assinaturas: `assinatura, assinaturas, servicos (de|por) assinatura, servicos (me cobram|assinados|mensais|recorrentes)`,
   salario:
     'salario, salarios, ordenado, vencimentos do mes, remuneracao, proventos, meu pagamento, pagamento da (firma|empresa), aposentadoria',
-  transferencias: 'transferencia, transferencias',
+  transferencias: 'transferencia, transferencias, transferi',
   outros: 'categoria outros, (em|com) outros',
 };
 
@@ -64,7 +64,7 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
 export type AccountWord = AccountType | 'current' | 'cash';
 
 export const ACCOUNT_WORDS: Record<AccountWord, string> = {
-  credit: `cartao, cartoes, credito, (cartao|cartoes) de credito, plastico, (qual|que|cada|por) cartao`,
+  credit: `cartao, cartoes, credito, (cartao|cartoes) de credito, plastico, (qual|que|cada|por) cartao, qual dos [meus] [2|dois] cartoes`,
   savings: 'poupanca, poupancas, conta poupanca, caderneta [de poupanca], poupancinha',
   current: 'corrente, conta corrente, contas correntes',
   checking: 'debito, cartao de debito, carteira [digital], conta (digital|de pagamento|pre paga)',
@@ -73,7 +73,7 @@ export const ACCOUNT_WORDS: Record<AccountWord, string> = {
 
 /** Recognised so that a bank that isn't linked is never taken for a shop, or for all the banks. */
 export const BANKS: Record<string, string> = {
-  nubank: 'nubank, roxinho, nuconta, nubanck',
+  nubank: 'nubank, roxinho, roxo, nuconta, nubanck',
   itau: 'itau, itaucard',
   bradesco: 'bradesco',
   santander: 'santander',
