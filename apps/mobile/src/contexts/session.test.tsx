@@ -101,18 +101,22 @@ test('signing out leaves nothing of the user', async () => {
 });
 
 test('a revocation made at the bank clears the saved figures', async () => {
-  let consents;
   const listing = (status) => ({
     data: { consents: [{ id: 'c1', status, grantedAt: 'x', lastSyncAt: 'x' }] },
   });
   function Watched() {
-    consents = useConsents();
-    return <Balance />;
+    const { refetch } = useConsents();
+    return (
+      <>
+        <Balance />
+        <Button label="Conferir" onPress={refetch} />
+      </>
+    );
   }
   await startWithBalance(Watched, { 'GET /consents': listing('active') });
 
   fakeServer({ 'GET /home': silence, 'GET /consents': listing('revoked') });
-  await act(() => consents.refetch());
+  fireEvent.press(screen.getByText('Conferir'));
   await screen.findByText('Carregando…');
   await waitFor(async () => expect(await storedCache()).not.toContain('R$ 10,00'));
 });

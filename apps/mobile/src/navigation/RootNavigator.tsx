@@ -6,7 +6,6 @@ import { useReturnLinks } from '../hooks/useBankReturn';
 import { useConsents } from '../hooks/useConsents';
 import { ReturnPage } from '../screens/connect/ReturnPage';
 import { MoneyProviders } from './moneyRoutes';
-import { usePreloadedCode } from './onDemand';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
@@ -21,7 +20,6 @@ function ConsentWatcher() {
 
 export function RootNavigator() {
   const session = useOptionalSession();
-  usePreloadedCode();
 
   // Outside the cache and the edit queue, which the window that opened this one is using.
   if (isReturnPage) return <ReturnPage storage={session?.storage} />;

@@ -4,6 +4,7 @@ import { useSession } from '../contexts/SessionContext';
 import { accountScreens } from './accountScreens';
 import { Container, guardScreen } from './Container';
 import { moneyPaths, moneyScreens } from './moneyRoutes';
+import { usePreloadedCode } from './onDemand';
 import type { SignedInRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -35,6 +36,7 @@ const PATHS: LinkingOptions<SignedInRoutes>['config'] = {
 const ON_CONNECT = { routes: [{ name: 'Tabs' }, { name: 'Connect' }] };
 
 export function SignedInStack() {
+  usePreloadedCode();
   return (
     <Container<SignedInRoutes> paths={PATHS} initialState={useSession().isNewcomer ? ON_CONNECT : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

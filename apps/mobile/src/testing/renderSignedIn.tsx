@@ -2,7 +2,7 @@ import type { Session } from '@pfa/core/contracts/auth';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { Text } from 'react-native';
 import { SessionProvider, useOptionalSession } from '../contexts/SessionContext';
 import { UserCacheProvider } from '../contexts/UserCacheProvider';
@@ -23,7 +23,10 @@ export const sessionOf = (id: string): Session => ({
 });
 
 function Gate({ screen }: { screen: ComponentType }) {
-  if (!useOptionalSession()) return <Text>signed out</Text>;
+  const storage = useOptionalSession()?.storage;
+  // Unmounting stands for the app being killed, so a delayed write must not reach the next start.
+  useEffect(() => storage?.close, [storage]);
+  if (!storage) return <Text>signed out</Text>;
   return (
     <UserCacheProvider>
       <NavigationContainer>
