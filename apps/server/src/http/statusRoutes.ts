@@ -1,12 +1,13 @@
 import { noContent } from '@pfa/core/contracts/common';
 import { meta } from '@pfa/core/contracts/meta';
 import { sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Routes } from './api.ts';
 import { ApiError } from './apiError.ts';
 
 const config = { public: true };
 
-export const statusRoutes: Routes = (api, { settings, unscoped, now }) => {
+export const healthRoutes: Routes = (api, { unscoped }) => {
   api.get(
     '/health',
     { config, schema: { summary: 'The process is up', response: { 204: noContent } } },
@@ -23,6 +24,11 @@ export const statusRoutes: Routes = (api, { settings, unscoped, now }) => {
       return reply.code(204).send(null);
     },
   );
+};
+
+export const statusRoutes: Routes = (api, services) => {
+  const { settings, now } = services;
+  healthRoutes(api, services);
 
   api.get(
     '/meta',
@@ -33,5 +39,7 @@ export const statusRoutes: Routes = (api, { settings, unscoped, now }) => {
     }),
   );
 
-  api.get('/openapi.json', { config, schema: { hide: true } }, () => api.swagger());
+  api.get('/openapi.json', { config, schema: { hide: true, response: { 200: z.unknown() } } }, () =>
+    api.swagger(),
+  );
 };

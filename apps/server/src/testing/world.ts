@@ -23,6 +23,7 @@ export interface WorldOptions {
   /** Serve the demonstration institutions too. */
   demo?: boolean;
   settings?: Partial<Settings>;
+  callTimeoutMs?: number;
   engine?: Engine;
   log?: Logger;
 }
@@ -66,7 +67,12 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
   const settings: Settings = {
     publicUrl: url,
     encryptionKey: randomBytes(32),
-    openFinance: { ...bank.credentials, redirectUris, allowPlainHttpConsentPage: true },
+    openFinance: {
+      ...bank.credentials,
+      redirectUris,
+      allowPlainHttpConsentPage: true,
+      callTimeoutMs: options.callTimeoutMs,
+    },
     trustedProxies: [],
     passkeyOrigins: [],
     rateLimits: false,
