@@ -11,7 +11,7 @@ export const MOVEMENT_TERMS = `aplicacao, =aplic, =apl, resgate, =resg, =res apl
   =poup, =cdb, =rdb, =lci, =lca, =fii, tesouro direto, dividendos, =jcp, juros sobre capital,
   juros poupanca, caixinha, cofrinho, porquinho, rende facil, dinheiro guardado, dinheiro reservado,
   dinheiro retirado, dinheiro resgatado, =dtvm, =cctvm, nuinvest, binance, mercado bitcoin, foxbit,
-  criptomoeda, previdencia, brasilprev, =vgbl, =pgbl, =fatura, pagamento recebido,
+  criptomoeda, previdencia, brasilprev, =vgbl, =pgbl, ?fatura, fatura cartao, fatura do cartao, pagamento recebido,
   pagamento efetuado obrigado, inclusao de pagamento, pagto cartao credito, pgto cartao credito,
   pagamento cartao credito, pagamento cartao de credito, pagamento de cartao de credito, gasto c credito,
   =itau visa, =itau mc, =itau black, itaucard, =ourocard, credicard, valor adicionado, ?pagamento efetuado`;
