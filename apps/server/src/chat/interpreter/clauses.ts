@@ -1,4 +1,5 @@
 import { ABOUT_MONEY, ASKS_FIGURE, INTERROGATIVES, MATTERS, SHAPES, VERBS } from './cueGroups.ts';
+import type { Cue } from './lexicon.ts';
 import { COMMA, holds, is, isSlot, type Token } from './tokens.ts';
 
 interface Clause {
@@ -40,11 +41,23 @@ const givesReason = (tokens: (Token | undefined)[]) =>
     `${tokens.map((token) => token?.text).join(' ')} `,
   );
 
+const FIGURES: Cue[] = ['balance', 'bill', 'limit', 'budget', 'forecast', 'due'];
+
+/** "... e a fatura", "... e o meu limite". */
+const addsMatter = ([and, ...next]: (Token | undefined)[]) =>
+  is(and, 'and') &&
+  /^[oa]s?$/.test(next[0]?.text ?? '') &&
+  is(
+    next.find((token) => !is(token, 'determiner')),
+    ...FIGURES,
+  );
+
 /** "Academia me custou quanto" asks in place; "fui ao mercado quanto gastei" starts anew. */
 function opensClause([token, ...next]: Token[], clause: Token[]): boolean {
   if (is(token, 'aside', 'reason')) return true;
   if (givesReason([token, ...next]))
     return holds(clause, ...ASKS_FIGURE) && holds(clause, ...VERBS) && clause.some(isSlot);
+  if (addsMatter([token, ...next])) return holds(clause, ...FIGURES) && !holds(clause, 'pay', 'owe');
   if (is(token, 'tell')) return holds(clause, ...VERBS, ...ABOUT_MONEY) && !holds(clause, ...INTERROGATIVES);
   if (!is(token, ...ASKS_FIGURE, 'when', 'where')) return false;
   if (
@@ -60,14 +73,14 @@ function opensClause([token, ...next]: Token[], clause: Token[]): boolean {
 function splitClauses(tokens: readonly Token[]): Clause[] {
   const clauses: Clause[] = [];
   let [sentence, open] = [0, [] as Token[]];
-  const close = () => {
-    const and = is(open.at(-1), 'and') ? open.splice(-1) : [];
+  const close = (keepsAnd = false) => {
+    const and = keepsAnd && is(open.at(-1), 'and') ? open.splice(-1) : [];
     if (open.length > 0) clauses.push({ tokens: open, sentence, isAsked: false });
     open = and;
   };
   for (const [index, token] of tokens.entries()) {
     const isMark = /^[,.?]$/.test(token.text);
-    if (isMark || opensClause(tokens.slice(index, index + 3), open)) close();
+    if (isMark || opensClause(tokens.slice(index, index + 4), open)) close(!isMark);
     if (!isMark) open.push(token);
     if (
       token.text === '?' &&
@@ -95,7 +108,7 @@ function strength({ tokens, isAsked }: Clause): number {
   const mark = isAsked ? 2.5 : 0;
   if (asksFigure) return 4 + mark;
   if (opensAsQuestion && hasSubstance(tokens)) return 3 + mark;
-  if (holds(tokens, ...ABOUT_MONEY, 'offTopic')) return 2 + mark;
+  if (holds(tokens, ...ABOUT_MONEY, 'offTopic', 'remaining')) return 2 + mark;
   return hasSubstance(tokens) ? 1 + mark / 2 : 0;
 }
 
@@ -134,12 +147,21 @@ function headsOf(clauses: Clause[]): Clause[] {
   const best = Math.max(...clauses.map(strength));
   const strongest = clauses.filter((clause) => strength(clause) === best);
   const [first] = strongest;
-  if (!first || best % 2.5 === 2 || best < 3) return strongest.slice(-1);
+  if (!first || best % 2.5 === 2 || best < 3)
+    return strongest.filter(
+      (clause, index) => index === strongest.length - 1 || addsMatter(strongest[index + 1]?.tokens ?? []),
+    );
   const asksToo = (clause: Clause) =>
     clause.isAsked && strength(clause) > 2 && clause.sentence > first.sentence;
   const continues = (clause: Clause) =>
     is(clause.tokens[0], 'and') && is(clause.tokens[1], ...INTERROGATIVES) && !is(clause.tokens[1], 'what');
-  return clauses.filter((clause) => strongest.includes(clause) || asksToo(clause) || continues(clause));
+  return clauses.filter(
+    (clause) =>
+      strongest.includes(clause) ||
+      asksToo(clause) ||
+      continues(clause) ||
+      (clause.sentence === first.sentence && addsMatter(clause.tokens)),
+  );
 }
 
 /** "Quando foi e de quanto foi o último?" is one question; "quanto está a fatura e quando vence?" is two. */

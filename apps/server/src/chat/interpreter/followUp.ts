@@ -7,7 +7,7 @@ import { calendarUnit } from './periods/spans.ts';
 import { distinct, type Recalled } from './recall.ts';
 import { accountsOfType, type Mention } from './slots/accounts.ts';
 import { isElliptical, pointsBack } from './story.ts';
-import { is, type Token } from './tokens.ts';
+import { holds, is, type Token } from './tokens.ts';
 
 const CARD_MATTERS: Cue[] = ['bill', 'limit', 'due', 'closing'];
 const TRANSACTION_MATTERS: Cue[] = [...SPENDING, 'income', 'net', 'leftOver'];
@@ -18,7 +18,7 @@ function opensWithAnd({ tokens }: Ask): boolean {
       token.text === 'agora' ||
       !(token.text === ',' || is(token, 'filler', 'idiom', 'thanks', 'aside', 'greeting', 'not')),
   );
-  return is(first, 'and') || first?.text === 'agora';
+  return is(first, 'and') || (first?.text === 'agora' && !holds(tokens, 'story'));
 }
 
 /** Whether the question only makes sense after the one before it. */
@@ -46,7 +46,14 @@ function leansOnEarlier(ask: Ask): boolean {
     (pointsBack(ask.tokens) && !isFiltered) ||
     (ask.has('thatTime') && ask.periods.length === 0) ||
     (ask.has('other') && ask.periods.length === 0 && ask.subjects.length === 0);
-  return opensWithAnd(ask) || points || lacksCard || (isElliptical(ask.tokens) && !isWhole);
+  const continues = opensWithAnd(ask) && !(ask.subjects.length > 0 && ask.periods.length > 0 && asksItself);
+  return (
+    continues ||
+    points ||
+    lacksCard ||
+    (named === 0 && ask.says(/^sobrou$/)) ||
+    (isElliptical(ask.tokens) && !isWhole)
+  );
 }
 
 /** "E nos últimos 6?" counts in the unit of the question before. */
@@ -158,7 +165,7 @@ export function followUp(ask: Ask, last: Recalled): Ask {
     ask.subjects.length === 0 &&
     !(ask.has('all') && !ask.has('both') && ask.accounts.length === 0);
   const keepsAccounts =
-    keepsAll ||
+    (keepsAll && !ask.periods[0]?.isEnd) ||
     (has(...CARD_MATTERS) && !earlier.isAboutTransactions) ||
     pointsBack(ask.tokens) ||
     ask.has('other');

@@ -40,7 +40,14 @@ function needsSubject(tokens: Token[], story: Token[][]): boolean {
   const needsObject = tokens.some((token) =>
     /^(paguei|pago|deixei|pedi|mandei|custou|cobraram|cobrou)$/.test(token.text),
   );
-  return !holds(tokens, 'all') && (needsObject || !tokens.some(isSlot));
+  // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.
+  const isHabit = (clause: Token[]) =>
+    clause.some((token) => token.subject) &&
+    clause.some(({ text }) => /^(gast[oa]|gastando|exager\w+)$/.test(text));
+  return (
+    !holds(tokens, 'all', 'total') &&
+    (needsObject || (holds(tokens, 'howMuch') && story.some(isHabit)) || !tokens.some(isSlot))
+  );
 }
 
 function needsAccount(tokens: Token[]): boolean {
@@ -51,7 +58,7 @@ function needsAccount(tokens: Token[]): boolean {
   return (
     pointsAtAccount ||
     pointsBack(tokens) ||
-    isElliptical(tokens) ||
+    (isElliptical(tokens) && !tokens.some((token) => token.subject)) ||
     holds(tokens, 'bill', 'limit', 'due', 'closing')
   );
 }
@@ -66,6 +73,7 @@ function periodFrom(tokens: Token[], story: Token[][], leans: boolean): Token[] 
       tokens,
       'balance',
       'have',
+      'remaining',
       'bill',
       'limit',
       'due',
@@ -120,7 +128,8 @@ export function withStory({ tokens: own, story }: Question): Completed {
     : naming.length > 0
       ? naming
       : story;
-  const subjects = wantsSubject ? stretch(clauses, (token) => token.subject) : [];
+  const meansAccount = pointsBack(own) && accounts.some((token) => token.accountIds) && naming.length === 0;
+  const subjects = wantsSubject && !meansAccount ? stretch(clauses, (token) => token.subject) : [];
   const leans = [...subjects, ...accounts].some(isSlot) || !own.some(isSlot);
   const amounts =
     own.some((token) => token.cents) || !holds(own, 'can')

@@ -54,7 +54,10 @@ function isAboutSomeoneElse({ tokens }: Ask): boolean {
         (other) => other.accountWord ?? is(other, 'balance', 'bill', 'expense', 'limit', 'list') ?? false,
       );
     return (
-      owns || (!followsPreposition(tokens, index) && !is(token, 'that') && is(tokens[index + 1], 'theyDid'))
+      owns ||
+      (!followsPreposition(tokens, index) &&
+        !(is(token, 'that') && tokens[index + 1]?.text === 'tem') &&
+        is(tokens[index + 1], 'theyDid'))
     );
   });
 }

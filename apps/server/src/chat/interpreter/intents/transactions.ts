@@ -2,7 +2,7 @@ import { monthOf } from '@pfa/core/calendar';
 import { capitalise } from '@pfa/core/text';
 import type { CallOf, Filter, Measure, ToolCall } from '../../calls.ts';
 import { clarify, namesCard, withAccounts, type Ask, type Intent } from '../ask.ts';
-import { INTERROGATIVES, SHAPES, SPENDING } from '../cueGroups.ts';
+import { ASKS_FIGURE, INTERROGATIVES, SHAPES, SPENDING } from '../cueGroups.ts';
 import { unionOf } from '../slots/subjects.ts';
 import { followsPreposition, is } from '../tokens.ts';
 import { joined, periodsOf, sidesOf } from './comparisons.ts';
@@ -160,7 +160,7 @@ function strayNumbers(ask: Ask) {
 
 /** A name that nobody knows is looked up as a merchant, so that the reply can say that it never appears. */
 function guess(ask: Ask, call: ToolCall): ToolCall {
-  const strays = ask.subjects.length > 0 && ask.has(...SPENDING, 'howMuch') ? [] : ask.strays;
+  const strays = ask.subjects.length > 0 && ask.has(...ASKS_FIGURE, 'total') ? [] : ask.strays;
   const doubtful = [...ask.strangers, ...strays, ...ask.unusable, ...strayNumbers(ask)];
   const [name] = ask.strangers;
   if (doubtful.length === 0) return call;

@@ -28,6 +28,10 @@ export interface Slots {
 
 const YEARS_OF_HISTORY = 5;
 const CANNOT_EXCLUDE: Cue[] = ['instalment', 'fixedBills', 'largest', 'that'];
+// prettier-ignore
+const AFTER_COM: Cue[] = [
+  'determiner', 'preposition', 'and', 'that', 'all', 'both', 'other', 'howMuch', 'what', 'than', 'expense', 'byCategory', 'instalment', 'fixedBills', 'bill',
+];
 const NAMES_SOMETHING: Cue[] = [
   'person',
   'offTopic',
@@ -93,6 +97,14 @@ function isOutOfPlace(tokens: readonly Token[], index: number): boolean {
   if (/^contas?$/.test(token.text) && tokens[index - 1]?.text === 'as' && !followsPreposition(tokens, index))
     return !holds(tokens, 'all', 'have', 'balance', 'how');
   if (!holds(tokens, 'spend', 'expense')) return false;
+  if (
+    link === 'com' &&
+    holds(tokens, 'howMuch', 'howMany') &&
+    !holds(tokens, 'compare', 'can', 'budget', 'future', 'forecast')
+  )
+    return !namesAccount(token)
+      ? !is(token, ...AFTER_COM) && !/^(,|compras|comprinhas|\d+)$/.test(token.text)
+      : /^contas?$/.test(token.text) && !tokens.some((other) => other.accountIds);
   const isNoun =
     is(token, 'story', 'byMerchant') ||
     /^(app|aplicativo|negocio|pessoal|galera|cara|banco|bancos|carne|vida|casa)$/.test(token.text);

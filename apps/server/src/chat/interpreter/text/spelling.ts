@@ -19,6 +19,8 @@ const SOUNDS: [RegExp, string][] = [
 export const soundOf = (word: string): string =>
   SOUNDS.reduce((sound, [letters, same]) => sound.replace(letters, same), word);
 
+/** "Vera" and "gata" are likely words; "sldo" is not. */
+const PLAUSIBLE_SHORT_WORD = /^([^aeiou][aeiou]){2}$/;
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const isNearKey = (a: string, b: string) =>
   KEY_ROWS.some((row) => row.includes(a + b) || row.includes(b + a));
@@ -58,6 +60,7 @@ export function spellerOf(keywords: readonly string[], others: readonly string[]
   const byShortening = groupBy(shortened, ({ key }) => key);
 
   function slipOf(typed: string): string | undefined {
+    if (PLAUSIBLE_SHORT_WORD.test(typed)) return undefined;
     const keys = [typed, ...innerPlaces(typed).map((at) => without(typed, at))];
     return keys.flatMap((key) => byShortening.get(key) ?? []).find(({ word }) => isSlip(typed, word))?.word;
   }

@@ -36,4 +36,4 @@ export const STORY_WORDS = `acho achei achando sei sabia soube quis quer quero q
 export const LOOKALIKES = `gesto gosto gostos gostei gastrite salto salao sala saldao caldo fartura fratura futura futuro carta cartas cartaz carro carros canto quarto quadro conto contra conde ponta
   parcial marca marcos marcio maia meio meia mago junto julio junior abriu aberto marcado marcada mercadoria receio resto renda venda tenda lenda media medida medica limpe custa curso susto
   compro compras cobre sobre sobrinha saudade laser prazer posta porto poste pasto feia feiras fera festa festas terra terco quinto sexto cesta cesto semente pagode pegou pedra presente presentes
-  cerveja bebida bebidas cigarro cigarros doce doces bolo pizza carne frango leite fralda fraldas brinquedo brinquedos besteira besteiras bobagem bobagens obra reforma moto casa casamento celular`;
+  cerveja bebida bebidas cigarro cigarros doce doces bolo pizza carne frango leite fralda fraldas brinquedo brinquedos besteira besteiras bobagem bobagens obra reforma moto casa casamento celular som chope chopp diversos diversas sal cera salgados extras correia estrada`;

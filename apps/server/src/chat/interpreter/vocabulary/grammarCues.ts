@@ -61,7 +61,7 @@ export const GRAMMAR_CUES = {
   unsupported: `(a|de|pela|na) (noite|manha|tarde|madrugada), (nos|aos|em) (fins|finais) de semana, (aos|nos) (sabados|domingos), (as|nas) (segundas|tercas|quartas|quintas|sextas),
     dias uteis, dia util, dias de semana, ferias, feriado, feriados, feriadao, aniversario, ultimos dias, ultimas semanas, esses dias, outro dia, verao, inverno,
     a vista, exterior, internacional, internacionais, pendente, pendentes, duplicada, duplicado, duplicadas, desde [que], antes (de|do|da), porcentagem, percentual, por cento, %,
-    estorno, estornos, reembolso, reembolsos, cashback, devolucao, boleto, boletos, em especie, em dinheiro, no dinheiro, aproximacao, virtual, adicional`,
+    estorno, estornos, reembolso, reembolsos, cashback, devolucao, boleto, boletos, em especie, em dinheiro, no dinheiro, aproximacao, virtual, adicional, (segundo|segunda|terceiro|terceira) (maior|menor|mais), penultimo, penultima, (primeiro|primeira) (compra|gasto|vez|pagamento|pedido)`,
   /** Said of one's own transfers and bill payments, which are never spending anyway. */
   alreadyOut: `[o que] [eu] [mandei|transferi|passei] pra mim (mesmo|mesma), [transferencia|transferencias] entre [as] [minhas] [proprias] contas, pagamento (de|da|das) (fatura|faturas)`,
 };

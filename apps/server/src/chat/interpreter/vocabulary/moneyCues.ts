@@ -19,8 +19,7 @@ export const MONEY_CUES = {
   net: `resultado, balanco, lucro, lucrei, superavit, deficit, liquido, economizei, poupei, guardei, (consegui|deu pra) (guardar|economizar|poupar|juntar), fluxo de caixa,
     saldo (do|desse|deste) mes, (entrou|entradas|entra) (e|menos|x) [o que] (saiu|saidas|sai)`,
   leftOver: 'sobrou, sobraram, sobrando, restou, sobra, sobras',
-  remaining:
-    'resta, restam, restante, restantes, falta, faltam, faltando, disponivel, disponiveis, livre, liberado, folga, margem, espaco',
+  remaining: `resta, restam, restante, restantes, falta, faltam, faltando, disponivel, disponiveis, livre, liberado, folga, margem, espaco, restou`,
   still: `ainda, (pela|pra) frente, daqui pra frente`,
   red: 'vermelho, azul, negativo, negativa, negativado, positivo, positiva, no lucro, no prejuizo, no zero, zerado, zerada, liso, lisa, duro, dura, quebrado, quebrada, no verde',
   closed: `fechei, fechamos, terminei, acabei o, encerrei, fiquei, como (fechou|terminou|acabou), fechou (no|em)`,

@@ -95,7 +95,7 @@ export const BANKS: Record<string, string> = {
 
 /** Words for a kind that also mean something else, and so count only after a preposition or an article. */
 export const DOUBLE_MEANINGS =
-  'show trem super seguro consulta net gato jogo entrega feira morar agua luz corrida';
+  'juro show trem super seguro consulta net gato jogo entrega feira morar agua luz corrida';
 
 /** Words that name only part of their kind. A merchant of the user's that bears one is the better reading. */
 export const NARROW_WORDS = `pizzaria churrascaria marmita hamburgueria pastelaria sorveteria acai peixaria adega metro onibus taxi borracharia
