@@ -1,22 +1,21 @@
 import { formatDay, saoPauloDay } from '@pfa/core/calendar';
 import { ascending, minBy } from '@pfa/core/collections';
-import type { BankNotice, Home, HomeAccount } from '@pfa/core/contracts/home';
+import type { BankNotice, Home } from '@pfa/core/contracts/home';
 import { and, eq, inArray } from 'drizzle-orm';
+import { isExpiringSoon } from '../consents/stored.ts';
 import { consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { after, DAY_MS } from '../time.ts';
-
-const EXPIRY_NOTICE_DAYS = 15;
+import type { HomeFigures } from './figures.ts';
 
 function linkedConsents({ tx, userId }: UserScope) {
-  const { institutionId, institutionName, status, scopes, expiresAt, lastSyncAt, lastSyncError, syncDueAt } =
+  const { institutionId, institutionName, status, expiresAt, lastSyncAt, lastSyncError, syncDueAt } =
     consents;
   return tx
     .select({
       institutionId,
       institutionName,
       status,
-      scopes,
       expiresAt,
       lastSyncAt,
       lastSyncError,
@@ -27,6 +26,7 @@ function linkedConsents({ tx, userId }: UserScope) {
 }
 
 type Consent = Awaited<ReturnType<typeof linkedConsents>>[number];
+type Held = Pick<HomeFigures, 'accounts' | 'problems'>;
 type Bank = Pick<BankNotice, 'institutionId' | 'institutionName'>;
 
 const notice = (
@@ -40,24 +40,18 @@ const notice = (
   text: `${institutionName}: ${text}`,
 });
 
-const isReplaced = (expired: Consent, active: Consent[]): boolean =>
-  expired.scopes.every((scope) =>
-    active.some((each) => each.institutionId === expired.institutionId && each.scopes.includes(scope)),
-  );
-
-function noticesOf(
-  all: Consent[],
-  active: Consent[],
-  accounts: HomeAccount[],
-  { now, today }: UserScope,
-): BankNotice[] {
-  const soon = after(now, EXPIRY_NOTICE_DAYS * DAY_MS);
+function noticesOf(all: Consent[], { accounts, problems }: Held, { now, today }: UserScope): BankNotice[] {
+  const active = all.filter(({ status }) => status === 'active');
+  const isInUse = ({ institutionId }: Bank) =>
+    active.some((consent) => consent.institutionId === institutionId);
+  const expiredText = (bank: Bank) =>
+    isInUse(bank)
+      ? 'uma autorização venceu, e o que só ela cobria está fora do saldo e da projeção.'
+      : 'a autorização venceu, e o banco está fora do saldo e da projeção.';
   const notices = [
     ...all
-      .filter((consent) => consent.status === 'expired' && !isReplaced(consent, active))
-      .map((consent) =>
-        notice('expired', consent, 'a autorização venceu, e o banco está fora do saldo e da projeção.'),
-      ),
+      .filter(({ status }) => status === 'expired')
+      .map((consent) => notice('expired', consent, expiredText(consent))),
     ...accounts
       .filter(({ balanceCents }) => balanceCents === null)
       .map((account) =>
@@ -66,9 +60,18 @@ function noticesOf(
     ...active.flatMap((consent) =>
       consent.lastSyncError ? [notice('sync-problem', consent, consent.lastSyncError)] : [],
     ),
-    ...active.flatMap(({ expiresAt, ...bank }) =>
-      expiresAt && expiresAt <= soon
-        ? [notice('expiring', bank, `a autorização vence em ${formatDay(saoPauloDay(expiresAt), today)}.`)]
+    ...problems
+      .filter(isInUse)
+      .map((account) => notice('sync-problem', account, `${account.name}. ${account.problem}`)),
+    ...all.flatMap((consent) =>
+      consent.expiresAt && isExpiringSoon(consent, now)
+        ? [
+            notice(
+              'expiring',
+              consent,
+              `a autorização vence em ${formatDay(saoPauloDay(consent.expiresAt), today)}.`,
+            ),
+          ]
         : [],
     ),
   ];
@@ -78,7 +81,7 @@ function noticesOf(
 /** How fresh and how complete the figures are. */
 export async function readBankStatus(
   scope: UserScope,
-  accounts: HomeAccount[],
+  held: Held,
 ): Promise<Pick<Home, 'linked' | 'syncedAt' | 'stale' | 'syncing' | 'notices'>> {
   const all = (await linkedConsents(scope)).sort(ascending(({ institutionName }) => institutionName));
   const active = all.filter(({ status }) => status === 'active');
@@ -93,6 +96,6 @@ export async function readBankStatus(
     syncing: active.some(
       ({ syncDueAt, lastSyncError }) => syncDueAt !== null && syncDueAt <= scope.now && !lastSyncError,
     ),
-    notices: noticesOf(all, active, accounts, scope),
+    notices: noticesOf(all, held, scope),
   };
 }

@@ -7,13 +7,13 @@ import { withStored } from '../projection/outlook.ts';
 import { readBankStatus } from './banks.ts';
 import type { HomeFigures } from './figures.ts';
 
-async function homeOf(scope: UserScope, figures: HomeFigures): Promise<Home> {
+async function homeOf(scope: UserScope, { problems, spending, ...figures }: HomeFigures): Promise<Home> {
   const month = monthOf(scope.today);
   return {
     today: scope.today,
     month,
     ...figures,
-    ...(await readBankStatus(scope, figures.accounts)),
+    ...(await readBankStatus(scope, { accounts: figures.accounts, problems })),
     budget: (await readBudget(scope, month)).total,
   };
 }

@@ -1,3 +1,4 @@
+import { monthOf, periodOfMonth } from '@pfa/core/calendar';
 import type { Ledger } from '@pfa/core/ledger';
 import { analyse, type Analysis, type Outlook } from '@pfa/core/projection';
 import { and, eq, sql } from 'drizzle-orm';
@@ -5,24 +6,24 @@ import { outlooks } from '../db/schema/index.ts';
 import type { UserScope, UserScopes } from '../db/scope.ts';
 import { homeFiguresOf, type HomeFigures } from '../home/figures.ts';
 import { loadLedger } from '../ledger/load.ts';
+import { spendingByCategory } from '../ledger/spending.ts';
 import { loadChoices } from './choices.ts';
 
 /** Raise it when the outlook's shape or rules change: stored ones are then worked out again. */
-const VERSION = 1;
+const VERSION = 2;
 
 interface Stored {
   outlook: Outlook;
   home: HomeFigures;
 }
 
-const storedFormOf = (outlook: Outlook): Stored => ({ outlook, home: homeFiguresOf(outlook) });
-
 export const analyseLedger = async (scope: UserScope, ledger: Ledger): Promise<Analysis> =>
   analyse(ledger, await loadChoices(scope), scope);
 
 /** Works out and stores today's outlook. Whatever changes the ledger calls it in the same transaction. */
-export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<Analysis> {
+export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<Analysis & Stored> {
   const analysis = await analyseLedger(scope, ledger);
+  const home = homeFiguresOf(analysis.outlook, ledger);
   const excluded = {
     day: sql`excluded.day`,
     version: VERSION,
@@ -31,9 +32,9 @@ export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<
   };
   await scope.tx
     .insert(outlooks)
-    .values({ userId: scope.userId, day: scope.today, version: VERSION, ...storedFormOf(analysis.outlook) })
+    .values({ userId: scope.userId, day: scope.today, version: VERSION, outlook: analysis.outlook, home })
     .onConflictDoUpdate({ target: outlooks.userId, set: excluded });
-  return analysis;
+  return { ...analysis, home };
 }
 
 async function storedToday<Part extends keyof Stored>(
@@ -45,6 +46,17 @@ async function storedToday<Part extends keyof Stored>(
     .from(outlooks)
     .where(and(eq(outlooks.userId, userId), eq(outlooks.day, today), eq(outlooks.version, VERSION)));
   return row?.value;
+}
+
+/** Enough after rows change category: that moves no figure but Home's budget bar. */
+export async function refreshSpending(scope: UserScope): Promise<void> {
+  const home = await storedToday(scope, 'home');
+  if (!home) return;
+  const spending = [...(await spendingByCategory(scope, periodOfMonth(monthOf(scope.today))))];
+  await scope.tx
+    .update(outlooks)
+    .set({ home: { ...home, spending } })
+    .where(eq(outlooks.userId, scope.userId));
 }
 
 /** Today's outlook. It writes nothing, so it works in a read-only scope. */
@@ -69,10 +81,10 @@ export async function withStored<Part extends keyof Stored, Result>(
 
   return write(userId, async (scope) => {
     // Another request may have stored it while this one waited for its turn.
-    const stored =
-      (await storedToday(scope, part)) ??
-      storedFormOf((await refreshOutlook(scope, await loadLedger(scope))).outlook)[part];
-    return use(scope, stored);
+    const stored = await storedToday(scope, part);
+    if (stored) return use(scope, stored);
+    const refreshed: Stored = await refreshOutlook(scope, await loadLedger(scope));
+    return use(scope, refreshed[part]);
   });
 }
 

@@ -1,7 +1,7 @@
 import { addDays, addMonths, firstDayOf, isWithin, lastDayOf, type Month } from '../calendar/index.ts';
 import type { CategoryId } from '../categories/index.ts';
 import { groupBy } from '../collections/index.ts';
-import { MERCHANT_KINDS } from '../merchants/index.ts';
+import { MERCHANT_KINDS, type MerchantKind } from '../merchants/index.ts';
 import { findInstalments } from './instalments.ts';
 import type { Movement } from './movements.ts';
 import type { Pattern } from './series.ts';
@@ -16,6 +16,7 @@ import {
 } from './triples.ts';
 
 const EVERYDAY_CATEGORIES: CategoryId[] = ['alimentacao', 'restaurantes', 'transporte', 'compras'];
+const EVERYDAY_KINDS: MerchantKind[] = ['cash', 'pharmacy', 'cinema', 'events', 'betting', 'travel'];
 /** Counts of rows in three months. */
 const MOST = {
   unexplained: 3,
@@ -32,9 +33,7 @@ const IN_A_CROWD = { mostSeries: 4, days: 3, clearPercent: 25 };
 /** By the kind of merchant and never by category, so that refiling a row changes no figure. */
 function isEveryday({ row: { merchantKind: kind, nature } }: Movement): boolean {
   if (kind === null) return nature === 'card' || nature === 'purchase';
-  return (
-    kind === 'cash' || kind === 'pharmacy' || EVERYDAY_CATEGORIES.includes(MERCHANT_KINDS[kind].categoryId)
-  );
+  return EVERYDAY_KINDS.includes(kind) || EVERYDAY_CATEGORIES.includes(MERCHANT_KINDS[kind].categoryId);
 }
 
 const inThreePreviousMonths = (movements: Movement[], month: Month): Movement[] => {

@@ -9,7 +9,7 @@ export interface Item extends ProjectionLine {
   standing: 'expected' | 'missed' | 'variable' | 'between';
   /** For `between`. */
   movesTo: string | null;
-  /** Of a series' last three rows. */
+  /** Of a series' last six rows, newest first. */
   latestAmounts: Cents[];
 }
 

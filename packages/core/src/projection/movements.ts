@@ -1,4 +1,5 @@
 import { dayIndex, daysBetween, type Day } from '../calendar/index.ts';
+import { ascending } from '../collections/index.ts';
 import type { CardState, Ledger, LedgerAccount, LedgerRow } from '../ledger/index.ts';
 import { isSameName, nameWords, saysBillPayment } from '../ledger/wording.ts';
 import type { Cents } from '../money/index.ts';
@@ -36,6 +37,8 @@ export const accountLabel = ({ name, institutionName }: LedgerAccount): string =
     : `${name} (${institutionName})`;
 
 const SWEEP = /\b(apl|res)\w*\.? (\w+ )?aut|rende facil|invest ?facil|contamax/;
+/** A thirteenth salary or a profit share comes from the employer, and is not that month's pay. */
+const EXTRA_PAY = /(?<![\d/.-])13[o°]?(?![\w/.:-])|decimo terc|\bplr\b|grat\w* natal/;
 const NEAR_DUE_DAYS = 7;
 const SAME_BILL_DAYS = 15;
 
@@ -83,11 +86,18 @@ const isCardMovement = (row: LedgerRow, planRowIds: Set<string>): boolean =>
   (row.instalmentCount ?? 1) <= 1 &&
   !planRowIds.has(row.id);
 
-/** An order that rests on what the rows say, so that no result depends on their ids or on how they were stored. */
-function inTimeOrder(a: Movement, b: Movement): number {
-  const text = ({ row }: Movement) => `${row.accountId} ${row.description} ${row.status} ${row.externalId}`;
-  return a.dayIndex - b.dayIndex || a.row.amountCents - b.row.amountCents || (text(a) < text(b) ? -1 : 1);
+function wayOf({ amountCents, description }: LedgerRow): 'out' | 'in' | 'extra' {
+  if (amountCents < 0) return 'out';
+  return EXTRA_PAY.test(foldText(description)) ? 'extra' : 'in';
 }
+
+/** An order that rests on what the rows say, so that no result depends on their ids or on how they were stored. */
+const inTimeOrder = (a: Movement, b: Movement): number =>
+  a.dayIndex - b.dayIndex || a.row.amountCents - b.row.amountCents || byWording(a, b);
+
+const byWording = ascending(
+  ({ row }: Movement) => `${row.accountId} ${row.description} ${row.status} ${row.externalId}`,
+);
 
 /** The rows from `since` on that the projection learns from, oldest first. A move between counted accounts is there once. */
 export function movementsOf(ledger: Ledger, cards: CardState[], since: Day): Movement[] {
@@ -105,7 +115,7 @@ export function movementsOf(ledger: Ledger, cards: CardState[], since: Day): Mov
 
     const movesTo = otherSideOf(row);
     if (movesTo && row.amountCents > 0) return [];
-    const way = movesTo ? 'between' : row.amountCents > 0 ? 'in' : 'out';
+    const way = movesTo ? 'between' : wayOf(row);
     const party = partyOf(row);
     return [
       {

@@ -147,6 +147,15 @@ describe('settling', () => {
     }
   });
 
+  it('never by a thirteenth salary', () => {
+    const acme = { counterparty: 'acme' };
+    const rows = [
+      ...on('09-08 10-07 11-09', 400_000, PAY, acme),
+      ...on('11-30', 230_000, '13º SALARIO ACME 1/2', acme),
+    ];
+    expect(linesOn('12-02', rows)).toEqual(['12-07 400000']);
+  });
+
   it("takes a very late payment for this month's, not next month's", () => {
     const { lines, nextMonth } = projectionOn('06-28', rent('03-02 04-02 05-02 06-27'));
     expect([lines, nextMonth.cents]).toEqual([[], -150_000]);

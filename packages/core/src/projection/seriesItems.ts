@@ -51,7 +51,7 @@ function noteOf(series: ChosenSeries, { month }: Occurrence): string {
 
 function standingOf(series: ChosenSeries, { day }: Occurrence, calendar: Calendar): Item['standing'] | null {
   const { movesTo, row, account } = series.newest;
-  if (movesTo) return series.variable ? null : 'between';
+  if (movesTo) return 'between';
   const missed = row.amountCents > 0 && isMissedIncome(day, account, calendar);
   if (isLeftOut(series)) return missed ? null : 'variable';
   return missed ? 'missed' : 'expected';
@@ -87,7 +87,10 @@ function itemsOf(series: ChosenSeries, cards: CardState[], calendar: Calendar): 
         chosen: series.choices.map(({ kind }) => kind).filter((kind) => kind !== 'paid'),
         standing,
         movesTo,
-        latestAmounts: series.history.slice(-3).map((each) => each.row.amountCents),
+        latestAmounts: series.history
+          .slice(-6)
+          .map((each) => each.row.amountCents)
+          .reverse(),
       },
     ];
   });
