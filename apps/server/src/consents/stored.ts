@@ -23,6 +23,11 @@ export async function requireConsent(scope: UserScope, consentId: string): Promi
   return consent;
 }
 
+export const isExpiringSoon = (
+  { status, expiresAt }: Pick<StoredConsent, 'status' | 'expiresAt'>,
+  now: Date,
+): boolean => status === 'active' && expiresAt !== null && expiresAt <= after(now, WARNING_DAYS * DAY_MS);
+
 function describe(consent: StoredConsent, isQueued: boolean, now: Date): Consent {
   const { id, institutionId, institutionName, scopes, status, expiresAt, lastSyncError, endReason } = consent;
   return {
@@ -34,7 +39,7 @@ function describe(consent: StoredConsent, isQueued: boolean, now: Date): Consent
     createdAt: consent.createdAt.toISOString(),
     grantedAt: consent.grantedAt?.toISOString() ?? null,
     expiresAt: expiresAt?.toISOString() ?? null,
-    expiringSoon: status === 'active' && expiresAt !== null && expiresAt <= after(now, WARNING_DAYS * DAY_MS),
+    expiringSoon: isExpiringSoon(consent, now),
     lastSyncAt: consent.lastSyncAt?.toISOString() ?? null,
     lastSyncError,
     endReason,
