@@ -151,6 +151,7 @@ CREATE TABLE "accounts" (
 	"covered_from" date,
 	"covered_to" date,
 	"first_row_at" date,
+	"unlinked_bill_days" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"merchants" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"withdrawn" boolean DEFAULT false NOT NULL,
 	"synced_at" timestamp with time zone NOT NULL,
@@ -317,7 +318,7 @@ CREATE INDEX "consents_sync_due_at_index" ON "consents" USING btree ("sync_due_a
 CREATE INDEX "card_bills_user_id_index" ON "card_bills" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consent_accounts_user_id_index" ON "consent_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consent_accounts_account_id_index" ON "consent_accounts" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "transactions_user_id_posted_at_id_index" ON "transactions" USING btree ("user_id","posted_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_day" ON "transactions" USING btree ("user_id","posted_at","id","category_id","spent_cents");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_posted_at_id_index" ON "transactions" USING btree ("account_id","posted_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_bill_id_index" ON "transactions" USING btree ("bill_id") WHERE "transactions"."bill_id" is not null;--> statement-breakpoint
 CREATE INDEX "projection_choices_account_id_index" ON "projection_choices" USING btree ("account_id");--> statement-breakpoint

@@ -35,6 +35,7 @@ export const accounts = pgTable(
     coveredFrom: date(),
     coveredTo: date(),
     firstRowAt: date(),
+    unlinkedBillDays: jsonb().$type<string[]>().notNull().default([]),
     /** The distinct merchants of its rows, so that the chat need not scan them. */
     merchants: jsonb().$type<string[]>().notNull().default([]),
     /** The bank says that it is closed for good. */
@@ -125,7 +126,14 @@ export const transactions = pgTable(
     isRecurring: boolean().notNull().default(false),
   },
   (table) => [
-    index().on(table.userId, table.postedAt, table.id),
+    // The last two columns let a month's spending be summed from the index alone.
+    index('transactions_by_day').on(
+      table.userId,
+      table.postedAt,
+      table.id,
+      table.categoryId,
+      table.spentCents,
+    ),
     index().on(table.accountId, table.postedAt, table.id),
     index()
       .on(table.billId)
