@@ -31,6 +31,7 @@ export async function loadAccounts({ tx, userId }: UserScope): Promise<LedgerAcc
       from: accounts.coveredFrom,
       to: accounts.coveredTo,
       firstRowAt: accounts.firstRowAt,
+      unlinkedBillDays: accounts.unlinkedBillDays,
       syncedAt: accounts.syncedAt,
       problem: accounts.problem,
     })

@@ -1,9 +1,22 @@
 import { billIdsOfRows } from '@pfa/core/bills';
-import { classifyRows } from '@pfa/core/ledger';
+import { classifyRows, paysUnlinkedCard, type Ledger } from '@pfa/core/ledger';
+import { eq } from 'drizzle-orm';
+import { accounts } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
-import { refreshOutlook } from '../projection/outlook.ts';
+import { refreshOutlook, refreshSpending } from '../projection/outlook.ts';
 import { loadLedger, type StoredLedger } from './load.ts';
 import { deleteRows, isSameRow, writeRows, type StoredRow } from './rowStore.ts';
+
+async function storeUnlinkedBillDays({ tx }: UserScope, ledger: Ledger): Promise<void> {
+  const payments = ledger.rows.filter(paysUnlinkedCard);
+  for (const account of ledger.accounts.filter(({ type }) => type !== 'credit')) {
+    const days = payments.filter(({ accountId }) => accountId === account.id).map(({ postedAt }) => postedAt);
+    const unlinkedBillDays = [...new Set(days)].sort();
+    if (unlinkedBillDays.join() === account.unlinkedBillDays.join()) continue;
+    account.unlinkedBillDays = unlinkedBillDays;
+    await tx.update(accounts).set({ unlinkedBillDays }).where(eq(accounts.id, account.id));
+  }
+}
 
 /** Derives everything that follows from a ledger's rows, and writes the rows that differ from those stored. */
 export async function saveLedger(
@@ -12,6 +25,7 @@ export async function saveLedger(
   storedRows: StoredRow[],
 ): Promise<void> {
   const classified = { ...ledger, rows: classifyRows<StoredRow>(ledger) };
+  await storeUnlinkedBillDays(scope, classified);
   const billIds = billIdsOfRows(classified);
   const recurring = new Set((await refreshOutlook(scope, classified)).recurringRowIds);
 
@@ -37,3 +51,7 @@ export async function rebuildLedger(scope: UserScope): Promise<void> {
   const ledger = await loadLedger(scope);
   await saveLedger(scope, ledger, ledger.rows);
 }
+
+/** A category moves only the budget's sums, but the projection also shows it beside the rows that it expects. */
+export const afterRefiling = (scope: UserScope, isAnyProjected: boolean): Promise<void> =>
+  isAnyProjected ? rebuildLedger(scope) : refreshSpending(scope);

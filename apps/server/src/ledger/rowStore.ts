@@ -1,5 +1,5 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import type { LedgerRow } from '@pfa/core/ledger';
+import { onceBy, type LedgerRow } from '@pfa/core/ledger';
 import { searchTextOf } from '@pfa/core/merchants';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -73,14 +73,11 @@ export async function writeRows(
     columns.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`),
   );
 
-  const searchTexts = new Map<string, string>();
-  function withSearchText(row: StoredRow) {
-    const searchText = searchTexts.get(row.description) ?? searchTextOf(row.description);
-    searchTexts.set(row.description, searchText);
-    return { ...row, searchText };
-  }
+  const searchTextFor = onceBy(String, searchTextOf);
   function sent(batch: StoredRow[]): SQL {
-    const json = JSON.stringify(batch.map(withSearchText), (_, value: unknown) => value ?? undefined);
+    const json = JSON.stringify(
+      batch.map((row) => Object.assign({ searchText: searchTextFor(row.description) }, row)),
+    );
     return sql`json_to_recordset(${json}::text::json) as sent(${shape})`;
   }
 

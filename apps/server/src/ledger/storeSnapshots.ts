@@ -35,7 +35,8 @@ function rowBuilder(account: { id: string; type: AccountType }, file: Filer) {
       isRecurring: false,
       ...UNCLASSIFIED,
     };
-    return { ...ours, ...bank, merchant, merchantKind, categoryId, categorySource };
+    // Several times faster than spreading objects this large.
+    return Object.assign({}, ours, bank, { merchant, merchantKind, categoryId, categorySource });
   };
 }
 

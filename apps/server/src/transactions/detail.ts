@@ -5,7 +5,7 @@ import { accounts, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { hasActiveConsent } from '../ledger/load.ts';
-import { rebuildLedger } from '../ledger/rebuild.ts';
+import { afterRefiling, rebuildLedger } from '../ledger/rebuild.ts';
 import { transactionColumns } from './columns.ts';
 import { addRule, countSimilar } from './rules.ts';
 
@@ -56,8 +56,8 @@ export async function editTransaction(
       .where(eq(transactions.id, rowId));
   if (categoryId && applyToSimilar) await addRule(scope, { matchText: row.merchant, categoryId });
 
-  // A category changes no figure, but the projection shows it beside the rows that it expects.
-  const isProjected = row.isRecurring || row.status === 'scheduled';
-  if (flipsMark || (isProjected && categoryId && categoryId !== row.categoryId)) await rebuildLedger(scope);
+  if (flipsMark) await rebuildLedger(scope);
+  else if (categoryId && categoryId !== row.categoryId)
+    await afterRefiling(scope, row.isRecurring || row.status === 'scheduled');
   return readTransaction(scope, rowId);
 }

@@ -9,7 +9,7 @@ import { accounts, categoryRules, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { loadFiler, loadRules } from '../ledger/categories.ts';
-import { rebuildLedger } from '../ledger/rebuild.ts';
+import { afterRefiling } from '../ledger/rebuild.ts';
 import { isAnyOf } from '../ledger/rowStore.ts';
 
 const ruleView = ({
@@ -49,8 +49,8 @@ export async function countSimilar(scope: UserScope, matchText: string, rowId: s
   return sumCents(texts, ({ description, rows }) => (matches(description) ? rows : 0));
 }
 
-/** Files again the rows that a rule, made or removed, may reach. Tells whether the projection shows any of them. */
-async function refile(scope: UserScope, matchText: string): Promise<boolean> {
+/** Files again the rows that a rule, made or removed, may reach. */
+async function refile(scope: UserScope, matchText: string): Promise<void> {
   const { description, nature, mcc, categoryId, categorySource } = transactions;
   const direction = sql<'in' | 'out'>`case when ${transactions.amountCents} > 0 then 'in' else 'out' end`;
   const alike = {
@@ -87,7 +87,10 @@ async function refile(scope: UserScope, matchText: string): Promise<boolean> {
     const ids = [first, ...others].flatMap(({ group }) => group.ids);
     await scope.tx.update(transactions).set(first.to).where(isAnyOf(transactions.id, ids));
   }
-  return moves.some(({ group }) => group.projected);
+  await afterRefiling(
+    scope,
+    moves.some(({ group }) => group.projected),
+  );
 }
 
 export const listRules = async (scope: UserScope): Promise<CategoryRule[]> =>
@@ -113,7 +116,7 @@ export async function addRule(scope: UserScope, request: CategoryRuleRequest): P
     .onConflictDoUpdate({ target: [categoryRules.userId, categoryRules.matchText], set: news })
     .returning();
   if (!rule) throw new Error('The rule was not stored');
-  if (await refile(scope, matchText)) await rebuildLedger(scope);
+  await refile(scope, matchText);
   return ruleView(rule);
 }
 
@@ -123,5 +126,5 @@ export async function removeRule(scope: UserScope, ruleId: string): Promise<void
     .where(and(eq(categoryRules.userId, scope.userId), eq(categoryRules.id, ruleId)))
     .returning();
   if (!rule) throw notFound();
-  if (await refile(scope, rule.matchText)) await rebuildLedger(scope);
+  await refile(scope, rule.matchText);
 }

@@ -121,6 +121,19 @@ describe('a closed bill', () => {
     ]);
   });
 
+  it('leaves only the new instalment once refinanced', () => {
+    const rows = [
+      billed,
+      line('06-11', 80000, 'Crédito de parcelamento', { nature: 'loan' }),
+      line('06-11', -30000, 'Parcelamento de fatura 1/3', {
+        nature: 'loan',
+        instalmentNumber: 1,
+        instalmentCount: 3,
+      }),
+    ];
+    expect(owed(rows, [bill('06', 90000, paid('06-10', 10000))])).toEqual([0, 30000]);
+  });
+
   it('gives up its remainder when the bank puts it on the open bill', () => {
     const partly = [bill('06', 90000, paid('06-10', 40000, false))];
     const debit = line('06-11', -50000, 'Saldo em rotativo', { nature: 'loan' });

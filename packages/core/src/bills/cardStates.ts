@@ -1,18 +1,18 @@
 import type { Day } from '../calendar/index.ts';
 import { groupBy } from '../collections/index.ts';
-import type { BillPayment } from '../ledger/bankData.ts';
-import type { Bill, BillGap, CardState, Ledger, LedgerAccount, LedgerRow } from '../ledger/types.ts';
+import type { Bill, BillGap, CardState, Ledger, LedgerAccount } from '../ledger/types.ts';
 import { percentOf, sumCents, type Cents } from '../money/index.ts';
 import { billIdFor } from './billIds.ts';
-import { cycleCalendar, placeLines } from './cycles.ts';
-import { cardHistories, type CardHistory, type ClosedBill } from './history.ts';
+import { cardBook, type CardBook } from './cardBook.ts';
+import { cardHistories, type ClosedBill } from './history.ts';
 import { billedOn, isCharge, isInstalment, isOldDebt, owedBy } from './lines.ts';
-import { pairPayments, paymentOf, settle } from './payments.ts';
-import { plansOf, runningPlans } from './plans.ts';
+import { settle, type Leftover } from './payments.ts';
+import { runningPlans } from './plans.ts';
 
-const centsOf = ({ cents }: { cents: Cents }) => cents;
-const gapsOf = (parts: Partial<Record<BillGap['kind'], Cents>>) =>
-  (Object.entries(parts) as [BillGap['kind'], Cents][]).flatMap(([kind, cents]) =>
+type Gaps = Partial<Record<BillGap['kind'], Cents>>;
+
+const listGaps = (gaps: Gaps): BillGap[] =>
+  (Object.entries(gaps) as [BillGap['kind'], Cents][]).flatMap(([kind, cents]) =>
     cents ? [{ kind, cents }] : [],
   );
 
@@ -23,144 +23,96 @@ function usedPercentOf({
   return limit === null || available === null ? null : percentOf(Math.max(0, limit - available), limit);
 }
 
-/** The card's payments, and those that have left an account but that the card does not show yet. */
-function allPayments(card: CardHistory, accountLegs: LedgerRow[]): BillPayment[] {
-  const unshown = new Set(accountLegs.filter(({ status }) => status !== 'scheduled').map(paymentOf));
-  pairPayments(unshown, new Set(card.payments));
-  return [...card.payments, ...unshown];
-}
-
-/** What a bill leaves for the next one. */
-type Leftover = ReturnType<typeof settle>;
-const NOTHING_LEFT: Leftover = { remainingCents: 0, excessCents: 0 };
-
-/** A bill's debt moves to the next one, and is owed there. */
-const carriedOver = (bill: Bill): Bill => ({ ...bill, remainingCents: 0 });
-
-/** The bank's total stands. What its lines lack is put down to the bill before only when that explains it. */
-function issuedBill(
-  bill: ClosedBill,
-  lines: LedgerRow[],
-  before: Leftover,
-  { remainingCents }: Leftover,
-): Bill {
-  const gap = bill.totalCents - owedBy(lines.filter(({ status }) => status !== 'scheduled'));
+/** The bank's total stands. What its lines lack is put down to the bill before only where that can explain it. */
+function issuedBill(book: CardBook, bill: ClosedBill, before: Leftover): Bill {
+  const { id, closingDate, dueDate, totalCents } = bill;
+  const lines =
+    bill === book.closed.at(-1) ? [...new Set([...bill.lines, ...book.chargedIn(0)])] : bill.lines;
+  const gap = totalCents - owedBy(lines.filter(({ status }) => status !== 'scheduled'));
   const carried = gap >= before.remainingCents ? before.remainingCents : 0;
   const advance = gap < 0 ? -before.excessCents : 0;
+  const gaps = listGaps({ carried, advance, unexplained: gap - carried - advance });
   return {
-    id: bill.id,
-    status: remainingCents > 0 ? 'closed' : 'paid',
-    closingDate: bill.closingDate,
-    dueDate: bill.dueDate,
-    totalCents: bill.totalCents,
-    remainingCents,
+    id,
+    status: 'closed',
+    closingDate,
+    dueDate,
+    totalCents,
+    remainingCents: totalCents,
     estimated: false,
-    gaps: gapsOf({ carried, advance, unexplained: gap - carried - advance }),
+    gaps,
   };
 }
 
+function derivedBill(book: CardBook, cycle: number, status: Bill['status'], fromBefore?: Gaps): Bill {
+  const dates = book.calendar?.datesOf(cycle) ?? { closingDate: null, dueDate: null };
+  const gaps = listGaps({ instalments: book.toComeIn(cycle), ...fromBefore });
+  const totalCents = owedBy(book.chargedIn(cycle)) + sumCents(gaps, ({ cents }) => cents);
+  const id = status === 'future' ? null : billIdFor(book.account.id, dates.dueDate);
+  return { id, status, ...dates, totalCents, remainingCents: Math.max(0, totalCents), estimated: true, gaps };
+}
+
+/** What is left of the bill before a cycle, less what the bank has brought into that cycle as a line. */
+function notBroughtForward(book: CardBook, cycle: number, { remainingCents }: Leftover): Cents {
+  const brought = book.chargedIn(cycle).filter((line) => isOldDebt(line) && !isInstalment(line));
+  return Math.max(0, remainingCents - Math.max(0, owedBy(brought)));
+}
+
 /** Before the first bill, a payment is an advance only if it follows charges that it could be for. */
-function advanceBeforeFirstBill(lines: LedgerRow[], payments: BillPayment[]): Cents {
+function advanceBeforeFirstBill({ payments, chargedIn }: CardBook): Cents {
   let paid = 0;
-  for (const { paidAt, cents } of payments)
-    if (owedBy(lines.filter((line) => isCharge(line) && billedOn(line) <= paidAt)) >= paid + cents)
-      paid += cents;
+  for (const { paidAt, cents } of payments) {
+    const charges = chargedIn(1).filter((line) => isCharge(line) && billedOn(line) <= paidAt);
+    if (owedBy(charges) >= paid + cents) paid += cents;
+  }
   return paid;
 }
 
-function stateOf(card: CardHistory, accountLegs: LedgerRow[], today: Day): CardState {
-  const { account, closed } = card;
-  const calendar = cycleCalendar(closed);
-  const cycles = placeLines(card, calendar);
-  const linesByCycle = groupBy(cycles.keys(), (line) => cycles.get(line));
-  const plans = plansOf(card.rows, cycles);
-  const toCome = groupBy(
-    plans.flatMap(({ instalments }) => instalments.filter(({ charged }) => !charged)),
-    ({ cycle }) => cycle,
+/**
+ * The closed bills, newest first, and what the newest leaves. They include cycles that have closed without the
+ * bank issuing their bill yet. A payment is for the bill that closed last before it.
+ */
+function closedBillsOf(book: CardBook): { bills: Bill[]; left: Leftover } {
+  const unissued = book.busyCycles.filter((cycle) => cycle < book.openCycle);
+  const makers = [
+    ...book.closed.map((bill) => (before: Leftover) => issuedBill(book, bill, before)),
+    ...unissued.map(
+      (cycle) => (before: Leftover) =>
+        derivedBill(book, cycle, 'closed', {
+          carried: notBroughtForward(book, cycle, before),
+          advance: -before.excessCents,
+        }),
+    ),
+  ];
+  const closings = [...book.closed, ...unissued.flatMap((cycle) => book.calendar?.datesOf(cycle) ?? [])];
+  const payments = groupBy(book.payments, ({ paidAt }) =>
+    closings.findLastIndex(({ closingDate }) => closingDate <= paidAt),
   );
-  const payments = allPayments(card, accountLegs);
-  const openCycle = Math.max(1, calendar?.cycleOn(today) ?? 1);
-  const chargedIn = (cycle: number) =>
-    (linesByCycle.get(cycle) ?? []).filter(({ status }) => status !== 'scheduled');
-  const paidBetween = (from: Day, until: Day | undefined) =>
-    payments.filter(({ paidAt }) => from <= paidAt && (until === undefined || paidAt < until));
-
-  function derivedBill(
-    cycle: number,
-    status: Bill['status'],
-    parts: { carried?: Cents; advance?: Cents },
-  ): Bill {
-    const dates = calendar?.datesOf(cycle) ?? { closingDate: null, dueDate: null };
-    const gaps = gapsOf({ instalments: sumCents(toCome.get(cycle) ?? [], centsOf), ...parts });
-    const totalCents = owedBy(chargedIn(cycle)) + sumCents(gaps, centsOf);
-    const id = status === 'future' ? null : billIdFor(account.id, dates.dueDate);
-    return {
-      id,
-      status,
-      ...dates,
-      totalCents,
-      remainingCents: Math.max(0, totalCents),
-      estimated: true,
-      gaps,
-    };
-  }
-
-  /** What is left of the bill before a cycle, less what the bank has brought into that cycle as a line. */
-  function notBroughtForward(cycle: number, { remainingCents }: Leftover): Cents {
-    const brought = chargedIn(cycle).filter((line) => isOldDebt(line) && !isInstalment(line));
-    return Math.max(0, remainingCents - Math.max(0, owedBy(brought)));
-  }
-
-  // Cycles that have closed without the bank issuing their bill yet. A card left unused gets no bill.
-  const unissued = Array.from(
-    { length: account.coverage ? openCycle - 1 : 0 },
-    (_, index) => index + 1,
-  ).filter((cycle) => chargedIn(cycle).length > 0 || toCome.has(cycle));
-  const closings = [...closed, ...unissued.flatMap((cycle) => calendar?.datesOf(cycle) ?? [])].map(
-    ({ closingDate }) => closingDate,
-  );
-  const paidAfter = (index: number) => paidBetween(closings[index] ?? today, closings[index + 1]);
 
   const bills: Bill[] = [];
-  let left = calendar
-    ? NOTHING_LEFT
-    : { remainingCents: 0, excessCents: advanceBeforeFirstBill(chargedIn(1), payments) };
-  for (const bill of closed) {
-    const before = left;
-    const strays =
-      bill === closed.at(-1)
-        ? chargedIn(0).filter((line) => !closed.some(({ externalId }) => externalId === line.billExternalId))
-        : [];
-    left = settle(bill.totalCents, paidAfter(bills.length));
-    bills.push(issuedBill(bill, [...bill.lines, ...strays], before, left));
+  let left: Leftover = { remainingCents: 0, excessCents: book.calendar ? 0 : advanceBeforeFirstBill(book) };
+  for (const [index, make] of makers.entries()) {
+    const bill = make(left);
+    left = settle(bill.totalCents, payments.get(index) ?? []);
+    // An older bill's remainder has moved to the next one, and is owed there.
+    const remainingCents = index === makers.length - 1 ? notBroughtForward(book, book.openCycle, left) : 0;
+    bills.unshift({ ...bill, remainingCents, status: left.remainingCents > 0 ? 'closed' : 'paid' });
   }
-  for (const cycle of unissued) {
-    const bill = derivedBill(cycle, 'closed', {
-      carried: notBroughtForward(cycle, left),
-      advance: -left.excessCents,
-    });
-    left = settle(bill.totalCents, paidAfter(bills.length));
-    bills.push({
-      ...bill,
-      remainingCents: left.remainingCents,
-      status: left.remainingCents > 0 ? 'closed' : 'paid',
-    });
-  }
+  return { bills, left };
+}
 
-  const latest = bills.pop();
-  const futureCycles = new Set([...toCome.keys(), ...cycles.values()].filter((cycle) => cycle > openCycle));
+function stateOf(book: CardBook): CardState {
+  const { account, openCycle } = book;
+  const { bills, left } = closedBillsOf(book);
   return {
     account,
     usedPercent: usedPercentOf(account),
-    closedBills: latest
-      ? [
-          { ...latest, remainingCents: notBroughtForward(openCycle, left) },
-          ...bills.reverse().map(carriedOver),
-        ]
-      : [],
-    openBill: account.coverage ? derivedBill(openCycle, 'open', { advance: -left.excessCents }) : null,
-    futureBills: [...futureCycles].sort((a, b) => a - b).map((cycle) => derivedBill(cycle, 'future', {})),
-    plans: runningPlans(plans, openCycle),
+    closedBills: bills,
+    openBill: account.coverage ? derivedBill(book, openCycle, 'open', { advance: -left.excessCents }) : null,
+    futureBills: book.busyCycles
+      .filter((cycle) => cycle > openCycle)
+      .map((cycle) => derivedBill(book, cycle, 'future')),
+    plans: runningPlans(book.plans, openCycle),
   };
 }
 
@@ -172,5 +124,5 @@ export function cardStates(ledger: Ledger, today: Day): CardState[] {
   );
   return cardHistories(ledger)
     .filter(({ account }) => account.active)
-    .map((card) => stateOf(card, accountLegs.get(card.account.id) ?? [], today));
+    .map((card) => stateOf(cardBook(card, accountLegs.get(card.account.id) ?? [], today)));
 }

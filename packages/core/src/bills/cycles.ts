@@ -113,7 +113,9 @@ export function placeLines(
 
   // A line from before the closing that lacks the bill's id either missed that bill, or was read before it closed.
   const unexplained = last.totalCents - owedBy(last.lines);
-  const areOnLastBill = Math.abs(unexplained - owedBy(strays)) < Math.abs(unexplained);
+  const stillUnexplained = unexplained - owedBy(strays);
+  const areOnLastBill =
+    last.lines.length > 0 ? stillUnexplained === 0 : Math.abs(stillUnexplained) < Math.abs(unexplained);
   for (const line of strays) cycles.set(line, areOnLastBill ? 0 : 1);
   return cycles;
 }

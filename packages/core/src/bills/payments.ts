@@ -3,6 +3,7 @@ import type { BankBill, BillPayment } from '../ledger/bankData.ts';
 import { nearestFirst, pairOff } from '../ledger/pairing.ts';
 import type { LedgerRow } from '../ledger/types.ts';
 import { sumCents, type Cents } from '../money/index.ts';
+import { isOldDebt } from './lines.ts';
 
 /** A boleto takes up to three business days to reach the card. */
 export const SHOWS_WITHIN_DAYS = 6;
@@ -47,15 +48,19 @@ export function shownPayments(bills: BankBill[], paymentLines: LedgerRow[]): Car
   return [...both, ...listed, ...(isOneInParts ? [] : lines)].sort(byDay);
 }
 
-/** What payments leave of a total, and what they paid beyond it. */
-export function settle(
-  totalCents: Cents,
-  payments: BillPayment[],
-): { remainingCents: Cents; excessCents: Cents } {
+/** What payments leave of a bill, and what they paid beyond it. */
+export interface Leftover {
+  remainingCents: Cents;
+  excessCents: Cents;
+}
+
+export function settle(totalCents: Cents, payments: CardPayment[]): Leftover {
   let remainingCents = Math.max(0, totalCents);
   let excessCents = 0;
-  for (const { cents, settles } of [...payments].sort(byDay)) {
-    if (!settles || remainingCents === 0) excessCents += Math.max(0, cents - remainingCents);
+  for (const { cents, settles, line } of [...payments].sort(byDay)) {
+    // What closes a bill, in full or by moving its debt, is never an advance on the next.
+    const closesBill = (settles && remainingCents > 0) || (line !== undefined && isOldDebt(line));
+    if (!closesBill) excessCents += Math.max(0, cents - remainingCents);
     remainingCents = settles ? 0 : Math.max(0, remainingCents - cents);
   }
   return { remainingCents, excessCents };

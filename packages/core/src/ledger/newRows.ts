@@ -1,22 +1,19 @@
 import { categorise, merchantOf } from '../merchants/index.ts';
 import type { AccountType, BankRow } from './bankData.ts';
+import { onceBy } from './onceBy.ts';
 import type { LedgerRow } from './types.ts';
 
-export type RowReading = Pick<LedgerRow, 'merchant' | 'merchantKind' | 'categoryId'>;
+type RowReading = Pick<LedgerRow, 'merchant' | 'merchantKind' | 'categoryId'>;
 
-/** Reads rows' merchants and automatic categories. A statement repeats its texts, so each is read once. */
+/** Reads rows' merchants and automatic categories. */
 export function rowReader(accountType: AccountType): (row: BankRow) => RowReading {
-  const readings = new Map<string, RowReading>();
-  return ({ description, amountCents, nature, mcc }) => {
-    const direction = amountCents > 0 ? 'in' : 'out';
-    const key = `${direction} ${nature} ${mcc} ${description}`;
-    const reading = readings.get(key) ?? {
+  return onceBy(
+    ({ description, amountCents, nature, mcc }) => `${amountCents > 0} ${nature} ${mcc} ${description}`,
+    ({ description, amountCents, nature, mcc }) => ({
       merchant: merchantOf(description),
-      ...categorise({ description, direction, accountType, nature, mcc }),
-    };
-    readings.set(key, reading);
-    return reading;
-  };
+      ...categorise({ description, direction: amountCents > 0 ? 'in' : 'out', accountType, nature, mcc }),
+    }),
+  );
 }
 
 /** What a row holds until `classifyRows` has seen it. */

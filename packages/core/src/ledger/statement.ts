@@ -49,6 +49,7 @@ export function ledgerOfStatement(
     availableLimitCents: null,
     coverage: { from: firstRowAt ?? today, to: today },
     firstRowAt,
+    unlinkedBillDays: [],
     syncedAt: `${today}T15:00:00.000Z`,
     problem: null,
   };

@@ -27,6 +27,7 @@ export const account = (
   availableLimitCents: null,
   coverage: { from: '2025-06-18', to: '2026-06-18' },
   firstRowAt: '2025-06-18',
+  unlinkedBillDays: [],
   syncedAt: '2026-06-18T18:00:00.000Z',
   problem: null,
   ...more,

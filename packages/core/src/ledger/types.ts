@@ -35,6 +35,8 @@ export interface LedgerAccount {
   coverage: Period | null;
   /** The day of its oldest row. Earlier months are no evidence of zero spending. */
   firstRowAt: Day | null;
+  /** The days on which it paid a card whose purchases we don't hold. */
+  unlinkedBillDays: Day[];
   /** ISO instant. */
   syncedAt: string;
   problem: string | null;

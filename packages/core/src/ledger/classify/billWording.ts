@@ -34,3 +34,7 @@ export function namesIssuer(row: LedgerRow, card: LedgerAccount): boolean {
   // A shop may share a word with the bank: "Padaria Aurora".
   return saysBillPayment(row) || (row.merchantKind === null && !wordsOf(row.description).includes('compra'));
 }
+
+/** An account's spending row that pays a card whose purchases we don't hold. */
+export const paysUnlinkedCard = (row: LedgerRow): boolean =>
+  row.spentCents > 0 && (row.paidCardId !== null || saysCardBill(row));

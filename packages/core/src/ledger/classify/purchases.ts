@@ -1,7 +1,9 @@
 import { isInstalment, owedBy } from '../../bills/lines.ts';
 import { listedPlans } from '../../bills/plans.ts';
-import { groupBy } from '../../collections/index.ts';
+import { dayIndex } from '../../calendar/index.ts';
+import { ascending, groupBy } from '../../collections/index.ts';
 import type { Cents } from '../../money/index.ts';
+import { onceBy } from '../onceBy.ts';
 import type { LedgerRow } from '../types.ts';
 import { isSameName, nameWords } from '../wording.ts';
 import { inStableOrder } from './verdicts.ts';
@@ -10,11 +12,16 @@ import { inStableOrder } from './verdicts.ts';
 export interface Purchase {
   first: LedgerRow;
   rows: LedgerRow[];
+  /** The purchase day's index. */
+  day: number;
+  /** A plan's price is known only to the centavos that its instalments round away. */
+  slackCents: Cents;
   priceCents: Cents;
   refundedCents: Cents;
 }
 
 const STEM_LETTERS = 4;
+const newestFirst = ascending((purchase: Purchase) => -purchase.day);
 
 function purchasesOf(rows: LedgerRow[]): Purchase[] {
   const singles = inStableOrder(rows.filter((row) => !isInstalment(row))).map((row) => ({
@@ -22,11 +29,14 @@ function purchasesOf(rows: LedgerRow[]): Purchase[] {
     last: row,
   }));
   return [...listedPlans(rows), ...singles].map(({ lines, last }) => {
-    const unseen = Math.max(0, (last.instalmentCount ?? 1) - lines.length);
+    const slackCents = Math.max(0, (last.instalmentCount ?? 1) - 1);
+    const priceCents = owedBy(lines) - Math.max(0, slackCents + 1 - lines.length) * last.amountCents;
     return {
       first: lines[0] ?? last,
       rows: lines,
-      priceCents: owedBy(lines) - unseen * last.amountCents,
+      day: dayIndex(last.occurredAt),
+      slackCents,
+      priceCents,
       refundedCents: 0,
     };
   });
@@ -39,7 +49,7 @@ function isFromSeller(credit: LedgerRow, bought: LedgerRow, sharesName: boolean)
   return sharesName && (credit.nature !== 'transfer' || bought.nature === 'transfer');
 }
 
-/** Finds the purchases that a credit may be about, building them only for the merchants that have a credit. */
+/** Finds the purchases that a credit may be about, newest first, building them only for the merchants that have a credit. */
 export function purchaseIndex(spending: LedgerRow[]) {
   const byMerchant = groupBy(spending, (row) => row.merchant);
   const byCounterparty = groupBy(spending, (row) => row.counterparty);
@@ -51,28 +61,33 @@ export function purchaseIndex(spending: LedgerRow[]) {
     }),
     ({ stem }) => stem,
   );
-  const built = new Map<string, Purchase[]>();
+  const ofMerchant = onceBy(String, (merchant: string) => purchasesOf(byMerchant.get(merchant) ?? []));
+  const ofMerchants = (named: { merchant: string }[]) =>
+    [...new Set(named.map(({ merchant }) => merchant))].sort().flatMap(ofMerchant);
 
-  function ofMerchants(merchants: { merchant: string }[]): Purchase[] {
-    return [...new Set(merchants.map(({ merchant }) => merchant))].sort().flatMap((merchant) => {
-      const purchases = built.get(merchant) ?? purchasesOf(byMerchant.get(merchant) ?? []);
-      built.set(merchant, purchases);
-      return purchases;
-    });
+  function fromSameSeller(credit: LedgerRow): Purchase[] {
+    const words = nameWords(credit.merchant);
+    const byName = words
+      .flatMap((word) => byStem.get(word.slice(0, STEM_LETTERS)) ?? [])
+      .filter((name) => isSameName(name.words, words));
+    const byDocument = credit.counterparty === null ? [] : (byCounterparty.get(credit.counterparty) ?? []);
+    const named = new Set(byName.map(({ merchant }) => merchant));
+    return ofMerchants([...byName, ...byDocument])
+      .filter(({ first }) => isFromSeller(credit, first, named.has(first.merchant)))
+      .sort(newestFirst);
+  }
+
+  function ofEqualAmount({ amountCents }: LedgerRow): Purchase[] {
+    return ofMerchants(byAmount.get(amountCents) ?? [])
+      .filter(({ priceCents }) => priceCents === amountCents)
+      .sort(newestFirst);
   }
 
   return {
-    fromSameSeller(credit: LedgerRow): Purchase[] {
-      const words = nameWords(credit.merchant);
-      const byName = words
-        .flatMap((word) => byStem.get(word.slice(0, STEM_LETTERS)) ?? [])
-        .filter((name) => isSameName(name.words, words));
-      const byDocument = credit.counterparty === null ? [] : (byCounterparty.get(credit.counterparty) ?? []);
-      const named = new Set(byName.map(({ merchant }) => merchant));
-      return ofMerchants([...byName, ...byDocument]).filter(({ first }) =>
-        isFromSeller(credit, first, named.has(first.merchant)),
-      );
-    },
-    ofEqualAmount: (credit: LedgerRow) => ofMerchants(byAmount.get(credit.amountCents) ?? []),
+    fromSameSeller: onceBy(
+      ({ nature, counterparty, merchant }) => `${nature} ${counterparty} ${merchant}`,
+      fromSameSeller,
+    ),
+    ofEqualAmount: onceBy(({ amountCents }) => amountCents, ofEqualAmount),
   };
 }

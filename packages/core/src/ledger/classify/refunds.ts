@@ -1,4 +1,4 @@
-import { addDays } from '../../calendar/index.ts';
+import { dayIndex } from '../../calendar/index.ts';
 import type { Cents } from '../../money/index.ts';
 import type { LedgerRow } from '../types.ts';
 import { namesNobody, saysRefund } from '../wording.ts';
@@ -11,9 +11,8 @@ export const isRefund = (row: LedgerRow): boolean =>
 
 const leftOf = (purchase: Purchase) => purchase.priceCents - purchase.refundedCents;
 
-/** A plan's price is known only to the centavos that its instalments round away. */
 const isWhole = (purchase: Purchase, credit: LedgerRow) =>
-  Math.abs(leftOf(purchase) - credit.amountCents) < Math.max(1, purchase.first.instalmentCount ?? 1);
+  Math.abs(leftOf(purchase) - credit.amountCents) <= purchase.slackCents;
 
 const isPart = (purchase: Purchase, credit: LedgerRow) => leftOf(purchase) > credit.amountCents;
 
@@ -39,15 +38,13 @@ const RULES: RefundRule[] = [
 ];
 
 function latestFitting(purchases: Purchase[], credit: LedgerRow, rule: RefundRule): Purchase | undefined {
-  const from = addDays(credit.postedAt, -rule.withinDays);
-  let latest: Purchase | undefined;
+  const creditDay = dayIndex(credit.postedAt);
   for (const purchase of purchases) {
-    const { occurredAt, accountId } = purchase.first;
-    if (occurredAt < from || occurredAt > credit.postedAt || occurredAt <= (latest?.first.occurredAt ?? ''))
-      continue;
-    if ((rule.anyAccount || accountId === credit.accountId) && rule.fits(purchase, credit)) latest = purchase;
+    if (purchase.day < creditDay - rule.withinDays) break;
+    const fits = purchase.day <= creditDay && rule.fits(purchase, credit);
+    if (fits && (rule.anyAccount || purchase.first.accountId === credit.accountId)) return purchase;
   }
-  return latest;
+  return undefined;
 }
 
 /** A purchase's refunds reverse its instalments in order. */

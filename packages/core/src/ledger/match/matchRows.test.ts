@@ -73,6 +73,11 @@ describe('matching a read to stored rows', () => {
     expect(match(billed, ofBill())).toHaveLength(0);
   });
 
+  it('never takes a billed instalment back to the future', () => {
+    const billed = bankRow('1', '06-01', -100, 'MAGALU', { instalmentNumber: 2, billExternalId: 'B' });
+    expect(match([billed], june({ ...billed, ...scheduled }))).toEqual([{ bank: billed, stored: billed }]);
+  });
+
   it('keeps instalments that share an id', () => {
     const parts = [1, 2].map((instalmentNumber) =>
       bankRow('1', '06-01', -100, 'MAGALU', { instalmentNumber }),

@@ -28,6 +28,9 @@ type Rule = PairingRule<BankRow, BankRow>;
 const dayOf = (row: BankRow) => row.occurredAt;
 const byAmount = (row: BankRow) => `${row.amountCents} ${row.instalmentNumber}`;
 const isBookedPayment = (row: BankRow) => row.status === 'scheduled' && row.instalmentNumber === null;
+/** A bank's list by period may go on showing as future an instalment that a bill's own list has shown. */
+const isBilledAlready = (old: BankRow, row: BankRow) =>
+  row.status === 'scheduled' && old.status === 'posted' && old.billExternalId !== null;
 const mayBeSameParty = (a: BankRow, b: BankRow) => isSameParty(a, b) || namesNobody(a) || namesNobody(b);
 
 /** Whether a batch would have held the row, had the bank still had it. */
@@ -140,7 +143,7 @@ export function matchRows<Stored extends BankRow>(
   const rows = [
     ...[...incoming].map((bank) => ({ bank, stored: undefined })),
     ...pairs.map(([old, row]) => ({
-      bank: withKnownBill(row, old, !billsRead.has(old.billExternalId)),
+      bank: isBilledAlready(old, row) ? old : withKnownBill(row, old, !billsRead.has(old.billExternalId)),
       stored: old,
     })),
     ...unread.map((old) => ({ bank: old, stored: old })),
