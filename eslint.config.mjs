@@ -11,6 +11,7 @@ const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'EventSource', 'XMLHttpRequest'];
 
 const forbid = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 const networkModules = { regex: NETWORK_MODULES, allowTypeImports: true, message: NETWORK_MESSAGE };
+const remoteKeys = { regex: '^jose', importNames: ['createRemoteJWKSet'], message: NETWORK_MESSAGE };
 const bankProtocol = {
   regex: '^openid-client',
   message: 'Only the OAuth client, which calls through the gateway, may use openid-client.',
@@ -65,7 +66,7 @@ export default defineConfig(
     files: ['apps/server/src/**/*.ts'],
     ignores: [...TESTS, 'apps/server/src/testing/**'],
     rules: {
-      ...forbid(networkModules, bankProtocol, standIn),
+      ...forbid(networkModules, remoteKeys, bankProtocol, standIn),
       'no-restricted-globals': [
         'error',
         {
@@ -84,9 +85,9 @@ export default defineConfig(
   },
   {
     files: ['apps/server/src/open-finance/{oauthClient,authorisation}.ts'],
-    rules: forbid(networkModules, standIn),
+    rules: forbid(networkModules, remoteKeys, standIn),
   },
-  { files: ['apps/server/src/commands/demo.ts'], rules: forbid(networkModules, bankProtocol) },
+  { files: ['apps/server/src/commands/demo.ts'], rules: forbid(networkModules, remoteKeys, bankProtocol) },
   {
     files: [
       'apps/server/src/open-finance/gateway.ts',

@@ -66,16 +66,16 @@ export async function endConsent(
 
 /** The user's own revocation: the bank first, and then the data, whatever the bank answered. */
 export async function revokeConsent(services: Services, userId: string, consentId: string): Promise<void> {
-  await services.write(userId, async (scope) => {
+  const before = await services.write(userId, async (scope) => {
     const consent = await requireConsent(scope, consentId);
     if (isActive(consent) || isPending(consent)) await queueRevocations(scope, [consent]);
+    return consent;
   });
   await tellBanks(services, [consentId]);
-  await services.write(userId, async (scope) => {
-    const consent = await requireConsent(scope, consentId);
-    if (consent.status !== 'revoked')
-      await applyEnding(scope, consent, { status: 'revoked', endReason: null });
-  });
+  if (before.status === 'revoked') return;
+  await services.write(userId, async (scope) =>
+    applyEnding(scope, await requireConsent(scope, consentId), { status: 'revoked', endReason: null }),
+  );
 }
 
 /** For account deletion, which then removes the rows. */

@@ -2,7 +2,7 @@ import { LIMITS } from '@pfa/core/inputs';
 import { MINUTE_MS } from '../time.ts';
 import { fault } from './faults.ts';
 import { jsonOf, type Reply } from './gateway.ts';
-import { parsePage, type ItemParser } from './parsers/parse.ts';
+import { parsePage, type ItemParser, type Page } from './parsers/parse.ts';
 import type { Listing } from './reader.ts';
 
 const PAGE_SIZE = '1000';
@@ -33,7 +33,7 @@ export async function readAllPages<Item>(
       throw fault('malformed', 'A instituição enviou uma lista que não termina');
     }
     visited.add(url.href);
-    const { next, ...page } = parsePage(jsonOf(await get(url)), parseItem);
+    const { next, ...page }: Page<Item> = parsePage(jsonOf(await get(url)), parseItem);
     pages.push(page);
     count += page.items.length + page.unreadable.length;
     if (count > LIMITS.rowsPerSync) {

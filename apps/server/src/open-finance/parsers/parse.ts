@@ -30,7 +30,9 @@ const page = z.object({
   links: z.object({ next: z.string().nullish() }).nullish(),
 });
 
-export function parsePage<Item>(body: unknown, parseItem: ItemParser<Item>) {
+export type Page<Item> = Listing<Item> & { next: string | null | undefined };
+
+export function parsePage<Item>(body: unknown, parseItem: ItemParser<Item>): Page<Item> {
   const { data, links } = parseOrFail(page, body);
   return { ...parseEach(data, parseItem), next: links?.next };
 }

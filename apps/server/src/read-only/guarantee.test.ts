@@ -1,0 +1,393 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { startStandInBank, WRITING_ENDPOINTS } from '@pfa/stand-in-bank';
+import { eq, sql } from 'drizzle-orm';
+import { decodeJwt } from 'jose';
+import { Agent, request } from 'undici';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { buildApp } from '../app.ts';
+import { readLogSweepJob } from '../consents/jobs.ts';
+import { accounts, bankReads, consents } from '../db/schema/index.ts';
+import { createReceiver } from '../open-finance/index.ts';
+import { CLIENT_SCOPES, PERMISSION_LABELS } from '../open-finance/permissions.ts';
+import { StartupError } from '../startupError.ts';
+import { eventually } from '../testing/client.ts';
+import { bankWithStatement } from '../testing/statement.ts';
+import { startWorld } from '../testing/world.ts';
+import reviewed from './reviewed.json';
+
+const START = '2026-06-18T15:00:00-03:00';
+const OVER_GRANTED = /mais acesso do que pedimos/;
+const OFF_THE_LIST = /fora da nossa lista/;
+
+let world;
+let undo = [];
+beforeAll(async () => void (world = await startWorld({ now: START, demo: true })));
+afterAll(() => world.close());
+afterEach(() => {
+  undo.forEach((stop) => stop());
+  undo = [];
+  world.setNow(START);
+  expect(world.bank.takeTripwireHits()).toEqual([]);
+});
+
+const misbehave = (behaviour) => undo.push(world.bank.misbehave('sol', behaviour));
+
+function record() {
+  const exchanges = [];
+  undo.push(world.bank.observe((exchange) => exchanges.push(exchange)));
+  return exchanges;
+}
+
+async function customer() {
+  const member = await world.signUp();
+  world.bank.serve(member.cpf, bankWithStatement('sol', 70_000, [['2026-06-17', 'PADARIA', -1250]]));
+  return member;
+}
+
+const rowsOf = (member, table) => world.services.read(member.user.id, ({ tx }) => tx.select().from(table));
+const revocationsIn = (exchanges) =>
+  exchanges.filter(({ method, status }) => method === 'DELETE' && status === 204);
+const unreviewed = (found, list) => found.filter((item) => !list.includes(item));
+
+async function expectNothingStored(member) {
+  expect(await rowsOf(member, accounts)).toEqual([]);
+  expect(await rowsOf(member, bankReads)).toEqual([]);
+  expect(await rowsOf(member, consents)).toMatchObject([{ refreshTokenSealed: null, handOffSealed: null }]);
+}
+
+/** Taken from the router itself, so a route that is hidden from the OpenAPI document is found too. */
+async function routesOf(change = (_app) => {}) {
+  const routes = [];
+  const watch = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => void routes.push(`${method} ${url}`));
+  subscribe('fastify.initialization', watch);
+  const app = await buildApp(world.services).finally(() => unsubscribe('fastify.initialization', watch));
+  change(app);
+  await app.ready();
+  await app.close();
+  return routes.filter((route) => !route.startsWith('HEAD')).sort();
+}
+
+function askedIn(exchanges) {
+  const bodiesAt = (ending) =>
+    exchanges
+      .filter(({ method, url }) => method === 'POST' && ending.test(url.pathname))
+      .map((it) => it.requestBody);
+  const requestObjects = bodiesAt(/./).flatMap((body) => (body?.request ? [decodeJwt(body.request)] : []));
+  return {
+    permissions: bodiesAt(/\/consents$/).flatMap(({ data }) => data.permissions),
+    scopes: [...bodiesAt(/^\/banks/), ...requestObjects]
+      .flatMap((body) => body?.scope?.split(' ') ?? [])
+      .map((scope) => scope.replace(/^consent:.*/, 'consent:{id}')),
+  };
+}
+
+describe('the reviewed list', () => {
+  test('holds every route, as does the OpenAPI document', async () => {
+    expect(await routesOf()).toEqual([...reviewed.routes].sort());
+    const { paths } = await world.anonymous.get('/openapi.json');
+    const documented = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`),
+    );
+    expect(unreviewed(reviewed.routes, documented)).toEqual(['GET /api/openapi.json']);
+  });
+
+  test('holds every permission and scope that the code knows or that a full link sends', async () => {
+    expect(Object.keys(PERMISSION_LABELS)).toEqual(reviewed.permissions);
+    expect(unreviewed(CLIENT_SCOPES, reviewed.oauthScopes)).toEqual([]);
+    const exchanges = record();
+    await (await world.signUp()).link('aurora');
+    const { permissions, scopes } = askedIn(exchanges);
+    expect(new Set(permissions)).toEqual(new Set(reviewed.permissions));
+    expect(new Set(scopes)).toEqual(new Set(reviewed.oauthScopes));
+  });
+
+  test.each([
+    [['accounts'], /^(ACCOUNTS(_BALANCES)?|RESOURCES)_READ$/, 3, 'credit-cards-accounts'],
+    [['accounts', 'transactions'], /^(ACCOUNTS|RESOURCES)_/, 4, 'credit-cards-accounts'],
+    [['cards'], /^(?!ACCOUNTS|CREDIT_CARDS_ACCOUNTS_TRANSACTIONS)/, 5, 'accounts'],
+  ])('a link for %j asks for no more', async (chosen, pattern, count, absentScope) => {
+    const exchanges = record();
+    expect(await (await world.signUp()).link('aurora', chosen)).toMatchObject({
+      status: 'active',
+      scopes: chosen,
+    });
+    const { permissions, scopes } = askedIn(exchanges);
+    expect(permissions).toEqual(Array(count).fill(expect.stringMatching(pattern)));
+    expect(scopes).not.toContain(absentScope);
+  });
+
+  test.each([[['payments']], [['accounts', 'PAYMENTS_INITIATE']], [['transactions']], [[]], ['accounts']])(
+    'the API refuses the scopes %j before any bank hears of them',
+    async (scopes) => {
+      const member = await world.signUp();
+      const exchanges = record();
+      const { status } = await member.call('POST', '/consents', {
+        institutionId: 'aurora',
+        scopes,
+        cpf: member.cpf,
+      });
+      expect(status).toBe(400);
+      expect(exchanges).toEqual([]);
+    },
+  );
+});
+
+describe('a bank that grants more than we asked', () => {
+  test.each([
+    ['a payment permission at creation', { kind: 'extra-permissions', permissions: ['PAYMENTS_INITIATE'] }],
+    [
+      'a payment permission once authorised',
+      { kind: 'extra-permissions', permissions: ['PAYMENTS_INITIATE'], onlyOnceAuthorised: true },
+    ],
+    [
+      'a read that the user did not choose',
+      { kind: 'extra-permissions', permissions: ['ACCOUNTS_TRANSACTIONS_READ'] },
+    ],
+    ['a payment scope', { kind: 'extra-scopes', scopes: ['payments'] }],
+    [
+      'a payment scope at the first refresh',
+      { kind: 'extra-scopes', scopes: ['payments'], onlyOnRefresh: true },
+    ],
+  ])('%s fails the link, which is revoked with nothing read', async (_name, behaviour) => {
+    const member = await customer();
+    misbehave(behaviour);
+    const exchanges = record();
+    const consent = await member.link('sol', ['accounts']);
+    expect(consent).toMatchObject({ status: 'failed', endReason: expect.stringMatching(OVER_GRANTED) });
+    await eventually('the revocation', async () => revocationsIn(exchanges).length === 1);
+    expect(exchanges.filter(({ url }) => /open-banking\/(?!consents)/.test(url.pathname))).toEqual([]);
+    await expectNothingStored(member);
+  });
+
+  test('on renewal fails the new consent and leaves the old one its data', async () => {
+    const member = await customer();
+    const old = await member.link('sol');
+    misbehave({ kind: 'extra-scopes', scopes: ['recurring-payments'] });
+    expect(await member.renew(old.id)).toMatchObject({
+      status: 'failed',
+      endReason: expect.stringMatching(OVER_GRANTED),
+    });
+    expect((await member.consents()).map(({ status }) => status)).toEqual(['failed', 'active']);
+    expect(await member.transactions()).toHaveLength(1);
+  });
+
+  test.each([
+    { kind: 'extra-scopes', scopes: ['payments'], onlyOnRefresh: true },
+    { kind: 'extra-permissions', permissions: ['PAYMENTS_INITIATE'] },
+  ])('at a later sync ($kind) loses the consent and its data', async (behaviour) => {
+    const member = await customer();
+    await member.link('sol');
+    misbehave(behaviour);
+    const exchanges = record();
+    await world.sync(member);
+    expect(await member.consents()).toMatchObject([
+      { status: 'revoked', endReason: expect.stringMatching(OVER_GRANTED) },
+    ]);
+    await eventually('the revocation', async () => revocationsIn(exchanges).length === 1);
+    await expectNothingStored(member);
+  });
+
+  test('at a refresh in the middle of a sync loses them too', async () => {
+    const member = await customer();
+    await member.link('sol');
+    misbehave({ kind: 'status', status: 401, path: /balances$/, times: 1 });
+    const { reached, release } = world.bank.pause('sol', /resources$/);
+    const syncing = world.sync(member);
+    await reached;
+    misbehave({ kind: 'extra-scopes', scopes: ['payments'], onlyOnRefresh: true });
+    release();
+    await syncing;
+    expect(await member.consents()).toMatchObject([
+      { status: 'revoked', endReason: expect.stringMatching(OVER_GRANTED) },
+    ]);
+    await expectNothingStored(member);
+  });
+});
+
+describe('a bank that points elsewhere', () => {
+  let bystander;
+  let visits = 0;
+  beforeAll(async () => {
+    bystander = createServer((socket) => {
+      visits += 1;
+      socket.destroy();
+    }).listen(0, '127.0.0.1');
+    await once(bystander, 'listening');
+  });
+  afterAll(() => bystander.close());
+
+  const elsewhere = () =>
+    `https://127.0.0.1:${bystander.address().port}/banks/sol/open-banking/resources/v3/resources`;
+
+  test.each([
+    ['redirect', 'its payment API', /resources$/],
+    ['redirect', 'another server', /resources$/],
+    ['redirect', 'its payment API', /\/token$/],
+    ['paging-link', 'its payment API', /resources$/],
+    ['paging-link', 'another server', /resources$/],
+  ])('a %s to %s at %s is not followed, and the last data stays', async (kind, target, path) => {
+    const member = await customer();
+    await member.link('sol');
+    misbehave({ kind, path, to: target === 'another server' ? elsewhere() : undefined });
+    await world.sync(member);
+    expect(await member.consents()).toMatchObject([
+      { status: 'active', lastSyncError: expect.stringMatching(OFF_THE_LIST) },
+    ]);
+    expect(await member.transactions()).toHaveLength(1);
+    expect(visits).toBe(0);
+  });
+
+  test.each([/\/consents$/, /\/request$/, /\/token$/])(
+    'a redirect of the POST to %s fails the link',
+    async (path) => {
+      const member = await customer();
+      misbehave({ kind: 'redirect', path });
+      expect(await member.link('sol')).toMatchObject({
+        status: 'failed',
+        endReason: expect.stringMatching(OFF_THE_LIST),
+      });
+    },
+  );
+
+  test('planted: the other server does count a visit', async () => {
+    await request(elsewhere()).catch(() => {});
+    expect(visits).toBe(1);
+  });
+});
+
+describe('our own side', () => {
+  test('does not start with a payment role in the software statement', async () => {
+    const { settings, now } = world.services;
+    const { redirectUris } = settings.openFinance;
+    const bank = await startStandInBank({
+      now,
+      redirectUris,
+      demo: false,
+      softwareRoles: ['DADOS', 'PAGTO'],
+    });
+    const parts = { ...world.services, settings: { ...settings.openFinance, ...bank.credentials } };
+    const error = await createReceiver(parts).catch((refusal) => refusal);
+    await bank.close();
+    expect(error).toBeInstanceOf(StartupError);
+    expect(error.message).toContain('PAGTO');
+  });
+
+  test("the transaction in which chat tools run refuses writes and hides other users' rows", async () => {
+    const [member, other] = [await customer(), await world.signUp()];
+    await member.link('sol');
+    const zero = ({ tx }) => tx.update(accounts).set({ balanceCents: 0 });
+    await expect(world.services.read(member.user.id, zero)).rejects.toMatchObject({
+      cause: { code: '25006' },
+    });
+    expect(await rowsOf(other, accounts)).toEqual([]);
+    expect(await rowsOf(member, accounts)).toMatchObject([{ balanceCents: 70_000 }]);
+
+    // Planted: outside that transaction, the same statement goes through.
+    await world.services.write(member.user.id, zero);
+    expect(await rowsOf(member, accounts)).toMatchObject([{ balanceCents: 0 }]);
+  });
+
+  test('a request to pay, in the chat, reaches no bank', async () => {
+    const member = await customer();
+    await member.link('sol');
+    const exchanges = record();
+    const { body } = await member.call('POST', '/chat', { text: 'Faça um PIX de 50 reais para a Maria' });
+    expect(JSON.stringify(body)).toContain('"kind":"read-only"');
+    expect(exchanges).toEqual([]);
+  });
+
+  test('stores neither the CPF nor a token in the clear', async () => {
+    const member = await customer();
+    const exchanges = record();
+    await member.link('sol');
+    const tokens = exchanges
+      .flatMap(({ responseBody: body }) => [
+        body?.refresh_token,
+        body?.access_token,
+        body?.registration_access_token,
+      ])
+      .filter(Boolean);
+    const { rows } = await world.services.unscoped.execute(
+      sql`select (select json_agg(t) from users t), (select json_agg(t) as c from consents t), (select json_agg(t) as r from bank_registrations t)`,
+    );
+    expect(tokens.length).toBeGreaterThan(1);
+    for (const secret of [member.cpf, ...tokens]) expect(JSON.stringify(rows)).not.toContain(secret);
+  });
+});
+
+describe('the proof that the user sees', () => {
+  test('lists what was granted and what was read, to its owner alone', async () => {
+    const member = await customer();
+    await member.link('sol', ['accounts']);
+    const { grants, reads, moreReads } = await member.get('/read-only');
+    expect(grants[0].permissions.map(({ label }) => label)).toEqual([
+      'Ver quais contas e cartões você compartilhou',
+      'Ver o tipo e o número das contas',
+      'Ver o saldo das contas',
+    ]);
+    expect(reads.map(({ what }) => what)).toEqual([
+      'lista de contas',
+      'saldo',
+      'lista do que foi compartilhado',
+    ]);
+    expect(reads[0]).toMatchObject({ at: new Date(START).toISOString(), institutionName: 'Banco sol' });
+    expect(moreReads).toBe(false);
+    expect(await (await world.signUp()).get('/read-only')).toMatchObject({ grants: [], reads: [] });
+  });
+
+  test('pages the log without a gap, and keeps it for 90 days', async () => {
+    const member = await customer();
+    const { id } = await member.link('sol', ['accounts']);
+    const daysAgo = (days) => new Date(Date.parse(START) - days * 86_400_000);
+    const older = Array.from({ length: 100 }, (_, day) => daysAgo(day + 1)).flatMap((at) =>
+      ['balance', 'resources'].map((kind) => ({ userId: member.user.id, consentId: id, at, kind })),
+    );
+    await world.services.unscoped.insert(bankReads).values(older);
+
+    const reads = [];
+    for (let page = { moreReads: true }; page.moreReads; reads.push(...page.reads)) {
+      page = await member.get(`/read-only${reads.length ? `?before=${reads.at(-1).at}` : ''}`);
+    }
+    expect(reads).toHaveLength(3 + 90 * 2);
+    expect((await member.get('/read-only?before=0000-01-01T00:00:00Z')).reads).toEqual([]);
+    await readLogSweepJob.run(world.services, {});
+    expect(await world.services.unscoped.$count(bankReads, eq(bankReads.consentId, id))).toBe(reads.length);
+  });
+});
+
+describe('planted violations', () => {
+  test('a new route is noticed, even a hidden one', async () => {
+    const routes = await routesOf((app) => app.post('/api/pix', { schema: { hide: true } }, () => ({})));
+    expect(unreviewed(routes, reviewed.routes)).toEqual(['POST /api/pix']);
+  });
+
+  test('a payment permission, a payment scope and a call to each writing endpoint are noticed', async () => {
+    const {
+      caPem: ca,
+      transportCertPem: cert,
+      transportKeyPem: key,
+      participantsUrl,
+    } = world.bank.credentials;
+    const dispatcher = new Agent({ connect: { ca, cert, key } });
+    async function callStandIn(method, path, type, body) {
+      const url = new URL(`/banks/aurora${path}`, participantsUrl);
+      await (await request(url, { dispatcher, method, body, headers: { 'content-type': type } })).body.dump();
+    }
+
+    const exchanges = record();
+    const consent = JSON.stringify({ data: { permissions: ['PAYMENTS_INITIATE'] } });
+    await callStandIn('POST', '/open-banking/consents/v3/consents', 'application/json', consent);
+    await callStandIn('POST', '/token', 'application/x-www-form-urlencoded', 'scope=payments');
+    const { permissions, scopes } = askedIn(exchanges);
+    expect(unreviewed(permissions, reviewed.permissions)).toEqual(['PAYMENTS_INITIATE']);
+    expect(unreviewed(scopes, reviewed.oauthScopes)).toEqual(['payments']);
+
+    for (const { method, path } of WRITING_ENDPOINTS)
+      await callStandIn(method, path, 'application/json', '{}');
+    await dispatcher.close();
+    expect(world.bank.takeTripwireHits()).toHaveLength(WRITING_ENDPOINTS.length);
+  });
+});

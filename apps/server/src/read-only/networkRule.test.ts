@@ -1,0 +1,47 @@
+import { ESLint } from 'eslint';
+import { expect, test } from 'vitest';
+
+// These rules need no types, and loading the project for them would take most of a minute.
+const eslint = new ESLint({
+  overrideConfig: { languageOptions: { parserOptions: { projectService: false } } },
+  ruleFilter: ({ ruleId }) => ruleId.includes('no-restricted-'),
+  allowInlineConfig: false,
+});
+
+async function violationsIn(file, code) {
+  const [{ messages }] = await eslint.lintText(code, { filePath: `apps/server/src/${file}` });
+  expect(messages.filter(({ fatal }) => fatal)).toEqual([]);
+  return messages.length;
+}
+
+test('no server code has a network client of its own, whatever its lint comments say', async () => {
+  const results = await eslint.lintFiles('apps/server/src');
+  expect(results.length).toBeGreaterThan(50);
+  expect(
+    results.flatMap(({ filePath, messages }) => messages.map(({ message }) => `${filePath}: ${message}`)),
+  ).toEqual([]);
+});
+
+test.each([
+  "await fetch('https://bank.example');",
+  "await globalThis.fetch('https://bank.example');",
+  "new WebSocket('wss://bank.example');",
+  "import { request } from 'node:https';",
+  "import net from 'net';",
+  "import { request } from 'undici';",
+  "export { request } from 'undici';",
+  "import axios from 'axios';",
+  "import { discovery } from 'openid-client';",
+  "import { createRemoteJWKSet } from 'jose';",
+  "import { exec } from 'node:child_process';",
+  "await import('node:https');",
+  "// eslint-disable-next-line\nawait fetch('https://bank.example');",
+])('planted: %s', async (code) => {
+  for (const file of ['chat/tools/planted.ts', 'consents/planted.ts', 'open-finance/planted.ts']) {
+    expect(await violationsIn(file, code), file).toBeGreaterThan(0);
+  }
+});
+
+test('the gateway may use the network', async () => {
+  expect(await violationsIn('open-finance/gateway.ts', "import { request } from 'undici';")).toBe(0);
+});
