@@ -48,11 +48,12 @@ export const isSweep = (row: LedgerRow): boolean =>
 
 /** Whether an account's row reads like a payment of this card, whatever its amount. */
 export function readsAsPaymentOf(card: LedgerAccount, row: LedgerRow, from: LedgerAccount): boolean {
-  if (row.merchantKind !== null || !saysBillPayment(row)) return false;
-  const named = nameWords(row.description);
-  return named.length === 0
-    ? card.institutionId === from.institutionId
-    : isSameName(nameWords(card.institutionName), named);
+  const saysBill = row.merchantKind === null && saysBillPayment(row);
+  if (!saysBill && (row.merchantKind !== null || row.nature !== 'boleto')) return false;
+  const [named, issuer] = [nameWords(row.description), nameWords(card.institutionName)];
+  if (named.length === 0) return saysBill && card.institutionId === from.institutionId;
+  // A boleto that names the card's bank and nothing else.
+  return isSameName(issuer, named) && (saysBill || named.length <= issuer.length);
 }
 
 /** Paying a bill older than the card's data counts as spending, but the card's own bills take over from it. */

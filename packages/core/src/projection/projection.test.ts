@@ -33,6 +33,14 @@ describe('one obligation, one event', () => {
     ]);
   });
 
+  it("does not take older boletos to the card's bank for a series", () => {
+    const boleto = { accountId: 'other', nature: 'boleto' };
+    const linesWith = (text) =>
+      linesOn('06-06', on('03-10 04-10 05-10', -90_000, text, boleto), { bills: [bill('06', 91_000)] });
+    expect(linesWith('PAG BOLETO BANCO AURORA SA')).toEqual(['06-10 -91000']);
+    expect(linesWith('PAG BOLETO AURORA IMOVEIS')).toHaveLength(2);
+  });
+
   it('expects the steady bill of a card that is not linked', () => {
     const story = { bills: [bill('06', 100, paid('06-04', 100))] };
     expect(linesOn('06-06', on('03-10 04-10 05-10', -90_000, 'PAGAMENTO FATURA NUBANK'), story)).toEqual([
