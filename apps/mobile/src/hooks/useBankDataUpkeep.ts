@@ -15,13 +15,14 @@ function useFollowedSync() {
     ...homeQuery,
     refetchInterval: ({ state }) => (state.data?.syncing && !state.error ? POLL_MS : false),
   });
-  const syncState = data && `${data.today} ${data.syncedAt} ${data.syncing}`;
-  const previous = useRef(syncState);
+  const version = data && `${data.today} ${data.syncedAt} ${data.syncing}`;
+  const isSettled = data?.syncing === false;
+  const previous = useRef(version);
 
   useEffect(() => {
-    if (previous.current && syncState && previous.current !== syncState) void refreshAllButHome(client);
-    previous.current = syncState;
-  }, [client, syncState]);
+    if (isSettled && previous.current && previous.current !== version) void refreshAllButHome(client);
+    previous.current = version;
+  }, [client, isSettled, version]);
 
   return data;
 }

@@ -19,8 +19,8 @@ export function useBankSync() {
   const client = useQueryClient();
   return async () => {
     notify(describe(await requestSync()), 'brand');
-    // Home first: if it says that the sync is over, the rest can't be read from before it.
     await client.invalidateQueries(homeQuery);
-    void refreshAllButHome(client);
+    // While a sync runs, the rest waits for its end.
+    if (!client.getQueryData(homeQuery.queryKey)?.syncing) void refreshAllButHome(client);
   };
 }

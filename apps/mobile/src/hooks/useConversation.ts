@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { clearThread, newQuestion, sendQuestion, threadQuery, withExchange } from '../services/chat';
 
 export function useConversation() {
@@ -11,6 +12,7 @@ export function useConversation() {
       // A read that began before the answer was stored would take it off the screen.
       await client.cancelQueries(threadQuery);
       client.setQueryData(threadQuery.queryKey, (current) => current && withExchange(current, text, answer));
+      AccessibilityInfo.announceForAccessibility(answer.text);
     },
   });
 

@@ -6,7 +6,7 @@ export const CURVE_PADDING = { top: 20, bottom: 8, left: 6, right: 6 };
 
 /** The nearest round amount at or above `cents`, for the upper guide. */
 function roundUp(cents: Cents): Cents {
-  const step = Math.max(10 ** Math.floor(Math.log10(cents)) / 2, 100);
+  const step = Math.max(10 ** Math.floor(Math.log10(cents)) / 5, 100);
   return Math.ceil(cents / step) * step;
 }
 

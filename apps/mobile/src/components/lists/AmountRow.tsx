@@ -9,14 +9,14 @@ interface Props {
   amount: ReactNode;
   leading?: ReactNode;
   onPress?: () => void;
-  /** Leaves out the chevron, in lists where every row opens. */
-  plain?: boolean;
+  /** Keeps room for a chevron, shown if the row opens, so that neighbouring rows line up. */
+  chevron?: boolean;
   /** Goes under the subtitle. */
   children?: ReactNode;
 }
 
 /** A name and its amount, over a line of detail that takes the whole width. */
-export function AmountRow({ title, subtitle, amount, leading, onPress, plain, children }: Props) {
+export function AmountRow({ title, subtitle, amount, leading, onPress, chevron, children }: Props) {
   const Surface = onPress ? Touchable : View;
   return (
     <Surface style={styles.row} {...(onPress && { onPress })}>
@@ -35,11 +35,7 @@ export function AmountRow({ title, subtitle, amount, leading, onPress, plain, ch
         )}
         {children}
       </Column>
-      {onPress && !plain && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={16} />
-        </View>
-      )}
+      {chevron && <View style={styles.chevron}>{onPress && <Icon name="chevron-forward" size={16} />}</View>}
     </Surface>
   );
 }
@@ -49,5 +45,5 @@ const styles = StyleSheet.create({
   lines: { rowGap: 2 },
   top: { alignItems: 'flex-start', rowGap: 0 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  chevron: { marginLeft: -space.sm, marginRight: -space.xs },
+  chevron: { width: 16, marginLeft: -space.sm, marginRight: -space.xs },
 });

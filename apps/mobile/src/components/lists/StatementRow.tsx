@@ -13,16 +13,15 @@ export function StatementRow({ row }: { row: Transaction }) {
   const { categoryId, ownTransfer, isWaiting } = useEditedRow(row);
   const { instalment, amountCents, countedCents = amountCents } = row;
   const details = [
+    row.pending && 'Pendente',
     categoryName(categoryId),
     row.accountName,
     instalment && `Parcela ${instalment.number} de ${instalment.count}`,
     ownTransfer && 'Entre suas contas',
-    row.pending && 'Pendente',
   ];
 
   return (
     <AmountRow
-      plain
       title={row.description}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconCircle {...CATEGORY_LOOK[categoryId]} />}

@@ -1,7 +1,16 @@
 import { addMonths, monthName, type Month } from '@pfa/core/calendar';
 import { joinList } from '@pfa/core/text';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Button, Column, EmptyView, ListHeader, QueryView, Row, Screen } from '../../components/common';
+import {
+  AppText,
+  Button,
+  Column,
+  EmptyView,
+  ListHeader,
+  QueryView,
+  Row,
+  Screen,
+} from '../../components/common';
 import { SelectField } from '../../components/forms';
 import { Dialog } from '../../components/modals/Dialog';
 import { useAction } from '../../hooks/useAction';
@@ -67,12 +76,19 @@ export function LimitsEditor({ month, request, onRequest, onMonthChange }: Props
   }, [request, wouldLoseText, isLoaded]);
 
   const footer = showsForm && (
-    <Row>
-      {suggestButton}
-      <Column grow>
-        <Button label="Salvar" disabled={!draft.isDirty} busy={draft.isSaving} onPress={draft.save} />
-      </Column>
-    </Row>
+    <>
+      {draft.isDirty && (
+        <AppText variant="caption" color="muted" align="center">
+          Há alterações ainda não salvas.
+        </AppText>
+      )}{' '}
+      <Row>
+        {suggestButton}
+        <Column grow>
+          <Button label="Salvar" disabled={!draft.isDirty} busy={draft.isSaving} onPress={draft.save} />
+        </Column>
+      </Row>
+    </>
   );
 
   return (

@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { withLimits } from '@pfa/core/budget';
 import { BUDGET_CATEGORY_IDS } from '@pfa/core/categories';
 import type { Budget, BudgetSuggestion } from '@pfa/core/contracts/budgets';
 import { BUDGET_LIMIT_MESSAGE, isBudgetLimit } from '@pfa/core/inputs';
 import { formatAmount, parseTypedMoney } from '@pfa/core/money';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { UNREADABLE_AMOUNT } from '../../components/forms/moneyField';
@@ -41,7 +41,14 @@ export function useLimitsDraft(budget: Budget | undefined) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { isDirty, isSubmitting, dirtyFields } = formState;
-  const resetTo = (saved: Budget) => reset(asTyped(saved), { keepDirtyValues: false, keepErrors: false });
+  const discard = () => budget && reset(asTyped(budget), { keepDirtyValues: false, keepErrors: false });
+
+  // A render later, when the budget holds the edit, or is back to what it was if the server refused it.
+  const [saveCount, setSaveCount] = useState(0);
+  const showSaved = useEffectEvent(discard);
+  useEffect(() => {
+    if (saveCount > 0) showSaved();
+  }, [saveCount]);
 
   async function saveChanges(typed: TypedLimits) {
     if (!budget) return;
@@ -52,7 +59,7 @@ export function useLimitsDraft(budget: Budget | undefined) {
     const isSaved =
       lines.length === 0 ||
       (await saveEdit({ kind: 'budget', month: budget.month, change: { lines } }, 'Orçamento salvo'));
-    if (isSaved) resetTo(withLimits(budget, lines));
+    if (isSaved) setSaveCount((count) => count + 1);
   }
 
   return {
@@ -60,7 +67,7 @@ export function useLimitsDraft(budget: Budget | undefined) {
     isDirty: isDirty || Object.keys(dirtyFields).length > 0,
     isSaving: isSubmitting,
     save: handleSubmit(saveChanges, () => notify('Corrija os limites destacados para salvar.', 'negative')),
-    discard: () => budget && resetTo(budget),
+    discard,
     fill(lines: BudgetSuggestion['lines']) {
       for (const { categoryId, limitCents } of lines)
         setValue(categoryId, formatAmount(limitCents), { shouldDirty: true });

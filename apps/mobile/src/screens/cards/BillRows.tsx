@@ -32,6 +32,7 @@ export function BillRow({ bill, cardName }: { bill: BillSummary; cardName: strin
   const month = dueDate ? ` de ${formatMonth(monthOf(dueDate))}` : '';
   return (
     <AmountRow
+      chevron
       title={`Fatura${month}`}
       subtitle={describe(bill, today)}
       amount={<Money cents={bill.totalCents} variant="label" color="text" />}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Column, Row, StatusBadge } from '../../components/common';
 import { useOpenTab } from '../../navigation/routes';
+import { withUnbrokenAmounts } from '../../utils/wording';
 import { AnswerBubble } from './Bubbles';
 import { Figures } from './Figures';
 
@@ -23,7 +24,7 @@ function Sentence({ text }: { text: string }) {
           part
         ) : (
           <AppText key={index} weight="bold">
-            {part.replace(' ', '\u00a0')}
+            {withUnbrokenAmounts(part)}
           </AppText>
         ),
       )}
@@ -62,7 +63,6 @@ export const Answer = memo(function Answer({ reply }: { reply: Reply }) {
         </Row>
       )}
       <Prose text={text} />
-      {figures.length > 0 && <Figures figures={figures} />}
       {proposedBudget && (
         <Button
           label="Abrir no Orçamento"
@@ -71,6 +71,7 @@ export const Answer = memo(function Answer({ reply }: { reply: Reply }) {
           onPress={() => openTab({ screen: 'Budget', params: { request: proposedBudget } })}
         />
       )}
+      {figures.length > 0 && <Figures figures={figures} />}
     </AnswerBubble>
   );
 });

@@ -34,7 +34,7 @@ function useLatestInView() {
     if (hasChanged) reveal();
   }
 
-  return { scroller, onLatestLayout };
+  return { scroller, reveal, onLatestLayout };
 }
 
 interface Props {
@@ -45,7 +45,7 @@ interface Props {
 }
 
 export function Thread({ thread: { messages, suggestions }, unanswered, canAsk, onAsk }: Props) {
-  const { scroller, onLatestLayout } = useLatestInView();
+  const { scroller, reveal, onLatestLayout } = useLatestInView();
   const [shownCount, setShownCount] = useState(MESSAGES_PER_STEP);
   const last = messages.at(-1);
   const shown = messages.slice(-shownCount);
@@ -61,7 +61,12 @@ export function Thread({ thread: { messages, suggestions }, unanswered, canAsk, 
 
   if (!last && !unanswered) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.thread} tabIndex={0}>
+      <ScrollView
+        key="empty"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.thread}
+        tabIndex={0}
+      >
         <EmptyView
           icon="chatbubble-ellipses"
           title="O que você quer saber?"
@@ -75,6 +80,8 @@ export function Thread({ thread: { messages, suggestions }, unanswered, canAsk, 
   return (
     <ScrollView
       ref={scroller}
+      // The keyboard shrinks the thread.
+      onLayout={reveal}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.thread}

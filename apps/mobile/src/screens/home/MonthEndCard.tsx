@@ -6,6 +6,7 @@ import { CURVE_HEIGHT } from '../../components/charts/curveLayout';
 import { AppText, Card, Column, Money, Note, Row, StatusBadge } from '../../components/common';
 import { useCalendar } from '../../hooks/useCalendar';
 import { onDemand } from '../../navigation/onDemand';
+import { withUnbrokenAmounts } from '../../utils/wording';
 
 const BalanceCurve = onDemand(() =>
   import('../../components/charts/BalanceCurve').then((code) => code.BalanceCurve),
@@ -26,13 +27,13 @@ export function MonthEndCard({ projection, children }: PropsWithChildren<{ proje
         </Row>
         <Money cents={cents} variant="figure" />
         <AppText variant="caption" color="muted">
-          Com contas, faturas e receitas previstas. Não inclui os gastos do dia a dia.
+          Não inclui os gastos do dia a dia.
         </AppText>
       </Column>
       <View style={styles.chart}>
         <BalanceCurve points={points} today={today} />
       </View>
-      {warning && <Note tone="caution">{warning.text}</Note>}
+      {warning && <Note tone="caution">{withUnbrokenAmounts(warning.text)}</Note>}
       {caveats.map((caveat) => (
         <Note key={caveat} tone="info">
           {caveat}

@@ -3,7 +3,16 @@ import type { ProjectionLine } from '@pfa/core/contracts/projection';
 import { capitalise } from '@pfa/core/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, IconCircle, Money, Row, StatusBadge, Touchable } from '../../components/common';
+import {
+  AppText,
+  Column,
+  Icon,
+  IconCircle,
+  Money,
+  Row,
+  StatusBadge,
+  Touchable,
+} from '../../components/common';
 import { AmountRow } from '../../components/lists/AmountRow';
 import { CATEGORY_LOOK } from '../../constants/categoryLook';
 import { space, TOUCH_TARGET } from '../../constants/theme';
@@ -19,18 +28,14 @@ export function ExpectedLine({ line }: { line: ProjectionLine }) {
   const { today } = useCalendar();
   const [isAdjusting, setAdjusting] = useState(false);
   const { label, selection } = line;
-  const details = [
-    capitalise(formatRelativeDay(line.day, today)),
-    line.note,
-    line.kind !== 'bill' && line.accountName,
-  ];
+  const details = [capitalise(formatRelativeDay(line.day, today)), line.note];
+  const namesAccount = `${label} ${line.note}`.includes(line.accountName);
 
   return (
     <View>
       <Row gap="none">
-        <Column grow>
+        <Column grow style={line.actions.length === 0 && styles.unadjustable}>
           <AmountRow
-            plain
             title={label}
             subtitle={details.filter(Boolean).join(' · ')}
             leading={<IconCircle {...lookOf(line)} size={32} />}
@@ -39,6 +44,11 @@ export function ExpectedLine({ line }: { line: ProjectionLine }) {
               selection ? () => navigation.navigate('FigureRows', { title: label, selection }) : undefined
             }
           >
+            {!namesAccount && (
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {line.accountName}
+              </AppText>
+            )}
             {line.late && (
               <Row>
                 <StatusBadge label="Ainda não apareceu no extrato" tone="caution" />
@@ -62,6 +72,10 @@ export function ExpectedLine({ line }: { line: ProjectionLine }) {
   );
 }
 
+/** The room for the pencil. Every amount of the sum keeps it, so that they form one column. */
+export const ACTION_GUTTER = TOUCH_TARGET - space.ms;
+
 const styles = StyleSheet.create({
   toggle: { width: TOUCH_TARGET, alignItems: 'center', marginRight: -space.ms },
+  unadjustable: { marginRight: ACTION_GUTTER },
 });

@@ -1,4 +1,4 @@
-import { formatDay } from '@pfa/core/calendar';
+import { formatDay, type Day } from '@pfa/core/calendar';
 import type { Projection, ProjectionLine } from '@pfa/core/contracts/projection';
 import { sumCents } from '@pfa/core/money';
 import { StyleSheet } from 'react-native';
@@ -7,8 +7,9 @@ import { AmountRow } from '../../components/lists/AmountRow';
 import { space } from '../../constants/theme';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useAppNavigation } from '../../navigation/routes';
+import { balanceTitle } from '../home/balanceTitle';
 import { Explained } from './Explained';
-import { ExpectedLine } from './ExpectedLine';
+import { ACTION_GUTTER, ExpectedLine } from './ExpectedLine';
 
 const GROUPS: [ProjectionLine['kind'], string][] = [
   ['income', 'Vai entrar'],
@@ -42,11 +43,8 @@ function Group({ title, lines }: { title: string; lines: ProjectionLine[] }) {
   );
 }
 
-export function SumCard({
-  projection: { balanceCents, lines, cents, monthEnd },
-}: {
-  projection: Projection;
-}) {
+export function SumCard({ projection, asOf }: { projection: Projection; asOf: Day }) {
+  const { balanceCents, lines, cents, monthEnd } = projection;
   const navigation = useAppNavigation();
   const { today } = useCalendar();
 
@@ -56,14 +54,15 @@ export function SumCard({
       text="Toque em um item para ver as transações dele, ou no lápis para ajustar."
     >
       <Column gap="none">
-        <AmountRow
-          plain
-          title="Saldo de hoje"
-          subtitle="Todas as suas contas"
-          leading={<IconCircle icon="wallet" size={32} />}
-          amount={<Money cents={balanceCents} variant="label" />}
-          onPress={() => navigation.navigate('Balances')}
-        />
+        <Column style={styles.gutter}>
+          <AmountRow
+            title={balanceTitle(asOf, today)}
+            subtitle="Todas as suas contas"
+            leading={<IconCircle icon="wallet" size={32} />}
+            amount={<Money cents={balanceCents} variant="label" />}
+            onPress={() => navigation.navigate('Balances')}
+          />
+        </Column>
         {GROUPS.map(([kind, title]) => (
           <Group key={kind} title={title} lines={lines.filter((line) => line.kind === kind)} />
         ))}
@@ -73,12 +72,12 @@ export function SumCard({
           Nenhuma conta, fatura ou receita prevista até o fim do mês.
         </AppText>
       )}
-      <Inset>
+      <Inset style={styles.gutter}>
         <Row spread wrap gap="xs">
           <AppText variant="label" weight="bold">
             Estimativa para {formatDay(monthEnd, today)}
           </AppText>
-          <Money cents={cents} variant="section" />
+          <Money cents={cents} variant="body" />
         </Row>
       </Inset>
     </Explained>
@@ -95,4 +94,7 @@ export function LeftOutCard({ lines, ...words }: { title: string; text: string; 
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  heading: { paddingVertical: space.sm, paddingRight: ACTION_GUTTER },
+  gutter: { paddingRight: ACTION_GUTTER },
+});

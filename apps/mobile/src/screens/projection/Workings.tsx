@@ -1,3 +1,4 @@
+import type { Day } from '@pfa/core/calendar';
 import type { Projection } from '@pfa/core/contracts/projection';
 import { useQuery } from '@tanstack/react-query';
 import { DetailHeader, QueryView, Screen } from '../../components/common';
@@ -9,11 +10,11 @@ import { ChoicesCard } from './ChoicesCard';
 import { FreeToSpendCard, LikelyCard, NextMonthCard } from './Outlooks';
 import { LeftOutCard, SumCard } from './SumCard';
 
-function Sections({ projection }: { projection: Projection }) {
+function Sections({ projection, asOf }: { projection: Projection; asOf: Day }) {
   return (
     <>
       <MonthEndCard projection={projection} />
-      <SumCard projection={projection} />
+      <SumCard projection={projection} asOf={asOf} />
       <ChoicesCard choices={projection.choices} />
       <LeftOutCard
         title="Não caiu"
@@ -37,9 +38,9 @@ export function Workings() {
   return (
     <Screen header={<DetailHeader title="Como calculamos" />} onRefresh={useBankSync()}>
       <QueryView query={useQuery(projectionQuery)}>
-        {({ projection }) =>
+        {({ projection, today }) =>
           projection ? (
-            <Sections projection={projection} />
+            <Sections projection={projection} asOf={today} />
           ) : (
             <ConnectFirst
               icon="trending-up"

@@ -9,6 +9,7 @@ import { space } from '../../constants/theme';
 import { themedStyles } from '../../contexts/ThemeContext';
 import { useCalendar } from '../../hooks/useCalendar';
 import { CATEGORY_OPTIONS, monthOptions } from '../../utils/options';
+import { accountLabel } from '../../utils/wording';
 
 /** An empty value means all. Without `month`, the list follows the current one. */
 export interface Filters {
@@ -25,10 +26,6 @@ interface Props {
 }
 
 const all = (label: string) => ({ label, value: '' as const });
-
-function accountLabel({ name, institutionName }: AccountSummary): string {
-  return name.includes(institutionName) ? name : `${name} · ${institutionName}`;
-}
 
 export function FilterBar({ filters, accounts, onChange }: Props) {
   const styles = useStyles();

@@ -64,12 +64,7 @@ export function RowEditor({ route, navigation }: ScreenProps<'TransactionDetail'
 
   return (
     <Screen header={<DetailHeader title="Detalhes" />} footer={isEditable && buttons}>
-      <RowFacts
-        row={row}
-        categoryId={categoryId}
-        institutionName={account?.institutionName}
-        isWaiting={saved.isWaiting}
-      />
+      <RowFacts row={row} categoryId={categoryId} account={account} isWaiting={saved.isWaiting} />
       {!isEditable && (
         <Note
           tone="caution"

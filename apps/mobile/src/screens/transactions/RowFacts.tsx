@@ -1,19 +1,20 @@
 import { formatDate } from '@pfa/core/calendar';
 import type { CategoryId } from '@pfa/core/categories';
-import type { Transaction } from '@pfa/core/contracts/transactions';
+import type { AccountSummary, Transaction } from '@pfa/core/contracts/transactions';
 import { formatMoney } from '@pfa/core/money';
 import { AppText, Card, Column, FactRow, IconCircle, Money, Row, RuledRows } from '../../components/common';
 import { WaitingBadge } from '../../components/lists/WaitingBadge';
 import { CATEGORY_LOOK } from '../../constants/categoryLook';
+import { accountLabel } from '../../utils/wording';
 
 interface Props {
   row: Transaction;
   categoryId: CategoryId;
-  institutionName?: string;
+  account?: AccountSummary;
   isWaiting: boolean;
 }
 
-export function RowFacts({ row, categoryId, institutionName, isWaiting }: Props) {
+export function RowFacts({ row, categoryId, account, isWaiting }: Props) {
   const refundedCents = row.role === 'spending' ? -row.amountCents - row.spentCents : 0;
   return (
     <Card style={{ paddingBottom: 4 }}>
@@ -32,7 +33,7 @@ export function RowFacts({ row, categoryId, institutionName, isWaiting }: Props)
         <FactRow
           icon="wallet-outline"
           label="Conta"
-          value={[row.accountName, institutionName].filter(Boolean).join(' · ')}
+          value={account ? accountLabel(account) : row.accountName}
         />
         {row.instalment && (
           <FactRow
