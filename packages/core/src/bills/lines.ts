@@ -18,7 +18,7 @@ export function isCardPayment(line: BankRow): boolean {
 export const isCharge = (line: BankRow): boolean => line.amountCents < 0 && line.status !== 'scheduled';
 
 export const isInstalment = (line: BankRow): boolean =>
-  line.instalmentNumber !== null && (line.instalmentCount ?? 1) > 1;
+  line.instalmentNumber !== null && (line.instalmentCount ?? line.instalmentNumber) > 1;
 
 export const billedOn = (line: BankRow): Day => line.billPostDate ?? line.postedAt;
 

@@ -30,9 +30,11 @@ export function namesIssuer(row: LedgerRow, card: LedgerAccount): boolean {
     word,
     ...(ISSUER_ALIASES.get(word) ?? []),
   ]);
-  if (!nameWords(row.description).some((word) => issuer.includes(word))) return false;
+  const words = nameWords(row.description);
+  if (saysBillPayment(row)) return [...issuer, ...nameWords(card.name)].some((word) => words.includes(word));
   // A shop may share a word with the bank: "Padaria Aurora".
-  return saysBillPayment(row) || (row.merchantKind === null && !wordsOf(row.description).includes('compra'));
+  const mayBeShop = row.merchantKind !== null || wordsOf(row.description).includes('compra');
+  return !mayBeShop && issuer.some((word) => words.includes(word));
 }
 
 /** An account's spending row that pays a card whose purchases we don't hold. */

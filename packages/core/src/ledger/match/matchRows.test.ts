@@ -78,6 +78,17 @@ describe('matching a read to stored rows', () => {
     expect(match([billed], june({ ...billed, ...scheduled }))).toEqual([{ bank: billed, stored: billed }]);
   });
 
+  it('posts an instalment on the billing day that the bank announced', () => {
+    const parts = ['06-18', '07-18'].map((day) =>
+      bankRow(day, '05-01', -100, 'MAGALU', {
+        ...scheduled,
+        instalmentNumber: 2,
+        billPostDate: `2026-${day}`,
+      }),
+    );
+    expect(match(parts, june()).map(({ bank }) => bank.status)).toEqual(['posted', 'scheduled']);
+  });
+
   it('keeps instalments that share an id', () => {
     const parts = [1, 2].map((instalmentNumber) =>
       bankRow('1', '06-01', -100, 'MAGALU', { instalmentNumber }),

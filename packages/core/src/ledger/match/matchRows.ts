@@ -33,6 +33,12 @@ const isBilledAlready = (old: BankRow, row: BankRow) =>
   row.status === 'scheduled' && old.status === 'posted' && old.billExternalId !== null;
 const mayBeSameParty = (a: BankRow, b: BankRow) => isSameParty(a, b) || namesNobody(a) || namesNobody(b);
 
+/** An instalment whose billing day the bank told in advance counts from that day, read again or not. */
+const asOf = (today: Day, row: BankRow): BankRow =>
+  row.status === 'scheduled' && row.billPostDate !== null && row.billPostDate <= today
+    ? { ...row, status: 'posted' }
+    : row;
+
 /** Whether a batch would have held the row, had the bank still had it. */
 function shouldHaveCome(row: BankRow, { batches, closedBills }: AccountRead): boolean {
   const isOnClosedBill = row.billExternalId !== null && closedBills.has(row.billExternalId);
@@ -146,7 +152,7 @@ export function matchRows<Stored extends BankRow>(
       bank: isBilledAlready(old, row) ? old : withKnownBill(row, old, !billsRead.has(old.billExternalId)),
       stored: old,
     })),
-    ...unread.map((old) => ({ bank: old, stored: old })),
+    ...unread.map((old) => ({ bank: asOf(read.today, old), stored: old })),
   ];
 
   const spent = spentBookings(
