@@ -1,7 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
-import { compose, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { getTableName, is, sql, type SQL } from 'drizzle-orm';
@@ -39,9 +37,6 @@ async function lastMigration(db: Db): Promise<string> {
   return (await texts(db, query)).join();
 }
 
-/** Line readers also break at the two Unicode separators, which a bank's text may hold. */
-const oneLine = (json: string) => json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
-
 async function* backupLines(tx: Db, count: (rows: number) => void): AsyncGenerator<string> {
   yield `${JSON.stringify({ version, migration: await lastMigration(tx) })}\n`;
   const nextBatch = () => texts(tx, sql.raw(`fetch ${BATCH_ROWS} from backup`));
@@ -49,7 +44,7 @@ async function* backupLines(tx: Db, count: (rows: number) => void): AsyncGenerat
     await tx.execute(sql`declare backup cursor for select to_json(t.*)::text as text from ${table} t`);
     for (let rows = await nextBatch(); rows.length > 0; rows = await nextBatch()) {
       count(rows.length);
-      yield `${name} ${oneLine(`[${rows.join()}]`)}\n`;
+      yield `${name} [${rows.join()}]\n`;
     }
     await tx.execute(sql`close backup`);
   }
@@ -76,9 +71,18 @@ export async function writeBackup(db: Db, file: string): Promise<number> {
   }
 }
 
+/** Node's own line reader also breaks at Unicode separators, which a row's text may hold. */
 async function* linesOf(file: string): AsyncGenerator<string> {
-  const input: Readable = compose(createReadStream(file), createGunzip());
-  yield* createInterface({ input });
+  const text = createGunzip().setEncoding('utf8');
+  // A failure of either stream is thrown by the loop.
+  pipeline(createReadStream(file), text).catch(() => {});
+  let unfinished = '';
+  for await (const chunk of text as AsyncIterable<string>) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
 }
 
 async function checkHeader(tx: Db, line: string): Promise<void> {

@@ -3,9 +3,9 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from '../log.ts';
 import { migrationsFolder } from '../paths.ts';
-import { StartupError } from '../startupError.ts';
 import type { Engine } from './engine.ts';
 import { inTurn, localLocks } from './locks.ts';
+import { refusal } from './refusal.ts';
 
 export const POOL_SIZE = 20;
 
@@ -50,12 +50,6 @@ function advisoryLocks(session: pg.Pool): Engine['tryExclusive'] {
     return isOurs;
   };
 }
-
-/** No user's data is in these steps, so the database's own message is safe to show. */
-const refusal = (what: string) => (error: NodeJS.ErrnoException) => {
-  const { message, code } = error.cause instanceof pg.DatabaseError ? error.cause : error;
-  throw new StartupError(`${what}: ${message || code}.`);
-};
 
 export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
   const pool = openPool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 }, log);

@@ -2,7 +2,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Api } from '../http/api.ts';
 import { sendError } from '../http/errors.ts';
-import { statusRoutes as healthRoutes } from '../http/statusRoutes.ts';
+import { healthRoutes } from '../http/statusRoutes.ts';
 import type { Services } from '../services.ts';
 
 /** All that a worker serves: the API's two health routes. */
