@@ -1,9 +1,8 @@
-import type { Period } from '@pfa/core/calendar';
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import type { Cents } from '@pfa/core/money';
 import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { transactions } from '../../db/schema/ledger.ts';
-import { measureOf, paysUnlinkedBill, selectionWhere } from '../../ledger/spending.ts';
+import { measureOf, selectionWhere } from '../../ledger/spending.ts';
 import type { Facts } from './index.ts';
 
 // Every query here takes its rows and amounts from the ledger's definition of a selection.
@@ -72,16 +71,14 @@ export function findRows(
     .limit(limit);
 }
 
-async function exists({ scope }: Facts, condition: SQL | undefined): Promise<boolean> {
-  const rows = await scope.tx.select({ id: transactions.id }).from(transactions).where(condition).limit(1);
+export async function hasRows({ scope }: Facts, selection: Selection): Promise<boolean> {
+  const rows = await scope.tx
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(selectionWhere(scope, selection))
+    .limit(1);
   return rows.length > 0;
 }
-
-export const hasRows = (facts: Facts, selection: Selection) =>
-  exists(facts, selectionWhere(facts.scope, selection));
-
-export const paysUnlinkedCard = (facts: Facts, period: Period) =>
-  exists(facts, and(selectionWhere(facts.scope, { measure: 'spending', ...period }), paysUnlinkedBill));
 
 export function scheduledRows({ scope: { tx, userId } }: Facts) {
   const { id, accountId, postedAt, amountCents, status } = transactions;

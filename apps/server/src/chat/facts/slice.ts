@@ -1,4 +1,4 @@
-import { earlierOf, firstDayOf, laterOf, monthOf, type Day, type Period } from '@pfa/core/calendar';
+import { earlierOf, firstDayOf, isWithin, laterOf, monthOf, type Day, type Period } from '@pfa/core/calendar';
 import type { Figure } from '@pfa/core/contracts/chat';
 import type { Selection } from '@pfa/core/contracts/selection';
 import type { LedgerAccount } from '@pfa/core/ledger';
@@ -12,7 +12,7 @@ import { dayWords, during, monthSoFar } from '../wording/periods.ts';
 import { say, sentences, type Said } from '../wording/say.ts';
 import { periodCaveats } from './caveats.ts';
 import { chosenAccounts, type Facts } from './index.ts';
-import { hasRows, paysUnlinkedCard } from './rows.ts';
+import { hasRows } from './rows.ts';
 
 /** The transactions that a question is about. Its rows and the words that name them come from one filter. */
 export interface Slice {
@@ -133,7 +133,8 @@ async function absentMerchants(facts: Facts, { selection }: Slice, isEmpty: bool
 export async function caveatsOf(facts: Facts, slice: Slice, isEmpty: boolean): Promise<string[]> {
   const { measure, selection, period, accounts } = slice;
   const hidesPurchases =
-    measure !== 'income' && !selection.accountIds && (await paysUnlinkedCard(facts, period));
+    measure !== 'income' &&
+    accounts.some(({ unlinkedBillDays }) => unlinkedBillDays.some((day) => isWithin(day, period)));
   const held = heldPeriod(facts, selection.accountIds);
   return [
     ...(await absentMerchants(facts, slice, isEmpty)),
