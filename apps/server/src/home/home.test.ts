@@ -72,12 +72,21 @@ it('serves all of Home, and lines that open their rows', async () => {
   expect(rows.map(({ amountCents }) => amountCents)).toEqual([-150_000, -150_000, -150_000]);
 });
 
-it("follows a row's new category in the budget", async () => {
+it('keeps the budget bar equal to the Budget screen through rules and edits', async () => {
   const { member } = await linked();
   await member.put('/budgets/2026-06', { lines: [{ categoryId: 'lazer', limitCents: 50_000 }] });
   const [dinner] = await member.transactions({ month: '2026-06' });
+  const spentOnHome = async () => {
+    const { budget } = await member.get('/home');
+    expect(budget).toEqual((await member.get('/budgets/2026-06')).total);
+    return budget.spentCents;
+  };
+  const rule = await member.post('/category-rules', { matchText: 'outback', categoryId: 'lazer' });
+  expect(await spentOnHome()).toBe(41_230);
+  await member.delete(`/category-rules/${rule.id}`);
+  expect(await spentOnHome()).toBe(0);
   await member.patch(`/transactions/${dinner.id}`, { categoryId: 'lazer' });
-  expect((await member.get('/home')).budget).toEqual((await member.get('/budgets/2026-06')).total);
+  expect(await spentOnHome()).toBe(41_230);
 });
 
 it('moves on with the day: a read-only scope stores nothing, and Home stores it once', async () => {
