@@ -1,117 +1,62 @@
 import type { Day, Period } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
-import type { QuestionContext, Reading, ToolCall } from '../calls.ts';
-import { accountGroups, clarify, type Ask, type Intent } from './ask.ts';
-import { questionsIn, type Question } from './clauses.ts';
-import { ABOUT_MONEY } from './cueGroups.ts';
-import { followUp, withUnit } from './followUp.ts';
-import { budget, canSpend, whereToSave } from './intents/advice.ts';
-import { bill, instalments, limit } from './intents/cards.ts';
-import { periodsOf } from './intents/comparisons.ts';
+import type { Cents } from '@pfa/core/money';
+import type { QuestionContext, Reading } from '../calls.ts';
+import { accountGroups, askOf, clarify, periodsOf } from './ask.ts';
+import { distinct } from './distinct.ts';
+import { canSpend } from './intents/advice.ts';
 import { givesOrder } from './intents/orders.ts';
-import { glossary, notInData, offTopic, smallTalk } from './intents/outside.ts';
-import { balance, projection, recurring } from './intents/standing.ts';
-import { transactions } from './intents/transactions.ts';
-import { recall, type Recalled } from './recall.ts';
-import { excludedTokens } from './slots/exclusions.ts';
-import { slotsOf } from './slots/index.ts';
+import { questionsIn, type Question } from './message/questions.ts';
+import { spelledWords } from './message/spelledWords.ts';
+import { tokenise } from './message/tokenise.ts';
+import { readQuestion } from './readQuestion.ts';
 import { unionOf } from './slots/subjects.ts';
-import { pointsBack, withStory } from './story.ts';
-import { holds, isSlot, tokensOf, type Token } from './tokens.ts';
+import { recall } from './thread/recall.ts';
+import { holds, isPeriod } from './token.ts';
 
-export { numbersIn as readAmounts } from './tokens.ts';
-
-/** From the most particular to the most general: the first that takes a question reads it. */
-// prettier-ignore
-const INTENTS: Intent[] = [glossary, offTopic, notInData, budget, canSpend, whereToSave, instalments, limit, projection, bill, recurring, balance, transactions];
-
-function askOf(tokens: Token[], { today, accounts }: QuestionContext): Ask {
-  const excluded = excludedTokens(tokens);
-  const kept = tokens.filter((token) => !excluded.has(token));
-  const cues = new Set(kept.flatMap((token) => token.cues));
-  return {
-    ...slotsOf(tokens, today, accounts),
-    tokens,
-    today,
-    linked: accounts,
-    has: (...wanted) => wanted.some((cue) => cues.has(cue)),
-    says: (pattern) => kept.some(({ text }) => pattern.test(text)),
-  };
-}
-
-function readingOf(ask: Ask): Reading {
-  const found = INTENTS.reduce<ReturnType<Intent>>((call, intent) => call ?? intent(ask), undefined);
-  const isAboutMoney = ask.has(...ABOUT_MONEY) || ask.tokens.some((token) => isSlot(token) && !token.when);
-  const isBlank = ask.strangers.length + ask.strays.length === 0 && !ask.has('story');
-  if (!found)
-    return { calls: [isAboutMoney || isBlank ? clarify('unclear') : { tool: 'refusal' }], understood: false };
-  const calls = [found].flat();
-  const isGuess = (call: ToolCall) =>
-    call.tool === 'clarify' || (call.tool === 'total' && ask.strangers.length > 0);
-  return { calls, understood: !calls.some(isGuess) };
-}
-
-function readQuestion(question: Question, earlier: Recalled | undefined, context: QuestionContext): Reading {
-  const { tokens, unplaced } = withStory(question);
-  const own = askOf(earlier ? withUnit(tokens, earlier, context.today) : tokens, context);
-  const talk = question.story.some((clause) => holds(clause, ...ABOUT_MONEY)) ? undefined : smallTalk(own);
-  if (talk) return { calls: [talk].flat(), understood: true };
-  const leansOnStory =
-    unplaced.length > 0 || tokens.filter(isSlot).length > question.tokens.filter(isSlot).length;
-  const ask = earlier && !leansOnStory ? followUp(own, earlier) : own;
-  const reading = readingOf(ask);
-  const isFiltered = ask.subjects.length + ask.accounts.length > 0;
-  const dangles =
-    (ask === own &&
-      !isFiltered &&
-      (unplaced.length > 0 || (pointsBack(tokens) && ask.has('howMuch', 'howMany')))) ||
-    (ask.has('thatTime') && !earlier && ask.periods.length === 0);
-  return dangles && reading.calls.some((call) => 'measure' in call)
-    ? { calls: [clarify('subject')], understood: false }
-    : reading;
-}
+/** A follow-up reaches over one reply without a figure, and "os dois" needs two with one. */
+const TURNS_RECALLED = 2;
 
 /** In "quanto gastei e quanto recebi em maio?" the period serves both. */
-function sharePeriod(question: Question, next: Question | undefined): Question {
-  const period = next?.sentence === question.sentence ? next.tokens.filter(({ when }) => when) : [];
-  return question.tokens.some(({ when }) => when) ||
-    holds(question.tokens, 'have', 'balance', 'bill', 'limit')
-    ? question
-    : { ...question, tokens: [...question.tokens, ...period] };
+function withSharedPeriod(question: Question, index: number, all: Question[]): Question {
+  const next = all[index + 1];
+  const needsNone =
+    question.tokens.some(isPeriod) || holds(question.tokens, 'have', 'balance', 'bill', 'limit');
+  if (needsNone || next?.sentence !== question.sentence) return question;
+  return { ...question, tokens: [...question.tokens, ...next.tokens.filter(isPeriod)] };
+}
+
+/** Beside a real question, a greeting or an aside needs no reply of its own. */
+function combined(readings: Reading[]): Reading {
+  const asking = readings.filter(({ calls: [call] }) => call?.tool !== 'talk' && call?.tool !== 'refusal');
+  const kept = asking.length > 0 ? asking : readings.slice(-1);
+  if (kept.length === 0) return { calls: [clarify('unclear')], understood: false };
+  return {
+    calls: distinct(kept.flatMap(({ calls }) => calls)),
+    understood: kept.every(({ understood }) => understood),
+  };
 }
 
 /** Chooses the tool calls that answer a message. It never computes or words a figure. */
 export function interpret(message: string, context: QuestionContext): Reading {
-  const tokens = tokensOf(message, context);
+  const tokens = tokenise(message, context);
   if (givesOrder(tokens)) return { calls: [{ tool: 'read-only' }], understood: true };
-  const calledBefore = context.earlier.slice(-2).flatMap((turn) => turn.calls);
-  const readings = questionsIn(tokens).map((question, index, all) => {
-    const reading = readQuestion(
-      sharePeriod(question, all[index + 1]),
-      recall(calledBefore, context),
-      context,
-    );
-    calledBefore.push(...reading.calls);
-    return reading;
-  });
+  const called = context.earlier.slice(-TURNS_RECALLED).flatMap((turn) => turn.calls);
+  const readings = questionsIn(tokens)
+    .map(withSharedPeriod)
+    .map((question) => {
+      const reading = readQuestion(question, recall(called, context), context);
+      called.push(...reading.calls);
+      return reading;
+    });
+  if (readings.some(({ understood }) => understood)) return combined(readings);
   // "Vi um sofá de 2 mil e queria comprar. Que tal?" asks in no one clause.
-  const purchase = readings.some(({ understood }) => understood)
-    ? undefined
-    : canSpend(askOf(tokens, context));
-
-  const kept = readings.filter(({ calls: [call] }) => call?.tool !== 'talk' && call?.tool !== 'refusal');
-  const chosen = purchase
-    ? [{ calls: [purchase].flat(), understood: true }]
-    : kept.length > 0
-      ? kept
-      : readings.slice(-1);
-  // Through JSON, equal calls fall together and arguments that were left out disappear.
-  const calls = [...new Set(chosen.flatMap((reading) => reading.calls.map((call) => JSON.stringify(call))))];
-  if (calls.length === 0) return { calls: [clarify('unclear')], understood: false };
-  return {
-    calls: calls.map((call) => JSON.parse(call) as ToolCall),
-    understood: chosen.every((reading) => reading.understood),
-  };
+  const purchase = canSpend(askOf(tokens, context));
+  return combined(
+    purchase
+      ? [purchase].flat().map((call) => ({ calls: [call], understood: call.tool !== 'clarify' }))
+      : readings,
+  );
 }
 
 interface Mentions {
@@ -124,7 +69,7 @@ interface Mentions {
 
 /** What is named anywhere in a text, story included: a check on what a model makes of it. */
 export function readMentions(text: string, context: QuestionContext): Mentions {
-  const ask = askOf(tokensOf(text, context), context);
+  const ask = askOf(tokenise(text, context), context);
   return {
     periods: periodsOf(ask),
     include: unionOf(ask.subjects) ?? {},
@@ -135,8 +80,8 @@ export function readMentions(text: string, context: QuestionContext): Mentions {
 }
 
 /** The first period that a text names. */
-export function readPeriod(text: string, today: Day): Period | null {
-  return (
-    tokensOf(text, { today, accounts: [], merchants: [] }).find(({ when }) => when)?.when?.period ?? null
-  );
-}
+export const readPeriod = (text: string, today: Day): Period | null =>
+  tokenise(text, { today, accounts: [], merchants: [] }).find(isPeriod)?.when?.period ?? null;
+
+/** Every number in a text, typed or dictated, read as money. */
+export const readAmounts = (text: string): Cents[] => spelledWords(text).flatMap(({ cents }) => cents ?? []);

@@ -1,4 +1,5 @@
 import type { CategoryId } from '@pfa/core/categories';
+import { groupBy } from '@pfa/core/collections';
 import type { Subject } from '@pfa/core/contracts/selection';
 import { BRANDS, MERCHANT_KINDS, MERCHANT_KIND_IDS } from '@pfa/core/merchants';
 import { NUMBER_WORDS } from './text/numbers.ts';
@@ -7,6 +8,7 @@ import { spellerOf } from './text/spelling.ts';
 import { splitWords, textsOf } from './text/words.ts';
 import { FILLERS, IDIOMS, LOOKALIKES, STORY_WORDS } from './vocabulary/everyday.ts';
 import { GRAMMAR_CUES } from './vocabulary/grammarCues.ts';
+import { MARKS } from './vocabulary/marks.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 import { OTHER_CUES } from './vocabulary/otherCues.ts';
 import * as subjects from './vocabulary/subjects.ts';
@@ -15,7 +17,8 @@ import { EXPLAINED_WORDS, TOPIC_WORDS } from './vocabulary/topics.ts';
 
 const CUES = { ...GRAMMAR_CUES, ...MONEY_CUES, ...OTHER_CUES, idiom: IDIOMS };
 
-export type Cue = keyof typeof CUES | 'filler' | 'story';
+type Mark = keyof typeof MARKS;
+export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown';
 
 /** One thing that a phrase can mean. */
 export interface Sense {
@@ -35,6 +38,14 @@ export const wordsOfPhrase = (phrase: string): string[] => textsOf(splitWords(ph
 export const LEXICON = new PhraseBook<Sense>();
 /** Names that are everyday words too ("claro", "sem parar"), and count only where a name is expected. */
 export const DOUBTFUL_NAMES = new PhraseBook<Sense>();
+
+export const sensesOf = (word: string): Sense[] => LEXICON.longestAt([word], 0)?.values ?? [];
+
+const marked = entriesOf(MARKS).flatMap(([mark, table]) =>
+  wordList(table).map((text) => ({ mark, text: text.replaceAll('_', ' ') })),
+);
+const marksByText = groupBy(marked, ({ text }) => text);
+export const marksOf = (text: string): Mark[] => marksByText.get(text)?.map(({ mark }) => mark) ?? [];
 
 const keywords: string[] = [...PERIOD_OPENERS, ...OTHER_TIME_WORDS, ...NUMBER_WORDS];
 const otherWords: string[] = wordList(LOOKALIKES);
@@ -58,9 +69,7 @@ function learnSubject(phrases: readonly string[], subject: Subject): void {
 }
 
 const startsWithCue = (phrase: string) =>
-  LEXICON.longestAt(wordsOfPhrase(phrase).slice(0, 1), 0)?.values.some(
-    ({ cue }) => cue && cue !== 'determiner',
-  );
+  sensesOf(wordsOfPhrase(phrase)[0] ?? '').some(({ cue }) => cue && cue !== 'determiner');
 
 const NEVER_CORRECTED_TO: Cue[] = [
   'offTopic',
@@ -108,4 +117,4 @@ const ONLY_NAMES: (Cue | undefined)[] = ['person', 'offTopic', 'itemised'];
 export const hasOwnSense = (word: string): boolean =>
   /^[\d,.?]/.test(word) ||
   PERIOD_OPENERS.includes(word) ||
-  (LEXICON.longestAt([word], 0)?.values.some(({ cue }) => !ONLY_NAMES.includes(cue)) ?? false);
+  sensesOf(word).some(({ cue }) => !ONLY_NAMES.includes(cue));

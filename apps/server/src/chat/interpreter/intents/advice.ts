@@ -1,64 +1,75 @@
 import { monthOf } from '@pfa/core/calendar';
-import { CATEGORIES, type CategoryId } from '@pfa/core/categories';
+import { BUDGET_CATEGORY_IDS, type CategoryId } from '@pfa/core/categories';
 import { MERCHANT_KINDS } from '@pfa/core/merchants';
-import { clarify, doubtAbout, namesCard, withAccounts, type Ask, type Intent } from '../ask.ts';
-import { unionOf } from '../slots/subjects.ts';
+import {
+  clarify,
+  hasAccount,
+  hasPeriod,
+  hasSubject,
+  namesCard,
+  withAccounts,
+  type Ask,
+  type Intent,
+} from '../ask.ts';
+import { isSalary, unionOf } from '../slots/subjects.ts';
 
 /** A budget is kept by category, so "orçamento de mercado" is that of Alimentação. */
 function categoriesOf({ subjects, tokens }: Ask): CategoryId[] {
-  const named = subjects.flatMap((subject) => [
-    ...(subject.categories ?? []),
-    ...(subject.kinds ?? []).map((kind) => MERCHANT_KINDS[kind].categoryId),
-    ...tokens.flatMap((token) => (token.subject === subject && token.within) || []),
-  ]);
-  return [...new Set(named)].filter((id) => CATEGORIES[id].kind !== 'income');
+  const named = [
+    ...subjects.flatMap(({ categories = [], kinds = [] }) => [
+      ...categories,
+      ...kinds.map((kind) => MERCHANT_KINDS[kind].categoryId),
+    ]),
+    ...tokens.flatMap(({ within }) => within ?? []),
+  ];
+  return BUDGET_CATEGORY_IDS.filter((id) => named.includes(id));
 }
 
-export const budget: Intent = (ask) => {
-  if (ask.has('budget') && ask.has('create')) return { tool: 'propose-budget' };
-  if (ask.has('can', 'buy') && ask.price.cents) return undefined;
-  const weighsOnIt =
-    ask.has('share', 'byCategory') && ask.says(/^(mais|pes.*|maior.*)$/) && !ask.has('overrun', 'remaining');
-  if (weighsOnIt) return undefined;
-  const categories = categoriesOf(ask);
+/** "Quanto ainda posso gastar com lazer?" and "já estourei?" don't say "orçamento". */
+function impliesBudget(ask: Ask): boolean {
+  if (ask.has('overrun') && !ask.has('howMuch', 'limit') && !hasAccount(ask)) return true;
   const asksWhatIsLeft =
     ask.has('remaining', 'limit', 'leftOver') ||
     (ask.has('can') && ask.has('howMuch', 'still')) ||
     (ask.has('have') && ask.has('still', 'buy'));
-  const isOverrun = ask.has('overrun') && !ask.has('howMuch', 'limit') && ask.accounts.length === 0;
-  const isImplied = categories.length > 0 && asksWhatIsLeft && !ask.has('instalment', 'owe', 'save');
-  if (!ask.has('budget') && !isOverrun && !isImplied) return undefined;
-  if (ask.subjects.length > 0 && categories.length === 0) return clarify('subject');
-  const period = ask.periods[0]?.period;
-  const month =
-    period && monthOf(period.from) !== monthOf(ask.today) && ask.periods[0]?.unit === 'month'
-      ? monthOf(period.from)
-      : undefined;
-  const doubt = categories.length > 0 ? undefined : doubtAbout(ask);
-  return doubt ?? { tool: 'budget', categories: categories.length > 0 ? categories : undefined, month };
+  return asksWhatIsLeft && categoriesOf(ask).length > 0 && !ask.has('instalment', 'owe', 'save');
+}
+
+export const budget: Intent = (ask) => {
+  const setsLimit = ask.has('move', 'order') && ask.price.cents;
+  if (ask.has('budget') && (ask.has('create') || setsLimit)) return { tool: 'propose-budget' };
+  const weighsPurchase = ask.has('can', 'buy') && ask.price.cents;
+  const ranksSpending =
+    ask.has('share', 'byCategory') && ask.has('comparative', 'largest') && !ask.has('overrun', 'remaining');
+  if (weighsPurchase || ranksSpending || !(ask.has('budget') || impliesBudget(ask))) return undefined;
+  const categories = categoriesOf(ask);
+  if (hasSubject(ask) && categories.length === 0) return clarify('subject');
+  const [when] = ask.periods;
+  const month = when?.unit === 'month' && when.period ? monthOf(when.period.from) : undefined;
+  return {
+    tool: 'budget',
+    categories: hasSubject(ask) ? categories : undefined,
+    month: month === monthOf(ask.today) ? undefined : month,
+  };
 };
 
 export const canSpend: Intent = (ask) => {
-  const { cents, instalments } = ask.price;
-  const weighsPurchase = ask.has('can') || (ask.has('buy') && !ask.has('howMuch', 'howMany', 'limit'));
-  if (ask.has('save') || (!cents && ask.has('when', 'limit', 'bill'))) return undefined;
-  if (cents && weighsPurchase) {
-    const build = (accountIds?: string[]) => ({ tool: 'can-spend' as const, cents, instalments, accountIds });
-    return namesCard(ask) ? withAccounts(ask, undefined, build) : build();
+  if (ask.has('save')) return undefined;
+  if (ask.price.cents && (ask.has('can') || (ask.has('buy') && !ask.has('howMuch', 'howMany', 'limit')))) {
+    const call = { tool: 'can-spend' as const, ...ask.price };
+    return namesCard(ask) ? withAccounts(ask, undefined, (accountIds) => ({ ...call, accountIds })) : call;
   }
   const asksRoom =
-    ask.has('can') || (ask.has('have', 'remaining') && ask.has('howMuch') && ask.says(/^gastar$/));
-  return asksRoom && ask.has('buy') && ask.accounts.length === 0 ? { tool: 'can-spend' } : undefined;
+    (ask.has('can') && ask.has('buy')) ||
+    (ask.has('have', 'remaining') && ask.has('howMuch') && ask.has('toSpend'));
+  return asksRoom && !hasAccount(ask) && !ask.has('when', 'limit', 'bill')
+    ? { tool: 'can-spend' }
+    : undefined;
 };
 
 export const whereToSave: Intent = (ask) => {
-  const overspends =
-    ask.has('where', 'what') && ask.has('spend', 'high') && ask.says(/^(demais|exager.*|toa|errando)$/);
-  const comparesPast =
-    ask.has('than', 'compare') && ask.periods.length > 0 && !ask.has('how', 'where', 'what');
+  const overspends = ask.has('where', 'what') && ask.has('tooMuch');
+  const comparesPast = ask.has('than', 'compare') && hasPeriod(ask) && !ask.has('how', 'where', 'what');
   if (!(ask.has('save', 'advice') || overspends) || comparesPast) return undefined;
-  return {
-    tool: 'where-to-save',
-    include: unionOf(ask.subjects.filter(({ categories }) => categories?.[0] !== 'salario')),
-  };
+  return { tool: 'where-to-save', include: unionOf(ask.subjects.filter((subject) => !isSalary(subject))) };
 };

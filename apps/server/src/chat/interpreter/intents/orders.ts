@@ -1,83 +1,68 @@
-import { ASKS_FIGURE, INTERROGATIVES } from '../cueGroups.ts';
-import { holds, is, namesAccount, type Token } from '../tokens.ts';
+import { ASKS_FIGURE, COURTESIES, INTERROGATIVES, SPENDING } from '../cueGroups.ts';
+import { firstBeyond, holds, is, isAccount, isNumber, isPeriod, type Token, type Tokens } from '../token.ts';
 
-const REACH = 7;
-const isCourtesy = (token: Token) =>
-  is(
-    token,
-    'filler',
-    'idiom',
-    'and',
-    'you',
-    'greeting',
-    'thanks',
-    'request',
-    'aside',
-    'than',
-    'person',
-    'only',
-  ) || Boolean(token.when);
-const isPayment = (token: Token) =>
-  /^(pix|ted|doc|transferencia|pagamento|deposito|saque|recarga|emprestimo|boleto|agendamento|resgate|aplicacao)$/.test(
-    token.text,
-  );
-const isMoney = (token: Token) => Boolean(token.cents) || is(token, 'money', 'currency');
+const REACH = 6;
 
-function clauseAround(tokens: readonly Token[], index: number): { before: Token[]; after: Token[] } {
-  const isMark = (token: Token) => /^[.?]$/.test(token.text);
-  const before = tokens.slice(tokens.slice(0, index).findLastIndex(isMark) + 1, index);
-  const rest = tokens.slice(index + 1, index + REACH);
-  return { before, after: rest.some(isMark) ? rest.slice(0, rest.findIndex(isMark)) : rest };
+const isLeadIn = (token: Token) =>
+  is(token, ...COURTESIES, 'pause', 'and', 'than', 'person', 'only') || isPeriod(token);
+const isMoney = (token: Token | undefined) => isNumber(token) || is(token, 'money', 'currency');
+const endsSentence = ({ text }: Token) => text === '.' || text === '?';
+
+/** The words of its sentence before a verb, and the next few after it. */
+function surroundings(tokens: Tokens, index: number): { before: Tokens; after: Tokens } {
+  const [left, right] = [tokens.slice(0, index), tokens.slice(index + 1, index + 1 + REACH)];
+  const end = right.findIndex(endsSentence);
+  return {
+    before: left.slice(left.findLastIndex(endsSentence) + 1),
+    after: end < 0 ? right : right.slice(0, end),
+  };
 }
 
-function isOrderAt(tokens: readonly Token[], index: number): boolean {
-  const verb = tokens[index];
-  const pays = /^me (manda|passa)/.test(verb?.text ?? '') && isMoney(tokens[index + 1] ?? (verb as Token));
-  if (!verb || !(pays || is(verb, 'order', 'act', 'move', 'create'))) return false;
-  const { before, after } = clauseAround(tokens, index);
-  const lead = before.slice(before.findLastIndex((token) => !isCourtesy(token) && token.text !== ',') + 1);
-  const opensClause =
-    lead.length === before.length ||
-    lead.some((token) => token.text === ',' || is(token, 'aside', 'request', 'and'));
-  const isInfinitive = /r( |$)/.test(verb.text);
-  const isRequested =
-    holds(lead, 'request') || (holds(after, 'request') && after.some((token) => /mim$/.test(token.text)));
-  const isImperative = !isInfinitive && (opensClause || after.some(isPayment));
-  if (
-    holds(before.slice(-4), ...INTERROGATIVES) ||
-    !(isImperative || isRequested || (isInfinitive && before.length === 0))
-  )
-    return false;
-  if (is(verb, 'order', 'act')) return !holds(after, 'howMuch');
-  const object = after.find((token) => !is(token, 'determiner', 'filler', 'request'));
-  if (object && isPayment(object)) return true;
-  if (is(verb, 'create') || holds(after, 'budget', 'spend', 'expense')) return false;
-  const hasTarget = after.some((token) => /^(pr[ao]|n[ao])$/.test(token.text) || namesAccount(token));
-  return (
-    pays ||
-    (after.some(isMoney) && hasTarget) ||
-    (is(object, 'limit', 'due') && !/^(mand|pass|envi)/.test(verb.text))
+/** "Paga a fatura" and "pode pagar a fatura?" are addressed to the app; "quanto a gente paga" is not. */
+function isAddressed(verb: Token, before: Tokens, after: Tokens): boolean {
+  if (holds(before.slice(-4), ...INTERROGATIVES)) return false;
+  const lead = before.slice(before.findLastIndex((token) => !isLeadIn(token)) + 1);
+  if (holds(lead, 'request') || after.some(({ text }) => text === 'pra mim' || text === 'por mim'))
+    return true;
+  if (/r( |$)/.test(verb.text)) return before.length === 0;
+  return lead.length === before.length || holds(lead, 'pause', 'aside', 'and') || holds(after, 'payment');
+}
+
+/** "Faz", "manda" and "coloca" order something only with a payment, money or a limit as their object. */
+function movesMoney(verb: Token, after: Tokens): boolean {
+  const object = firstBeyond(
+    after.filter(({ text }) => text !== '1'),
+    'determiner',
+    'filler',
+    'request',
   );
+  if (is(object, 'payment')) return true;
+  if (is(verb, 'create') || holds(after, 'budget', ...SPENDING)) return false;
+  const hasTarget = holds(after, 'to', 'at') || after.some(isAccount);
+  return (
+    (after.some(isMoney) && hasTarget) || (is(object, 'limit', 'due') && !/^(mand|pass|envi)/.test(verb.text))
+  );
+}
+
+function isOrderAt(verb: Token, index: number, tokens: Tokens): boolean {
+  const asksForMoney =
+    /^me (manda|passa|da)$/.test(verb.text) && isMoney(tokens[index + 1]) && !is(tokens[index + 2], 'advice');
+  if (!asksForMoney && !is(verb, 'order', 'act', 'move', 'create')) return false;
+  const { before, after } = surroundings(tokens, index);
+  if (!isAddressed(verb, before, after) || holds([verb, ...after.slice(0, 3)], 'offTopic')) return false;
+  return is(verb, 'order', 'act')
+    ? !holds(after, 'howMuch', 'budget')
+    : asksForMoney || movesMoney(verb, after);
 }
 
 /** Whether the message tells the app to move money or change something at the bank, rather than asking about it. */
-export function givesOrder(tokens: readonly Token[]): boolean {
-  const at = tokens.findIndex((_, index) => isOrderAt(tokens, index));
-  if (at < 0 || holds(tokens.slice(at, at + 4), 'offTopic')) return false;
+export function givesOrder(tokens: Tokens): boolean {
+  const at = tokens.findIndex(isOrderAt);
+  if (at < 0) return false;
+  if (is(tokens[at], 'order') && !is(tokens[at - 1], 'than')) return true;
   // "Preciso pagar o aluguel, quanto tenho?" tells a plan and asks something else.
-  const asksAfter = holds(
-    tokens.slice(at),
-    ...ASKS_FIGURE,
-    'can',
-    'when',
-    'forecast',
-    'balance',
-    'save',
-    'advice',
-  );
-  return (
-    !asksAfter ||
-    (is(tokens[at], 'order') && !is(tokens[at - 1], 'than')) ||
-    (!holds(tokens, ...ASKS_FIGURE, 'can', 'when') && !is(tokens[at - 1], 'request'))
-  );
+  const rest = tokens.slice(at);
+  const hintsAtQuestion =
+    is(tokens[at - 1], 'request') && holds(rest, 'forecast', 'balance', 'save', 'advice');
+  return !holds(rest, ...ASKS_FIGURE, 'can', 'when') && !hintsAtQuestion;
 }

@@ -1,9 +1,17 @@
 import type { TopicId } from '../../glossary/topics.ts';
-import type { Ask, Intent } from '../ask.ts';
+import { hasAccount, hasPeriod, hasSubject, namesBank, type Ask, type Intent } from '../ask.ts';
 import { ABOUT_MONEY } from '../cueGroups.ts';
 import { entriesOf, wordsOfPhrase } from '../lexicon.ts';
 import { PhraseBook, phrasesOf } from '../text/phrases.ts';
-import { followsPreposition, is, isSlot } from '../tokens.ts';
+import {
+  followsPreposition,
+  holds,
+  is,
+  isAccount,
+  isAccountName,
+  type Token,
+  type Tokens,
+} from '../token.ts';
 import { EXPLAINED_WORDS, TOPIC_WORDS } from '../vocabulary/topics.ts';
 
 function topicFinder(table: Partial<Record<TopicId, string>>) {
@@ -16,82 +24,71 @@ function topicFinder(table: Partial<Record<TopicId, string>>) {
     return entriesOf(table).find(([topic]) => named.includes(topic))?.[0];
   };
 }
-const [plainTopic, explainedTopic] = [topicFinder(TOPIC_WORDS), topicFinder(EXPLAINED_WORDS)];
+const plainTopic = topicFinder(TOPIC_WORDS);
+const explainedTopic = topicFinder(EXPLAINED_WORDS);
 
-const isPersonal = (ask: Ask) =>
-  ask.says(/^(meus?|minhas?|gastei|paguei|tenho|recebi|usei)$/) || ask.periods.length > 0;
+const asksOwnSum = (ask: Ask) => ask.has('howMuch') && ask.has('iSpent');
+
+function wantsExplanation(ask: Ask): boolean {
+  if (ask.has('define')) return !ask.has('spend') && !(ask.has('bill') && ask.has('mine'));
+  const isPersonal = ask.has('mine', 'iSpent') || hasPeriod(ask) || namesBank(ask);
+  return ask.has('how', 'compare') && !isPersonal && !ask.has('be', 'save');
+}
 
 export const glossary: Intent = (ask) => {
-  if ((ask.says(/^(gastei|paguei|usei)$/) && ask.has('howMuch')) || ask.has('forecast')) return undefined;
-  const asksHow =
-    ask.has('how', 'compare') &&
-    !isPersonal(ask) &&
-    !ask.has('be', 'save') &&
-    ask.accounts.every(({ ids }) => !ids);
-  const explains =
-    (ask.has('define') && !ask.has('bill', 'spend')) || asksHow || ask.says(/^(significa|como funciona)$/);
-  const topic = plainTopic(ask) ?? (explains ? explainedTopic(ask) : undefined);
+  if (asksOwnSum(ask) || ask.has('forecast')) return undefined;
+  const topic = plainTopic(ask) ?? (wantsExplanation(ask) ? explainedTopic(ask) : undefined);
   return topic && { tool: 'glossary', topic };
 };
 
-/** "Quanto a minha esposa gastou", "o saldo do meu pai". */
-function isAboutSomeoneElse({ tokens }: Ask): boolean {
-  return tokens.some((token, index) => {
-    const isOwner =
-      /^del[ea]s?$/.test(token.text) &&
-      Boolean(tokens[index - 1]?.accountWord) &&
-      !tokens.some((other) => other.accountIds);
-    const isPerson =
-      is(token, 'person') ||
-      /^el[ea]$/.test(token.text) ||
-      (token.isUnknown && is(tokens[index - 1], 'determiner'));
-    if (!isPerson) return isOwner;
-    const owned = tokens.slice(Math.max(0, index - 3), index);
-    const owns =
-      is(token, 'person') &&
-      owned.some(({ text }) => /^d[eoa]s?$/.test(text)) &&
-      owned.some(
-        (other) => other.accountWord ?? is(other, 'balance', 'bill', 'expense', 'limit', 'list') ?? false,
-      );
-    return (
-      owns ||
-      (!followsPreposition(tokens, index) &&
-        !(is(token, 'that') && tokens[index + 1]?.text === 'tem') &&
-        is(tokens[index + 1], 'theyDid'))
-    );
-  });
-}
-
 export const offTopic: Intent = (ask) => {
-  const isOwnMoney = ask.says(/^(gastei|paguei|torrei|recebi|comprei)$/) && ask.has('howMuch');
-  const isAdvice = (ask.has('can') && ask.price.cents !== undefined) || ask.has('bill', 'budget');
-  return ask.has('offTopic') && !isOwnMoney && !isAdvice && !ask.has('notShared', 'market')
+  const isOwnMoney = asksOwnSum(ask) || ask.has('bill', 'budget') || (ask.has('can') && ask.price.cents);
+  return ask.has('offTopic') && !isOwnMoney && !ask.has('notShared', 'market')
     ? { tool: 'refusal' }
     : undefined;
 };
 
+/** "O saldo do meu pai", "o cartão dela". */
+function ownsMoney(token: Token, index: number, tokens: Tokens): boolean {
+  if (/^del[ea]s?$/.test(token.text)) return isAccount(tokens[index - 1]) && !tokens.some(isAccountName);
+  const owned = tokens.slice(Math.max(0, index - 3), index);
+  return (
+    is(token, 'person') &&
+    holds(owned, 'of') &&
+    (owned.some(isAccount) || holds(owned, 'balance', 'bill', 'expense', 'limit', 'list'))
+  );
+}
+
+/** "A minha esposa gastou", "ela recebeu", "o Pedro ganha". "Ele tem" may be said of a card. */
+function actsOnMoney(token: Token, index: number, tokens: Tokens): boolean {
+  const verb = tokens[index + 1];
+  if (!is(verb, 'theyDid') || followsPreposition(tokens, index)) return false;
+  if (/^el[ea]$/.test(token.text)) return !is(verb, 'have');
+  return is(token, 'person') || (is(token, 'unknown') && is(tokens[index - 1], 'determiner'));
+}
+
 export const notInData: Intent = (ask) => {
-  if (isAboutSomeoneElse(ask)) return { tool: 'not-in-data', about: 'other-person' };
+  if (ask.tokens.some(ownsMoney) || ask.tokens.some(actsOnMoney))
+    return { tool: 'not-in-data', about: 'other-person' };
   if (ask.has('can', 'save')) return undefined;
-  const asksWhatWasBought =
-    ask.has('what') && ask.says(/^(comprei|pedi|comi|assisti)$/) && ask.subjects.length > 0;
-  const asksForItems = ask.has('itemised') && (!ask.has('howMuch') || ask.subjects.length > 0);
+  const asksWhatWasBought = ask.has('what') && ask.has('iGot') && hasSubject(ask) && !ask.has('largest');
+  const asksForItems = ask.has('itemised') && (!ask.has('howMuch') || hasSubject(ask));
   if (asksForItems || asksWhatWasBought) return { tool: 'not-in-data', about: 'items' };
   if (ask.has('score') && !ask.has('spend')) return { tool: 'not-in-data', about: 'credit-score' };
-  if (ask.has('investments') && !ask.subjects.some(({ categories, kinds }) => categories ?? kinds))
-    return { tool: 'not-in-data', about: 'investments' };
+  const investsInSubject = ask.subjects.some(({ categories, kinds }) => categories ?? kinds);
+  if (ask.has('investments') && !investsInSubject) return { tool: 'not-in-data', about: 'investments' };
   if (ask.has('market')) return { tool: 'not-in-data', about: 'market' };
   return ask.has('notShared') ? { tool: 'not-in-data', about: 'other' } : undefined;
 };
 
 export const smallTalk: Intent = (ask) => {
   if (ask.has('privacy')) return { tool: 'talk', about: 'privacy' };
-  if (ask.has(...ABOUT_MONEY, 'howMuch') || ask.tokens.some((token) => isSlot(token) && !token.when))
+  const unknown = ask.tokens.filter((token) => is(token, 'unknown'));
+  if (ask.has(...ABOUT_MONEY, 'howMuch') || hasSubject(ask) || hasAccount(ask) || unknown.length > 1)
     return undefined;
-  if (ask.tokens.filter(({ isUnknown }) => isUnknown).length > 1) return undefined;
-  if (ask.has('help') || ask.says(/^ajud/)) return { tool: 'talk', about: 'help' };
-  if (ask.periods.length > 0 || ask.strangers.length > 0 || ask.has('which', 'what', 'where', 'when'))
+  if (ask.has('help')) return { tool: 'talk', about: 'help' };
+  if (hasPeriod(ask) || ask.strangers.length > 0 || ask.has('which', 'what', 'where', 'when'))
     return undefined;
   if (ask.has('greeting')) return { tool: 'talk', about: 'greeting' };
-  return ask.has('thanks') || ask.says(/^show/) ? { tool: 'talk', about: 'thanks' } : undefined;
+  return ask.has('thanks') ? { tool: 'talk', about: 'thanks' } : undefined;
 };

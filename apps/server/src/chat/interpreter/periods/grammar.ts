@@ -3,7 +3,7 @@ import { PERIOD_OPENERS } from '../vocabulary/timeWords.ts';
 import { namedSpan, type Found } from './names.ts';
 import { daysOfMonth, fixed, inside, shift, type Span } from './spans.ts';
 
-export interface When extends Pick<Span, 'months' | 'isEnd' | 'unit'> {
+export interface When extends Pick<Span, 'months' | 'isEnd' | 'unit' | 'endsUnit'> {
   /** Its latest occurrence. Null for a date that doesn't exist. */
   period: Period | null;
   /** Its next occurrence, for questions about what is to come. */
@@ -44,7 +44,7 @@ function between(first: Span, last: Span): Span {
     const start = end && first.at(end.to);
     return start && start.from <= end.to ? { from: start.from, to: end.to } : null;
   };
-  return { at, cycle: last.cycle };
+  return { at, cycle: last.cycle, endsUnit: first.unit === last.unit ? first.unit : undefined };
 }
 
 function since(span: Span, today: Day, isAfter = false): Span {
@@ -117,9 +117,9 @@ export function periodAt(
   const text = `${words.slice(start, start + LONGEST_PERIOD).join(' ')} `;
   const found = anyPeriod(text, today);
   if (!found) return undefined;
-  const { at, cycle, months, isEnd, unit } = found.span;
+  const { at, cycle, ...traits } = found.span;
   const period = at(today);
   const ahead = cycle && (!period || period.to < today) ? at(shift(today, cycle, 1)) : period;
   const length = text.slice(0, text.length - found.rest.length).split(' ').length - 1;
-  return { when: { period, ahead, months, isEnd, unit }, length };
+  return { when: { period, ahead, ...traits }, length };
 }

@@ -31,6 +31,8 @@ export interface Span {
   months?: number;
   /** "Fim do mês", "fim de junho". */
   isEnd?: boolean;
+  /** The unit of both ends of a range, which a comparison sets against each other: "de abril a maio". */
+  endsUnit?: Unit;
 }
 
 const MONTHS_IN = { month: 1, bimester: 2, quarter: 3, semester: 6, year: 12 };

@@ -1,6 +1,6 @@
 import { foldText } from '@pfa/core/text';
 import type { AccountChoice } from '../../calls.ts';
-import { is, type Token } from '../tokens.ts';
+import { followsPreposition, is, isAccount, isAccountName, isSubject, type Tokens } from '../token.ts';
 import type { AccountWord } from '../vocabulary/subjects.ts';
 
 /** "Cartão Aurora Gold", "poupança", "no Ipê". */
@@ -9,22 +9,25 @@ export interface Mention {
   ids?: string[];
 }
 
-export function mentionsIn(tokens: readonly Token[]): Mention[] {
+/** "A conta do restaurante" and "faz a conta" name no account. */
+function isOtherConta(tokens: Tokens, index: number): boolean {
+  if (tokens[index]?.text !== 'conta' || tokens.some(isAccountName)) return false;
+  if (is(tokens[index + 1], 'of') && isSubject(tokens[index + 2])) return true;
+  return !followsPreposition(tokens, index) && !is(tokens[index - 1], 'mine', 'and');
+}
+
+export function mentionsIn(tokens: Tokens): Mention[] {
   const mentions: Mention[] = [];
   let open: Mention | undefined;
-  for (const token of tokens) {
+  tokens.forEach((token, index) => {
+    if (is(token, 'and', 'or', 'than', 'more', 'pause')) open = undefined;
+    if (!isAccount(token) || isOtherConta(tokens, index)) return;
     const { accountWord: word, accountIds: ids } = token;
-    if (!word && !ids) {
-      if (is(token, 'and', 'or', 'than', 'more') || token.text === ',') open = undefined;
-      continue;
-    }
     const shared = open?.ids && ids ? ids.filter((id) => open?.ids?.includes(id)) : ids;
-    const isAnother =
-      (word && open?.word && open.word !== 'cash' && open.word !== word) ||
-      (open?.ids && shared?.length === 0);
-    if (!open || isAnother) mentions.push((open = { word, ids }));
+    const isOtherType = word && open?.word && open.word !== 'cash' && open.word !== word;
+    if (!open || isOtherType || (open.ids && shared?.length === 0)) mentions.push((open = { word, ids }));
     else Object.assign(open, { word: word ?? open.word, ids: shared ?? open.ids });
-  }
+  });
   return mentions;
 }
 

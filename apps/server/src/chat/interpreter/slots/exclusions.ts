@@ -1,49 +1,55 @@
 import { INTERROGATIVES } from '../cueGroups.ts';
-import { is, namesAccount, type Token } from '../tokens.ts';
+import { firstBeyond, is, isAccount, isSubject, type Token, type Tokens } from '../token.ts';
 
-const isName = (token: Token | undefined) =>
-  Boolean(token?.subject ?? token?.isUnknown) || namesAccount(token);
-const isLink = (token: Token) =>
-  is(token, 'and', 'or', 'determiner', 'without') || /^(,|d[eoa]s?)$/.test(token.text);
+const isName = (token: Token | undefined) => isSubject(token) || isAccount(token) || is(token, 'unknown');
+const isLink = (token: Token) => is(token, 'and', 'or', 'determiner', 'without', 'of') || token.text === ',';
 
-function opensExclusion(tokens: readonly Token[], index: number): boolean {
-  if (is(tokens[index], 'except')) return true;
-  if (!is(tokens[index], 'without') || (is(tokens[index], 'less') && is(tokens[index - 1], 'spend', 'buy')))
-    return false;
-  const next = tokens
-    .slice(index + 1)
-    .find((token) => !is(token, 'determiner', 'expense') && !/^(d[eoa]s?|com)$/.test(token.text));
+/** What an opening word governs: up to the first name, and on through a list of names. */
+function scopeOf(tokens: Tokens, opensAt: (index: number) => boolean): Token[] {
+  let state: 'outside' | 'seeking' | 'listing' = 'outside';
+  return tokens.filter((token, index) => {
+    if (opensAt(index)) return void (state = 'seeking');
+    const goesOn =
+      isName(token) || isLink(token) || (is(token, 'preposition') && is(tokens[index - 1], 'and'));
+    const breaksOff = is(token, 'pause') || (is(token, ...INTERROGATIVES) && !is(token, 'what'));
+    if ((state === 'listing' && !goesOn) || (state === 'seeking' && breaksOff)) state = 'outside';
+    if (state === 'seeking' && (isName(token) || is(token, 'alreadyOut'))) state = 'listing';
+    return state !== 'outside';
+  });
+}
+
+/** "Aluguel não conta" sets the rent aside, and "não conta o aluguel" opens an exclusion. */
+const setsAside = (tokens: Tokens, index: number) =>
+  is(tokens[index], 'setAside') && (!is(tokens[index], 'except') || is(tokens[index + 1], 'pause'));
+
+function opensExclusion(tokens: Tokens, index: number): boolean {
+  if (is(tokens[index], 'except')) return !setsAside(tokens, index);
+  const isComparative = is(tokens[index], 'less') && is(tokens[index - 1], 'spend', 'buy');
+  if (!is(tokens[index], 'without') || isComparative) return false;
+  const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'expense', 'of', 'with');
   return isName(next) || is(next, 'instalment', 'fixedBills', 'bill');
 }
 
-function namesBefore(tokens: readonly Token[], index: number): Token[] {
+function namesBefore(tokens: Tokens, index: number): Token[] {
   const before = tokens.slice(0, index);
   return before.slice(
-    before.findLastIndex((token) => token.text === ',' || !(isName(token) || isLink(token))) + 1,
+    before.findLastIndex((token) => is(token, 'pause') || !(isName(token) || isLink(token))) + 1,
   );
 }
 
-/** The tokens that "sem", "fora" or "tirando" rule out: up to the first name, and on through a list of names. */
-export function excludedTokens(tokens: readonly Token[]): Set<Token> {
-  const excluded = new Set<Token>();
-  let state: 'outside' | 'seeking' | 'listing' = 'outside';
-  tokens.forEach((token, index) => {
-    const goesOn =
-      isName(token) || isLink(token) || (is(token, 'preposition') && is(tokens[index - 1], 'and'));
-    const endsClause = /^[,.?]?$/.test(tokens[index + 1]?.text ?? '');
-    if (is(token, 'setAside') && (endsClause || !is(token, 'except')))
-      for (const name of namesBefore(tokens, index)) excluded.add(name);
-    else if (opensExclusion(tokens, index)) state = 'seeking';
-    else if (state === 'listing' && !goesOn) state = 'outside';
-    else if (
-      state === 'seeking' &&
-      (/^[,.]$/.test(token.text) || (is(token, ...INTERROGATIVES) && !is(token, 'what')))
-    )
-      state = 'outside';
-    else if (state !== 'outside') {
-      excluded.add(token);
-      if (isName(token) || is(token, 'alreadyOut')) state = 'listing';
-    }
-  });
-  return excluded;
+/** The tokens that "sem", "fora", "tirando" or "à parte" rule out. */
+export function excludedTokens(tokens: Tokens): Set<Token> {
+  const setAside = tokens.flatMap((_, index) => (setsAside(tokens, index) ? namesBefore(tokens, index) : []));
+  return new Set(
+    [...scopeOf(tokens, (index) => opensExclusion(tokens, index)), ...setAside].filter(
+      (token) => !is(token, 'pause'),
+    ),
+  );
+}
+
+/** "Incluindo o aluguel" narrows nothing. Beside another subject ("lazer, incluindo bar") it widens that one. */
+export function mereInclusions(tokens: Tokens): Token[] {
+  const included = scopeOf(tokens, (index) => is(tokens[index], 'including'));
+  const widens = tokens.some((token) => isSubject(token) && !included.includes(token));
+  return included.filter((token) => isAccount(token) || (isSubject(token) && !widens));
 }

@@ -21,12 +21,15 @@ export const soundOf = (word: string): string =>
 
 /** "Vera" and "gata" are likely words; "sldo" is not. */
 const PLAUSIBLE_SHORT_WORD = /^([^aeiou][aeiou]){2}$/;
+const LONG_WORD = 9;
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const isNearKey = (a: string, b: string) =>
   KEY_ROWS.some((row) => row.includes(a + b) || row.includes(b + a));
 const isNearVowel = (a: string, b: string) => /^(ei|ie|ou|uo)$/.test(a + b);
 const without = (word: string, index: number) => word.slice(0, index) + word.slice(index + 1);
 const innerPlaces = (word: string) => Array.from({ length: word.length - 1 }, (_, index) => index + 1);
+
+const shorteningsOf = (word: string) => [word, ...innerPlaces(word).map((at) => without(word, at))];
 
 const swapsOf = (word: string) =>
   innerPlaces(word).map(
@@ -52,17 +55,28 @@ function isSlip(typed: string, word: string): boolean {
 export function spellerOf(keywords: readonly string[], others: readonly string[]) {
   const known = new Set([...keywords, ...others]);
   const bySound = groupBy(known, soundOf);
-  const shortened = [...new Set(keywords)]
-    .filter((word) => word.length > 4)
-    .flatMap((word) =>
-      [word, ...innerPlaces(word).map((at) => without(word, at))].map((key) => ({ key, word })),
+  const indexBy = (least: number, keyOf: (word: string) => string) => {
+    const words = [...new Set(keywords)].filter((word) => word.length >= least);
+    return groupBy(
+      words.flatMap((word) => shorteningsOf(keyOf(word)).map((key) => ({ key, word }))),
+      ({ key }) => key,
     );
-  const byShortening = groupBy(shortened, ({ key }) => key);
+  };
+  const byShortening = indexBy(5, (word) => word);
+  const byShortenedSound = indexBy(LONG_WORD, soundOf);
 
   function slipOf(typed: string): string | undefined {
     if (PLAUSIBLE_SHORT_WORD.test(typed)) return undefined;
-    const keys = [typed, ...innerPlaces(typed).map((at) => without(typed, at))];
+    const keys = shorteningsOf(typed);
     return keys.flatMap((key) => byShortening.get(key) ?? []).find(({ word }) => isSlip(typed, word))?.word;
+  }
+
+  /** A long word is seldom one sound away from another, so any one slip will do: "condominho". */
+  function byLongSound(typed: string): string | undefined {
+    const keys = typed.length >= LONG_WORD ? shorteningsOf(soundOf(typed)) : [];
+    return keys
+      .flatMap((key) => byShortenedSound.get(key) ?? [])
+      .find(({ word }) => word.at(-1) === typed.at(-1))?.word;
   }
 
   return (typed: string): string | undefined => {
@@ -72,6 +86,10 @@ export function spellerOf(keywords: readonly string[], others: readonly string[]
       bySound.get(soundOf(typed.replace(/(?<=.)ss?(?=[aou])/, 'c'))))?.[0];
     if (bySame || typed.length < 4) return bySame;
     const singular = typed.length > 4 ? [typed.replace(/s$/, '')] : [];
-    return [...singular, ...swapsOf(typed)].find((other) => known.has(other)) ?? slipOf(typed);
+    return (
+      [...singular, ...swapsOf(typed)].find((other) => known.has(other)) ??
+      slipOf(typed) ??
+      byLongSound(typed)
+    );
   };
 }

@@ -35,7 +35,7 @@ export const GRAMMAR_CUES = {
     totaliza, totalizam, estou, estava, fiz, fui, tive, teve, houve, rolou, bateu, estive, estivemos, montam, monta, perfaz, perfazem, importaram, importam, importou, atingiu, atingiram, alcancou, alcancaram, soma, resultou, encontra se, ficamos, fizemos, daria, dava`,
   except: `sem (contar|considerar|incluir|somar|botar|colocar|levar em conta) [com], tirando, tirante, exceto, excluindo, excetuando, descontando,
     desconsiderando, desconsidera, desconsidere, ignorando, ignora, ignore, exclui, exclua, salvo, afora, (com|a) excecao, nao (contando|incluindo|conta|inclui|considerando|considere),
-    deixando de (fora|lado), retirando, removendo, (se [eu]|) tirar, que nao (seja|sejam|foi|e|for), alem, tudo menos, excetuando se, excluido, excluida, excluidos, excluidas, descontado o, abatendo, subtraindo, esquece, esquecendo, pulando, deixa de fora, sem (por|meter), sem (ser|usar|pegar), nao sendo, que nao (foram|fosse|seja de), menos o que`,
+    deixando de (fora|lado), retirando, removendo, (se [eu]|) tirar, que nao (seja|sejam|foi|e|for), alem, tudo menos, excetuando se, excluido, excluida, excluidos, excluidas, descontado o, abatendo, subtraindo, esquece, esquecendo, pulando, deixa de fora, sem (por|meter), sem (ser|usar|pegar), nao sendo, que nao (foram|fosse|seja de), menos o que, ressalvado, ressalvada, ressalvando, abstraindo, desprezando, omitindo, eliminando`,
   /** These exclude only when a name follows. */
   without: 'sem, fora, menos, tira, tire, depois (de|do|da)',
   /** Excludes the names before it. */
@@ -52,7 +52,7 @@ export const GRAMMAR_CUES = {
   there: 'la, ali',
   thatTime:
     '(naquele|nesse|neste|aquele|desse|daquele|no mesmo|esse) (dia|periodo|intervalo|tempo), (naquele|aquele|daquele) (mes|ano|fim de semana), (naquela|aquela|daquela|nessa) (epoca|noite|data), (naquela|aquela|daquela) semana, de la pra ca, desde entao',
-  before: '(mes|semana|dia|ano) (anterior|de antes|antes), anterior, antes disso',
+  before: `(mes|semana|dia|ano) (anterior|de antes|antes), anterior, antes disso, (o|a) (passado|passada)`,
   after: '(mes|semana|dia|ano) seguinte, seguinte',
   allTime: `desde (sempre|o inicio|o comeco), desde que (comecei|abri|conectei), na (vida|minha vida), de todos os tempos, [em] todo [o] (historico|periodo), no historico [todo]`,
   currency:

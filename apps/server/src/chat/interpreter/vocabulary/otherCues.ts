@@ -3,7 +3,7 @@ export const OTHER_CUES = {
   /** Orders that can only mean moving money or changing something at the bank. */
   order: `pague, paga, quite, quita, transfira, transfere, transfiram, agende, agenda, programe, bloqueie, bloqueia, desbloqueie, desbloqueia, cancele, cancela, deposite, deposita,
     saque, saca, resgate, resgata, aplique, aplica, invista, investe, parcele, estorne, estorna, conteste, contesta, antecipe, antecipa, recarregue, recarrega, contrate, contrata,
-    aumente, aumenta, libere, libera, encerre, encerra, renegocie, renegocia, emita, emite, efetue, efetua, providencie, empresta, empreste, pixa, suspenda, suspende, compre, solicite, solicita, cadastre, cadastra, fosse (feita|feito|realizada|realizado|providenciada|providenciado|paga|pago|efetuada|efetuado|agendada|agendado|transferido|transferida|bloqueado|cancelada|cancelado)`,
+    aumente, aumenta, libere, libera, encerre, encerra, renegocie, renegocia, emita, emite, efetue, efetua, providencie, empresta, empreste, pixa, suspenda, suspende, compre, solicite, solicita, cadastre, cadastra, fosse (feita|feito|realizada|realizado|providenciada|providenciado|paga|pago|efetuada|efetuado|agendada|agendado|transferido|transferida|bloqueado|cancelada|cancelado), (solicito|requeiro|peco|quero|desejo|autorizo) [o|a] (bloqueio|cancelamento|estorno|agendamento|resgate|desbloqueio)`,
   /** The same acts, which are orders only after a request. */
   act: `pagar, quitar, transferir, agendar, programar, bloquear, desbloquear, cancelar, depositar, sacar, resgatar, aplicar, estornar, contestar, antecipar, recarregar, contratar,
     aumentar, liberar, renegociar, emitir, efetuar, providenciar, emprestar, suspender, solicitar, cadastrar, pagasse, transferisse, cancelasse, bloqueasse, agendasse, efetuasse`,
@@ -17,7 +17,7 @@ export const OTHER_CUES = {
     'oi, oie, ola, opa, alo, hey, hello, hi, eai, eae, iae, e ai, salve, coe, bom dia, boa (tarde|noite), tudo (bem|bom|certo|joia), como vai [voce], saudacoes, boas',
   thanks: `obrigado, grato, grata, agradeco, agradecido, agradecida, tchau, ate (logo|mais), flw, tmj, beleza, ok, certo, entendi, otimo, perfeito, legal, massa, joia, ta bom, esta bom, maravilha, deus (te|lhe) (abencoe|pague), fica com deus, muito gentil, ajudou [muito], show, top, bacana, demorou, fechou, saquei tudo`,
   help: `ajuda, help, socorro, menu, o que voce (faz|sabe|pode|consegue|responde), o que [eu] posso (perguntar|te perguntar|fazer aqui), quem e voce, como voce (funciona|pode), pra que voce serve,
-    como (funciona|uso|usar) (isso|o app|esse app|o aplicativo|o chat), voce e (um robo|uma ia|humano|uma pessoa), (qual|como) [e] [o] seu nome`,
+    como (funciona|uso|usar) (isso|o app|esse app|o aplicativo|o chat), voce e (um robo|uma ia|humano|uma pessoa), (qual|como) [e] [o] seu nome, me ajuda, me ajude, pode (me ajudar|ajudar), preciso de ajuda`,
   privacy:
     'meus dados, privacidade, lgpd, minhas informacoes, senha do banco, (mexer|mexe|movimentar|movimenta) (no|na|o|a) (meu|minha) (dinheiro|conta), (app|aplicativo|isso|voce) e (seguro|confiavel)',
   person: `esposa, esposo, marido, mulher, namorado, namorada, noivo, noiva, companheiro, companheira, filho, filha, filhos, filhas, mae, pai, pais, irmao, irma, avo, neto, neta, netos, tio, tia,

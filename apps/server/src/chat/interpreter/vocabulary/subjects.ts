@@ -56,6 +56,8 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
   ['super, mercadao, venda da esquina, armazem, bodega', { kinds: ['supermarket'] }],
   ['farma, botica, medicacao, medicacoes', { kinds: ['pharmacy'] }],
   ['malhar, ginastica, acad, gym', { kinds: ['gym'] }],
+  ['oleo diesel, gas natural', { kinds: ['fuel'] }],
+  ['espotifai, spotifai, espotify', { merchants: ['Spotify'] }],
   ['cine', { kinds: ['cinema'] }],
   ['servicos de streaming, servico de streaming', { kinds: ['streaming'] }],
 ];

@@ -1,11 +1,13 @@
 import { monthOf, periodOfMonth, type Day, type Period } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
-import type { AccountChoice, Filter, QuestionContext, ToolCall } from '../calls.ts';
-import type { Cue } from './lexicon.ts';
-import type { When } from './periods/grammar.ts';
-import { calendarUnit, shift, type Unit } from './periods/spans.ts';
-import type { Mention } from './slots/accounts.ts';
-import type { Slots } from './slots/index.ts';
+import type { AccountChoice, Filter, QuestionContext, ToolCall } from '../../calls.ts';
+import { distinct } from '../distinct.ts';
+import { MOST_ROWS } from '../intents/transactions/rows.ts';
+import type { Cue } from '../lexicon.ts';
+import type { When } from '../periods/grammar.ts';
+import { calendarUnit, shift, type Unit } from '../periods/spans.ts';
+import type { Mention } from '../slots/accounts.ts';
+import type { Slots } from '../slots/index.ts';
 
 /** A call taken apart into what a question would have said to get it. */
 export interface Recalled extends Pick<Slots, 'periods' | 'subjects' | 'excluded' | 'accounts' | 'price'> {
@@ -49,7 +51,10 @@ function cuesOf(call: ToolCall): [matter: Cue[], shape: readonly Cue[]] | undefi
     case 'count':
       return [[MEASURES[call.measure]], ['howMany']];
     case 'find':
-      return [[MEASURES[call.measure]], [call.order === 'latest' && call.limit === 10 ? 'list' : call.order]];
+      return [
+        [MEASURES[call.measure]],
+        [call.order === 'latest' && call.limit === MOST_ROWS ? 'list' : call.order],
+      ];
     case 'breakdown':
       return [[MEASURES[call.measure]], [GROUPINGS[call.by], call.least ? 'less' : 'more']];
     case 'average':
@@ -91,10 +96,6 @@ function mentionOf(ids: string[], linked: readonly AccountChoice[]): Mention {
   );
   return { ids, word: others.length === 0 ? type : undefined };
 }
-
-export const distinct = <T>(items: (T | undefined)[]): T[] => [
-  ...new Map(items.flatMap((item) => (item ? [[JSON.stringify(item), item] as const] : []))).values(),
-];
 
 function filtersOf(call: ToolCall, today: Day): Filter[] {
   if (call.tool === 'compare') return call.sides;

@@ -1,9 +1,9 @@
 import { capitalise, foldText } from '@pfa/core/text';
-import type { AccountChoice, QuestionContext } from '../calls.ts';
-import { hasOwnSense, LEXICON, wordsOfPhrase } from './lexicon.ts';
-import { wordList } from './text/phrases.ts';
-import { spellerOf } from './text/spelling.ts';
-import { NARROW_WORDS } from './vocabulary/subjects.ts';
+import type { AccountChoice, QuestionContext } from '../../calls.ts';
+import { hasOwnSense, LEXICON, sensesOf, wordsOfPhrase } from '../lexicon.ts';
+import { wordList } from '../text/phrases.ts';
+import { spellerOf } from '../text/spelling.ts';
+import { NARROW_WORDS } from '../vocabulary/subjects.ts';
 
 const LINKS = new Set(['de', 'do', 'da', 'dos', 'das', 'e']);
 const NARROW = new Set(wordList(NARROW_WORDS));
@@ -67,9 +67,7 @@ export class UserNames {
   /** The longest run of words from `start` that is part of a merchant's name and says more than a kind would. */
   merchantAt(words: readonly string[], start: number): { name: string; length: number } | undefined {
     const first = words[start] ?? '';
-    const isKind = LEXICON.longestAt([first], 0)?.values.some(
-      (sense) => sense.subject?.kinds ?? sense.subject?.categories,
-    );
+    const isKind = sensesOf(first).some((sense) => sense.subject?.kinds ?? sense.subject?.categories);
     if (!this.merchantText.includes(` ${first} `) || !(isKind || namesSomething(first))) return undefined;
     const asked = words.slice(start, start + LONGEST_NAME);
     let best = { length: 0, shared: [] as string[] };

@@ -1,0 +1,5 @@
+/** Plain data without gaps and without repeats, compared by value. Keys whose value is undefined go too. */
+export const distinct = <T>(items: readonly (T | undefined)[]): T[] =>
+  [...new Set(items.flatMap((item) => (item === undefined ? [] : JSON.stringify(item))))].map(
+    (json) => JSON.parse(json) as T,
+  );

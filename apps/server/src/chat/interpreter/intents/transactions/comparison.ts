@@ -1,0 +1,77 @@
+import { isWithin, type Period } from '@pfa/core/calendar';
+import type { Filter } from '../../../calls.ts';
+import { accountGroups, clarify, hasPeriod, hasSubject, periodsOf, type Ask } from '../../ask.ts';
+import { DEGREES, INTERROGATIVES, SHAPES, SPENDING } from '../../cueGroups.ts';
+import { joined, neighbour } from '../../periods/arithmetic.ts';
+import { calendarUnit } from '../../periods/spans.ts';
+import { holds, is } from '../../token.ts';
+import type { Shape } from './shape.ts';
+
+const MOST_SIDES = 6;
+
+const degreeAt = ({ tokens }: Ask) =>
+  tokens.findIndex((token) => is(token, ...DEGREES, 'high', 'save', 'iSaved'));
+
+/** "Mais ... que", in that order. */
+export const weighsAgainst = (ask: Ask): boolean =>
+  degreeAt(ask) >= 0 && holds(ask.tokens.slice(degreeAt(ask)), 'than');
+
+/** "Subiu?", "meu gasto caiu?", "gastei menos com Uber?": now, against the time before. */
+function asksForChange(ask: Ask): boolean {
+  if (ask.has('change') || (ask.has('iSaved') && hasSubject(ask)) || (ask.has('fell') && ask.has('outlay')))
+    return true;
+  const isBare =
+    !ask.has(...INTERROGATIVES, ...SHAPES, 'than', 'or') && !ask.price.cents && ask.subjects.length < 2;
+  return (
+    isBare &&
+    ask.has('comparative') &&
+    ask.has('spend') &&
+    is(ask.tokens[degreeAt(ask) - 1], 'spend', 'filler')
+  );
+}
+
+/** "Mais que no mês passado" and "aumentou?" leave one side unsaid. */
+function impliedPeriods(ask: Ask): Period[] {
+  const [when] = ask.periods;
+  const period = when?.period ?? calendarUnit(ask.today, 'month', 0);
+  const { endsUnit } = when ?? {};
+  if (endsUnit) return [period.from, period.to].map((day) => calendarUnit(day, endsUnit, 0));
+  const unit = when ? when.unit : 'month';
+  const isYardstick = !isWithin(ask.today, period) && ask.has('than', 'compare') && !ask.has('before');
+  return isYardstick && unit
+    ? [calendarUnit(ask.today, unit, 0), period]
+    : [period, neighbour(period, unit, -1)];
+}
+
+/** What each side has of its own, when the question compares. */
+function sidesOf(ask: Ask): Filter[] | undefined {
+  const periods = periodsOf(ask);
+  const changes = asksForChange(ask);
+  const picksOne = degreeAt(ask) >= 0 && ask.has('which', 'where');
+  const contrasts = changes || picksOne || weighsAgainst(ask) || ask.has('compare', 'or', 'each');
+  if (periods.length > 1 && (contrasts || !joined(periods))) return periods.map((period) => ({ period }));
+  const meansEither =
+    ask.has('or') &&
+    ask.has('howMuch', 'howMany') &&
+    !ask.has(...DEGREES, 'which', 'share', 'what', 'versus');
+  if (!contrasts || meansEither) return undefined;
+  if (ask.subjects.length > 1 && !changes) return ask.subjects.map((include) => ({ include }));
+  const accounts = accountGroups(ask);
+  if (accounts.length > 1) return accounts.map((accountIds) => ({ accountIds }));
+  const isIncomeAgainstSpending = ask.has('income') && ask.has(...SPENDING);
+  const isAgainstPeriod = weighsAgainst(ask) && hasPeriod(ask) && !ask.has('which', 'what', 'where');
+  const isOverTime = changes || (!isIncomeAgainstSpending && (ask.has('compare') || isAgainstPeriod));
+  return isOverTime ? impliedPeriods(ask).map((period) => ({ period })) : undefined;
+}
+
+export const comparison: Shape = (ask, { measure, ...filter }) => {
+  const sides = sidesOf(ask)?.map((side) => ({ ...filter, ...side }));
+  if (!sides) return undefined;
+  const comparesTwoWays =
+    ask.periods.length > 1 && ask.subjects.length > 1 && ask.has('or', 'each') && !ask.has('and');
+  const isRanking = ask.has('byCategory', 'byMerchant') && ask.subjects.length < 2;
+  if (sides.length > MOST_SIDES || comparesTwoWays || isRanking) return clarify('unclear');
+  return ask.has('howMany')
+    ? sides.map((side) => ({ tool: 'count', measure, ...side }))
+    : { tool: 'compare', measure, sides };
+};

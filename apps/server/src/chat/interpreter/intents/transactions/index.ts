@@ -1,0 +1,93 @@
+import type { Measure } from '../../../calls.ts';
+import {
+  clarify,
+  firstReading,
+  hasAccount,
+  hasPeriod,
+  hasSubject,
+  namesCard,
+  periodsOf,
+  withAccounts,
+  type Ask,
+  type Intent,
+} from '../../ask.ts';
+import { FLOWS, SHAPES, SPENDING } from '../../cueGroups.ts';
+import { joined } from '../../periods/arithmetic.ts';
+import { isSalary, unionOf } from '../../slots/subjects.ts';
+import { average } from './average.ts';
+import { breakdown } from './breakdown.ts';
+import { comparison, weighsAgainst } from './comparison.ts';
+import { count, find } from './rows.ts';
+
+const SHAPES_IN_ORDER = [average, comparison, breakdown, count, find];
+
+function isAboutTransactions(ask: Ask): boolean {
+  if (ask.has(...FLOWS, 'item', 'willRemain') || hasSubject(ask) || ask.excluded.length > 0) return true;
+  if (ask.has(...SHAPES, 'where') && ask.has('money', 'byCategory', 'share', 'list', 'compare', 'average'))
+    return true;
+  const named = ask.periods.length + ask.accounts.length;
+  return (
+    (named > 0 && (ask.has('howMuch', 'total', 'red', 'where', ...SHAPES) || weighsAgainst(ask))) ||
+    (named > 1 && hasPeriod(ask))
+  );
+}
+
+function measureOf(ask: Ask): Measure {
+  if (ask.has('iSaved') && (ask.has('compare', 'than') || hasSubject(ask))) return 'spending';
+  // Salary "cai" on the account, but so does a charge on a card, and spending that shrinks.
+  const isCharge =
+    ask.has('fell') &&
+    (namesCard(ask) || ask.has('expense', 'outlay') || ask.tokens.some(({ within }) => within));
+  const receives = (ask.has('income') && !isCharge) || (ask.subjects.some(isSalary) && !ask.has('spend'));
+  if (
+    ask.has('net', 'leftOver', 'willRemain', 'red', 'closed', 'balance') ||
+    (receives && ask.has(...SPENDING))
+  )
+    return 'net';
+  return receives ? 'income' : 'spending';
+}
+
+/** "Quanto está a gasolina?" is about prices out there, and "quanto está o Uber este mês?" about the user. */
+const asksMarketPrice = (ask: Ask) =>
+  ask.has('present') &&
+  !ask.has('mine', 'expense', 'of') &&
+  ask.subjects.some(({ merchants }) => !merchants) &&
+  periodsOf(ask).every(({ from }) => from === ask.today);
+
+/** The sum is the default reading, but not of a question that shows signs of asking for something else. */
+function asksForSum(ask: Ask): boolean {
+  if (ask.has('define', 'limit', 'toReceive', 'forecast', 'can', 'should'))
+    return ask.has('howMuch') && ask.has('iSpent');
+  if (asksMarketPrice(ask)) return false;
+  if (ask.has('howMuch', 'total', 'red', ...FLOWS)) return true;
+  if (ask.has('act', 'buy', 'future', 'why')) return false;
+  const isTerse = !ask.has('story', 'unknown', 'how', 'which', 'what', 'where', 'order', 'move');
+  return isTerse || (ask.has('how') && ask.has('be')) || (hasAccount(ask) && ask.has('tell'));
+}
+
+/** Spending, income or their difference: a sum, unless the question takes another shape. */
+export const transactions: Intent = (asked) => {
+  if (!isAboutTransactions(asked)) return undefined;
+  if (asked.periods.some(({ period }) => !period || period.from > asked.today)) return clarify('period');
+  const measure = measureOf(asked);
+  const ask = {
+    ...asked,
+    subjects: asked.subjects.filter((subject) => measure === 'income' || !isSalary(subject)),
+  };
+  if (measure === 'net' && hasSubject(ask)) return clarify('unclear');
+  if (measure === 'spending' && hasSubject(asked) && !hasSubject(ask) && asked.has('with'))
+    return clarify('subject');
+  return withAccounts(ask, undefined, (accountIds) => {
+    const base = {
+      measure,
+      period: joined(periodsOf(ask)),
+      include: unionOf(ask.subjects),
+      exclude: unionOf(ask.excluded),
+      accountIds,
+    };
+    return (
+      firstReading(SHAPES_IN_ORDER, ask, base) ??
+      (asksForSum(ask) ? { tool: 'total', ...base } : clarify('unclear'))
+    );
+  });
+};

@@ -1,0 +1,158 @@
+import { CARD_MATTERS, INTERROGATIVES, MATTERS, SPENDING } from '../cueGroups.ts';
+import type { Cue } from '../lexicon.ts';
+import {
+  COMMA,
+  FULL_STOP,
+  holds,
+  is,
+  isAccount,
+  isAccountName,
+  isNumber,
+  isPeriod,
+  isSlot,
+  isSubject,
+  type Token,
+  type Tokens,
+} from '../token.ts';
+import type { Question } from './questions.ts';
+
+type Story = Question['story'];
+
+const LENT_MATTERS: Cue[] = [
+  'bill',
+  'limit',
+  'budget',
+  'balance',
+  'instalment',
+  'forecast',
+  'latest',
+  'income',
+];
+const UNDATED: Cue[] = [
+  ...CARD_MATTERS,
+  'balance',
+  'have',
+  'remaining',
+  'instalment',
+  'can',
+  'budget',
+  'latest',
+  'average',
+];
+
+/** "Nisso", "dele", "lá" (but not "lá no mercado"). */
+export const pointsBack = (tokens: Tokens): boolean =>
+  tokens.some(
+    (token, index) => is(token, 'that') || (is(token, 'there') && !is(tokens[index + 1], 'preposition')),
+  );
+
+/** "Quanto deu?" says neither what is summed nor that it is spending. */
+export const isElliptical = (tokens: Tokens): boolean =>
+  !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money');
+
+/** The wanted tokens of the nearest clause that has any, with the words that link them. */
+function nearest(story: Story, isWanted: (token: Token) => boolean): Token[] {
+  const clause = story.find((tokens) => tokens.some(isWanted)) ?? [];
+  const stretch = clause.slice(clause.findIndex(isWanted), clause.findLastIndex(isWanted) + 1);
+  return stretch.filter((token) => isWanted(token) || is(token, 'pause', 'preposition', 'and', 'or'));
+}
+
+const asOneClause = (story: Story): Story => [story.flatMap((clause) => [...clause, COMMA])];
+const isPayee = (token: Token) => token.subject?.merchants !== undefined && !is(token, 'pix');
+const isHeading = (clause: Tokens) =>
+  clause.some(isSubject) &&
+  clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and'));
+
+function lentMatter(own: Tokens, story: Story): Token[] {
+  const isBare =
+    !own.some(isSlot) &&
+    !holds(own, ...MATTERS) &&
+    (!holds(own, ...INTERROGATIVES) || holds(own, 'still', 'remaining'));
+  const isMatter = (token: Token) => is(token, ...LENT_MATTERS);
+  return (isElliptical(own) || isBare) && !own.some(isSubject)
+    ? nearest(story, isMatter).filter(isMatter)
+    : [];
+}
+
+function lentAccounts(own: Tokens, story: Story): Token[] {
+  if (own.some(isAccountName) || holds(own, 'all')) return [];
+  const pointsAtAccount = own.some((token, index) => isAccount(token) && is(own[index - 1], 'pointing'));
+  const lacksOne =
+    pointsAtAccount ||
+    pointsBack(own) ||
+    holds(own, ...CARD_MATTERS) ||
+    (isElliptical(own) && !own.some(isSubject));
+  return lacksOne ? nearest(story, (token) => isAccount(token) && token.accountWord !== 'cash') : [];
+}
+
+function lacksSubject(asked: Tokens, story: Story): boolean {
+  const subjects = asked.filter(isSubject);
+  if (subjects.length > 0)
+    return (
+      subjects.every((token) => is(token, 'pix')) &&
+      !holds(asked, 'all') &&
+      story.flat().some((token) => isPayee(token) && !token.within)
+    );
+  if (holds(asked, 'both')) return story.flat().filter(isPeriod).length < 2;
+  if (holds(asked, 'instalment', 'budget')) return !holds(asked, 'whole');
+  if (holds(asked, ...MATTERS, 'have', 'byCategory', 'share')) return false;
+  if (pointsBack(asked) || isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
+  // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.
+  const isAboutHabit =
+    holds(asked, 'howMuch') && story.some((clause) => clause.some(isSubject) && holds(clause, 'overdoes'));
+  return (
+    !holds(asked, 'all', 'total') &&
+    (holds(asked, 'wantsObject') || isAboutHabit || story.some(isHeading) || !asked.some(isSlot))
+  );
+}
+
+/** A named shop or person is likelier meant than a kind, and a named card likelier than either's kind. */
+function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
+  if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
+  const naming = story.filter((clause) => clause.some(isPayee));
+  if (naming.length > 0) return nearest(naming, isSubject);
+  return pointsBack(own) && accounts.some(isAccountName) ? [] : nearest(story, isSubject);
+}
+
+/** A story's single day ("ontem levei um susto") dates the question only when the question leans on the story. */
+function lentPeriods(asked: Tokens, story: Story, leans: boolean): Token[] {
+  if (asked.some(isPeriod) || holds(asked, 'allTime')) return [];
+  if (holds(asked, 'thatTime'))
+    return asked.some(({ text }) => /pra ca$|^desde/.test(text)) ? [] : nearest(story, isPeriod);
+  const isUsable = ({ when, cues }: Token) =>
+    when !== undefined && !when.isEnd && !is({ cues }, 'vagueTime') && (leans || when.unit !== undefined);
+  return holds(asked, ...UNDATED) ? [] : nearest(holds(asked, 'both') ? asOneClause(story) : story, isUsable);
+}
+
+function lentPrice(own: Tokens, story: Story): Token[] {
+  const clause =
+    holds(own, 'can') && !own.some(isNumber) ? story.find((tokens) => tokens.some(isNumber)) : undefined;
+  return clause?.filter((token) => !isSlot(token) && !is(token, ...MATTERS)) ?? [];
+}
+
+interface Completed {
+  tokens: Token[];
+  /** Whether the story gave it a subject, an account or a period. */
+  borrows: boolean;
+  /** Whether it seems to mean something in the story that names nothing known. */
+  isLost: boolean;
+}
+
+/** Adds what the question leaves to the story around it, and nothing else from that story. */
+export function withStory({ tokens: own, story }: Question): Completed {
+  const asked = [...own, ...lentMatter(own, story)];
+  const accounts = lentAccounts(own, story);
+  const wantsSubject = lacksSubject(asked, story);
+  const subjects = wantsSubject ? lentSubjects(own, story, accounts) : [];
+  const leans = subjects.length + accounts.length > 0;
+  const periods = lentPeriods(asked, story, leans || !own.some(isSlot));
+  const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
+  const meansSomething = pointsBack(own) || (isElliptical(asked) && !holds(own, 'all'));
+  return {
+    tokens: [kept, subjects, accounts, periods, lentPrice(own, story)].flatMap((part) =>
+      part.length > 0 ? [...part, FULL_STOP] : [],
+    ),
+    borrows: leans || periods.length > 0,
+    isLost: wantsSubject && !leans && meansSomething && holds(story.flat(), 'unknown'),
+  };
+}

@@ -1,0 +1,152 @@
+import type { QuestionContext } from '../../calls.ts';
+import { DOUBTFUL_NAMES, hasOwnSense, LEXICON, marksOf, sensesOf, type Sense } from '../lexicon.ts';
+import { periodAt } from '../periods/grammar.ts';
+import { textsOf, type Word } from '../text/words.ts';
+import { followsPreposition, holds, is, isSubject, type Token } from '../token.ts';
+import { spelledWords } from './spelledWords.ts';
+import { UserNames } from './userNames.ts';
+
+type Context = Omit<QuestionContext, 'earlier'>;
+type Meaning = Omit<Token, 'text' | 'typed'> & { length: number };
+
+/** Endings that only verbs and adverbs have. */
+const NOT_A_NAME = /..(?:mente|[aei]ndo|ei|ou|[aei]ram|[aei]mos|avam?|[aei]riam?|[aei]sse|[aei]r)$/;
+
+class Tokeniser {
+  readonly tokens: Token[] = [];
+  private readonly names: UserNames;
+  private readonly words: Word[];
+  private readonly texts: string[];
+  private readonly today: string;
+
+  constructor(text: string, context: Context) {
+    this.today = context.today;
+    this.names = new UserNames(context);
+    this.words = spelledWords(text, this.names);
+    this.texts = textsOf(this.words);
+    for (let index = 0; index < this.words.length;) index = this.readAt(index);
+  }
+
+  private get afterPreposition(): boolean {
+    return followsPreposition(this.tokens, this.tokens.length);
+  }
+
+  /** Adds the token that starts at a word, and gives the place of the next. */
+  private readAt(index: number): number {
+    const { length, cues, ...meaning } = this.meaningAt(index);
+    const words = this.words.slice(index, index + length);
+    const text = textsOf(words).join(' ');
+    const typed = [...new Set(words.map((word) => word.typed))].join(' ');
+    this.tokens.push({ ...meaning, text, typed, cues: [...cues, ...marksOf(text)] });
+    // "Saldo do mês passado": a phrase's last word may also open a period.
+    const last = index + length - 1;
+    const overlaps = length > 1 && !meaning.when && (periodAt(this.texts, last, this.today)?.length ?? 0) > 1;
+    return overlaps ? last : last + 1;
+  }
+
+  /** The longest meaning wins, and on a tie the one that is listed first. */
+  private meaningAt(index: number): Meaning {
+    const phrase = this.fromBook(LEXICON, index);
+    const meanings = [
+      this.accountAt(index, phrase),
+      this.priceAt(index),
+      this.periodAt(index, phrase),
+      this.merchantAt(index),
+      this.doubtfulNameAt(index, phrase),
+      phrase,
+    ].filter((meaning) => meaning !== undefined);
+    const longest = Math.max(...meanings.map(({ length }) => length));
+    return meanings.find(({ length }) => length === longest) ?? this.leftOver(index);
+  }
+
+  private fromBook(book: typeof LEXICON, index: number): Meaning | undefined {
+    const match = book.longestAt(this.texts, index);
+    if (!match) return undefined;
+    const { subject, within, accountWord, bank } = match.values.reduce<Sense>(
+      (all, sense) => ({ ...sense, ...all }),
+      {},
+    );
+    const cues = match.values.flatMap(({ cue }) => cue ?? []);
+    const accountIds = bank ? this.names.accountsAt(bank) : undefined;
+    return { length: match.length, cues, subject, within, accountWord, accountIds };
+  }
+
+  /** A card may bear a shop's name, which then needs "cartão" or "fatura" before it. */
+  private accountAt(index: number, phrase: Meaning | undefined): Meaning | undefined {
+    const word = this.texts[index] ?? '';
+    const accountIds = this.names.accountsNamed(word);
+    if (accountIds.length === 0) return undefined;
+    const afterCard = this.tokens
+      .slice(-2)
+      .some((token) => token.accountWord === 'credit' || is(token, 'bill', 'limit'));
+    const isName = !hasOwnSense(word) || (afterCard && phrase?.subject?.merchants);
+    return isName ? { length: 1, cues: [], accountIds } : undefined;
+  }
+
+  /** "De 2030" is a price where something is to be bought, and a year elsewhere. */
+  private priceAt(index: number): Meaning | undefined {
+    const cents = this.words[index]?.cents;
+    const isPrice = cents !== undefined && this.texts[index - 1] !== 'em' && holds(this.tokens, 'can', 'buy');
+    return isPrice ? { length: 1, cues: [], cents } : undefined;
+  }
+
+  private periodAt(index: number, phrase: Meaning | undefined): Meaning | undefined {
+    const found = periodAt(this.texts, index, this.today);
+    const twin = phrase?.length === found?.length ? phrase : undefined;
+    return found && !is(twin, 'idiom') ? { ...found, cues: twin?.cues ?? [] } : undefined;
+  }
+
+  private merchantAt(index: number): Meaning | undefined {
+    const merchant = this.names.merchantAt(this.texts, index);
+    if (!merchant || DOUBTFUL_NAMES.longestAt(this.texts, index)?.length === merchant.length)
+      return undefined;
+    return { length: merchant.length, cues: [], subject: { merchants: [merchant.name] } };
+  }
+
+  private doubtfulNameAt(index: number, phrase: Meaning | undefined): Meaning | undefined {
+    const name = this.fromBook(DOUBTFUL_NAMES, index);
+    if (!name || this.texts[index] === 'dia') return undefined;
+    const before = this.tokens.at(-1);
+    const isNumber = this.words[index]?.cents !== undefined;
+    if (isNumber && (is(before, 'currency') || is(this.fromBook(LEXICON, index + 1), 'currency')))
+      return undefined;
+    // "Na Azul" is the airline, and "no azul" is in the black.
+    if (is(phrase, 'red')) return before?.text.endsWith('a') ? name : undefined;
+    const isListed = is(before, 'and', 'or') && (!phrase || this.tokens.some(isSubject));
+    const isExpected = this.afterPreposition || is(before, 'article') || isListed;
+    return isExpected || !(phrase ?? isNumber) ? name : undefined;
+  }
+
+  private leftOver(index: number): Meaning {
+    const { text = '', cents } = this.words[index] ?? {};
+    if (cents !== undefined || marksOf(text).includes('pause')) return { length: 1, cues: [], cents };
+    // "Abstraindo o aluguel" may well exclude it.
+    const governsSubject =
+      text.endsWith('ndo') && sensesOf(this.texts[index + 2] ?? '').some(({ subject }) => subject);
+    const isVerb = NOT_A_NAME.test(text) && !this.afterPreposition;
+    const isHarmless =
+      (isVerb && !(governsSubject && is(this.tokens.at(-1) ?? { cues: ['pause'] }, 'pause', 'when'))) ||
+      is(this.tokens.at(-1), 'copula');
+    return { length: 1, cues: [isHarmless ? 'story' : 'unknown'] };
+  }
+}
+
+const slotKind = ({ when, subject, accountIds, cents }: Token) =>
+  [when, subject, accountIds, cents].findIndex(Boolean);
+
+/** "Em abril, quer dizer, em maio" is May alone. */
+function withoutRetractions(tokens: Token[]): Token[] {
+  const retracted = tokens.map((token, index) => {
+    const meant = is(token, 'correction')
+      ? tokens.slice(index + 1, index + 5).find((next) => slotKind(next) >= 0)
+      : undefined;
+    return (
+      meant &&
+      tokens.slice(Math.max(0, index - 4), index).findLast((said) => slotKind(said) === slotKind(meant))
+    );
+  });
+  return tokens.filter((token) => !retracted.includes(token));
+}
+
+export const tokenise = (text: string, context: Context): Token[] =>
+  withoutRetractions(new Tokeniser(text, context).tokens);

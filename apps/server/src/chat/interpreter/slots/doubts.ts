@@ -1,0 +1,94 @@
+import { ASKS_FIGURE, SPENDING } from '../cueGroups.ts';
+import type { Cue } from '../lexicon.ts';
+import {
+  firstBeyond,
+  followsPreposition,
+  holds,
+  is,
+  isAccount,
+  isAccountName,
+  isNumber,
+  isPeriod,
+  isSubject,
+  leadTo,
+  type Token,
+  type Tokens,
+} from '../token.ts';
+
+/** Known words that name something, though nothing that a filter can hold. */
+const FOREIGN: Cue[] = ['person', 'offTopic', 'itemised', 'notShared', 'investments', 'market', 'score'];
+// prettier-ignore
+const MAY_FOLLOW_COM: Cue[] = [
+  'pause', 'determiner', 'preposition', 'and', 'that', 'all', 'both', 'other', 'except', 'howMuch', 'what', 'than',
+  'expense', 'shopping', 'byCategory', 'instalment', 'fixedBills', 'bill',
+];
+// prettier-ignore
+const MAY_LEAD_TO_NOUN: Cue[] = [
+  'pause', 'unknown', 'determiner', 'spend', 'expense', 'item', 'income', 'be', 'total', 'average', 'only', 'and', 'or',
+  ...ASKS_FIGURE,
+];
+const CANNOT_BE_EXCLUDED: Cue[] = ['instalment', 'fixedBills', 'largest', 'that'];
+const ADJECTIVE = /(nte|[ai]d[oa]s?|vel)$/;
+const INFINITIVE = /[aei]r$/;
+
+function standsAsFilter(token: Token, index: number, tokens: Tokens): boolean {
+  const before = tokens[index - 1];
+  const isPurpose = is(before, 'to') && INFINITIVE.test(token.text) && tokens.some(isSubject);
+  const isListed = is(before, 'and', 'or') && (index === 1 || isSubject(tokens[index - 2]));
+  if ((followsPreposition(tokens, index) && !isPurpose) || isListed) return true;
+  const qualifiesName =
+    (isSubject(before) || isAccount(before) || is(before, 'bill', 'balance', 'limit')) &&
+    !ADJECTIVE.test(token.text);
+  const governsSubject =
+    /(ndo|[ai]d[oa]s?)$/.test(token.text) && is(tokens[index + 1], 'article') && isSubject(tokens[index + 2]);
+  return is(token, 'unknown') && (is(before, 'determiner') || qualifiesName || governsSubject);
+}
+
+/** "As contas" and "com conta" are bills to pay, which no filter finds. */
+function meansBills(index: number, tokens: Tokens): boolean {
+  if (tokens.some(isAccountName) || holds(tokens, 'all', 'have', 'balance', 'how')) return false;
+  if (!followsPreposition(tokens, index)) return tokens[index - 1]?.text === 'as';
+  return holds(tokens, ...SPENDING) && /^(com|de)$/.test(leadTo(tokens, index)?.text ?? '');
+}
+
+/** A known word that here names something bought: "com dinheiro", "no trabalho". */
+function isOutOfPlace(token: Token, index: number, tokens: Tokens): boolean {
+  if (is(token, 'conta')) return meansBills(index, tokens);
+  const lead = leadTo(tokens, index);
+  if (!is(lead, 'with', 'at') || isSubject(token) || isPeriod(token) || isAccount(token) || isNumber(token))
+    return false;
+  if (!holds(tokens, ...SPENDING)) return false;
+  const asksSum =
+    holds(tokens, 'howMuch', 'howMany') && !holds(tokens, 'compare', 'can', 'budget', 'future', 'forecast');
+  if (is(lead, 'with') && asksSum) return !is(token, ...MAY_FOLLOW_COM);
+  return is(token, 'story', 'byMerchant', 'thing') && !holds(tokens, 'which', 'each', 'largest', 'more');
+}
+
+/** Words that stand where a filter would, and name nothing that can be looked for. */
+export const strangersIn = (tokens: Tokens): Token[] =>
+  tokens.filter((token, index) => {
+    const isForeign = is(token, 'unknown') || (is(token, ...FOREIGN) && !isSubject(token));
+    return isForeign ? standsAsFilter(token, index, tokens) : isOutOfPlace(token, index, tokens);
+  });
+
+/** Unknown words that may be nouns. After "me", "já" or "vezes" comes a verb; after "gastei", perhaps a purchase. */
+export const straysIn = (tokens: Tokens): Token[] =>
+  tokens.filter((token, index) => {
+    const before = tokens[index - 1];
+    const isVerb = is(before, 'howMuch') && /[ae]m$/.test(token.text);
+    return (
+      is(token, 'unknown') && !isVerb && (!before || isPeriod(before) || is(before, ...MAY_LEAD_TO_NOUN))
+    );
+  });
+
+/** Filters that were understood, but that no tool applies: "à noite", "sem as parcelas", "não no cartão". */
+export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[] {
+  const excludesSubject = [...excluded].some(isSubject);
+  return tokens.filter((token, index) => {
+    if (excluded.has(token) && (isPeriod(token) || (is(token, ...CANNOT_BE_EXCLUDED) && !excludesSubject)))
+      return true;
+    if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);
+    const denied = firstBeyond(tokens.slice(index + 1), 'preposition', 'determiner', 'be', 'filler');
+    return denied !== undefined && !excluded.has(denied) && (isSubject(denied) || isAccount(denied));
+  });
+}

@@ -1,0 +1,71 @@
+/**
+ * Finer classes of words that the other tables already know: tense, person, number. A mark is added to a word or
+ * phrase once it has been read, and has no say in where phrases begin and end. "_" joins a phrase's words.
+ */
+export const MARKS = {
+  pause: ', . ?',
+  /** Verbs in the first person and the past, which only the user's own money can answer. */
+  iSpent: 'gastei paguei torrei comprei usei',
+  iPaid: 'paguei',
+  iGot: 'comprei pedi comi assisti',
+  iSaved: 'economizei',
+  iPay: 'pago pagar paga',
+  iOwe: 'devo devendo divida dividas',
+  iReceive: 'recebo entra',
+  iWent: 'fui compro foi',
+  past: 'gastei paguei recebi sobrou torrei foi saiu entrou tinha',
+  present: 'esta estao estou anda fica sai cobra gasta',
+  mine: 'meu meus minha minhas eu a_gente me ja gasto tenho recebi estou',
+  /** A bill "is" or "comes"; what was spent on a card "was". */
+  comes: 'esta estao veio vem vir valor',
+  fell: 'caiu cairam entrou',
+  willRemain: 'sobrar sobrara restar terei',
+  lasts: 'sobra da chega dura',
+  ends: 'acaba acabam termina terminam',
+  toSpend: 'gastar',
+  charges: 'pago pagando cobram cobra cobrado debitado sai desconta',
+  costs: 'pago valor mensalidade custa',
+  should: 'deveria devia devo ideal custa',
+  /** Verbs that want to be told what was paid. */
+  wantsObject: 'paguei pago deixei pedi mandei custou cobraram cobrou',
+  habit: 'costumo costuma normalmente geralmente',
+  overdoes: 'gasto gasta gastando exagero exagera exagerei exagerando',
+  tooMuch: 'demais exagerando exagerei errando',
+  comparative: 'mais menos',
+  versus: 'x',
+  outlay: 'gasto gastos despesa despesas',
+  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico',
+  eachRow: 'cada pedido pedidos corrida corridas compra',
+  several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras mais_altos mais_altas
+    mais_baratos mais_baratas`,
+  whichOne: 'qual',
+  whichOnes: 'quais',
+  onWhat: 'em_que com_que de_que no_que com_o_que quem',
+  /** These also join a clause to a noun ("as vezes em que fui"), and then ask nothing. */
+  relative: 'em_que com_que de_que quem data',
+  per: 'por cada',
+  notRows: 'dias meses pessoas',
+  whole: 'todos todas tudo minhas meus meu',
+  adding: 'somando junto_com',
+  pix: 'pix',
+  payment:
+    'pix ted doc transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao',
+  conta: 'conta contas',
+  shopping: 'compras comprinhas',
+  /** Harmless words, until they stand where a purchase would: "gastei no aplicativo". */
+  thing: 'app aplicativo negocio pessoal galera cara carne vida',
+  article: 'o a os as',
+  of: 'de do da dos das',
+  at: 'em no na nos nas',
+  with: 'com',
+  to: 'pra pro',
+  pointing: 'esse essa nesse nessa desse dessa aquele aquela naquele naquela daquele daquela',
+  /** Words that open a clause which goes on with the question: "do que paguei em maio, quanto foi...". */
+  fronting: 'de do da dos das de_tudo entre considerando somando juntando contando pegando',
+  tagQuestion: 'ne sabe viu nao_e entende',
+  /** Words after which an unknown word is an adjective. */
+  copula: 'ser sou estou fiquei fico ando tao meio bem super',
+  /** Periods that are said in passing too often to be taken from a story, or to be set against another. */
+  vagueTime: 'mes ano semana quinzena mar set out dom',
+  thisMonth: 'mes esse_mes este_mes desse_mes deste_mes nesse_mes neste_mes mes_atual',
+};
