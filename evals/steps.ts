@@ -61,7 +61,8 @@ async function act(
     case 'clock':
       return world.setNow(step.now);
     case 'bank':
-      return bank.serve(member.cpf, { ...step, id: step.institution });
+      bank.serve(member.cpf, { ...step, id: step.institution });
+      return world.services.receiver.directory.reload();
     case 'connect':
       return member.link(step.institution, step.scopes);
     case 'renew':
