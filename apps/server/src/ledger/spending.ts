@@ -19,10 +19,6 @@ const MEASURES: Record<Selection['measure'], SQL<Cents>> = {
 /** What one row adds to a selection's figure. */
 export const measureOf = ({ measure }: Pick<Selection, 'measure'>): SQL<Cents> => MEASURES[measure];
 
-/** A spending row that pays a card whose purchases we don't hold. */
-export const paysUnlinkedBill: SQL<boolean> = sql`(${transactions.spentCents} > 0 and (${transactions.paidCardId} is not null
-  or (${transactions.merchantKind} is null and ${transactions.billId} is null and ${transactions.searchText} ~ '\\m(fatura|(pagamento|pagto|pgto) (de |do )?cartao)\\M')))`;
-
 type Condition = SQL | undefined | false | '';
 
 const joined = (conditions: Condition[], operator: SQL) =>
