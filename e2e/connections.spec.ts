@@ -1,0 +1,84 @@
+import { AURORA, SOL } from './support/banks.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('a bank that is down, then a refusal, each fail the link until a retry succeeds', async ({
+  phone,
+  world,
+  serve,
+}) => {
+  const ana = await world.signUp();
+  await serve(ana, SOL);
+  world.bank.setDown('sol', true);
+  await phone.open(ana, '/conectar');
+  await phone.tap(/^Banco Sol/);
+  await phone.fill({ CPF: '111.222.333-44' });
+  await phone.tap('Continuar para o banco');
+  await phone.sees('CPF válido');
+  await phone.fill({ CPF: ana.cpf });
+  await phone.tap('Continuar para o banco');
+  await expect(phone.heading('Não foi possível conectar')).toBeVisible();
+  await expect.poll(() => phone.page.context().pages().length).toBe(1);
+  expect(await ana.consents()).toMatchObject([{ status: 'failed' }]);
+
+  world.bank.setDown('sol', false);
+  await phone.answerAtBank('Tentar novamente', 'Recusar');
+  await expect(phone.heading('Não foi possível conectar')).toBeVisible();
+
+  await phone.answerAtBank('Tentar novamente', 'Autorizar');
+  await expect(phone.button(/1 conta · /)).toContainText('R$ 1.000,00');
+  expect(await ana.consents()).toMatchObject([{ status: 'active' }]);
+});
+
+test('an expired bank is named and left out, keeps its history, and comes back on renewal', async ({
+  phone,
+  world,
+  memberWith,
+}) => {
+  const ana = await memberWith(AURORA, SOL);
+  const rows = await ana.transactions();
+  const pizza = rows.find(({ description }) => description.startsWith('PIZZARIA'));
+  await ana.patch(`/transactions/${pizza.id}`, { categoryId: 'lazer' });
+  world.bank.endConsents('sol', ana.cpf, 'expired');
+  await world.sync(ana);
+
+  await phone.open(ana);
+  await phone.sees('Banco Sol: a autorização venceu, e o banco está fora do saldo e da projeção.');
+  await expect(phone.button(/2 contas · /)).toContainText('R$ 4.500,00');
+  await phone.openTab('Transações');
+  await phone.page.getByLabel('Buscar transações').fill('pizzaria');
+  await expect(phone.button(/R\$/)).toHaveCount(1);
+  await phone.tap(/^PIZZARIA/);
+  await expect(phone.picker('Categoria')).toBeDisabled();
+
+  await phone.tap('Ver conexões');
+  await expect(phone.group('Banco Sol')).toContainText('Expirado');
+  await phone.button('Renovar', phone.group('Banco Sol')).click();
+  await phone.answerAtBank('Continuar para o banco', 'Autorizar');
+  await expect(phone.button(/3 contas · /)).toContainText('R$ 5.500,00');
+  await expect(phone.text('a autorização venceu')).toHaveCount(0);
+  await phone.openTab('Transações');
+  await expect(phone.button(/^PIZZARIA/)).toContainText('Lazer');
+  expect(await ana.transactions()).toHaveLength(rows.length);
+});
+
+test('a consent revoked at the bank takes its figures off the phone', async ({
+  phone,
+  world,
+  devices,
+  memberWith,
+}) => {
+  const ana = await memberWith(SOL);
+  await phone.open(ana, '/chat');
+  await phone.ask('Quanto gastei com restaurantes?');
+  await phone.hasStored('412,30', 'PIZZARIA');
+
+  world.bank.endConsents('sol', ana.cpf, 'revoked');
+  await devices.setNow('2026-06-18T15:20:00-03:00');
+  await phone.openTab('Início');
+  await phone.tap('Atualizar');
+  await expect(phone.heading('Conecte sua primeira conta')).toBeVisible();
+  await expect.poll(phone.stored).not.toMatch(/412,30|PIZZARIA/);
+  await phone.openTab('Ajustes');
+  await phone.tap(/^Conexões/);
+  await expect(phone.group('Banco Sol')).toContainText('Revogado');
+});

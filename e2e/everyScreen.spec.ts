@@ -1,0 +1,106 @@
+import axe from 'axe-core';
+import { AURORA, IPE, OVERSIZED } from './support/banks.ts';
+import { expect, test } from './support/fixtures.ts';
+import { setJuneLimits } from './support/member.ts';
+import { walkMoney, walkSettings, walkSignedOut } from './support/walk.ts';
+
+// A finding counts once it has outlasted any fade or slide.
+const settled = expect.configure({ soft: true, timeout: 15_000 });
+
+async function seriousViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
+}
+
+const inLightAndDark = (page) => async (stop) => {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction((isDark) => {
+      const [red] = getComputedStyle(
+        document.querySelector('[role=main]').parentElement,
+      ).backgroundColor.match(/\d+/);
+      return red < 128 === isDark;
+    }, colorScheme === 'dark');
+    await settled.poll(() => seriousViolations(page), `${stop}, ${colorScheme}`).toEqual([]);
+  }
+};
+
+/** Runs in the page: words and controls that leave their card or the screen, and amounts that are cut or split. */
+function misfits() {
+  const hasGround = (element) => getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
+  function leavesItsGround(element) {
+    let ground = element.parentElement;
+    while (ground.parentElement && !hasGround(ground)) ground = ground.parentElement;
+    const [box, room] = [element.getBoundingClientRect(), ground.getBoundingClientRect()];
+    return box.left < Math.max(room.left, 0) - 1 || box.right > Math.min(room.right, innerWidth) + 1;
+  }
+  const isCut = (element) =>
+    element.scrollWidth > element.clientWidth + 1 &&
+    (getComputedStyle(element).textOverflow !== 'ellipsis' || element.textContent.includes('R$'));
+  const splitsAmount = ({ childNodes }) =>
+    [...childNodes].some((node) =>
+      [...(node.nodeValue ?? '').matchAll(/[\d.]+,\d\d/g)].some(({ 0: digits, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + digits.length);
+        return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+      }),
+    );
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter((element) =>
+      element.checkVisibility({ opacityProperty: true }),
+    );
+  const report = (fault, elements) =>
+    elements.map((element) => `${fault}: ${element.ariaLabel ?? element.textContent}`);
+  return [
+    ...(document.documentElement.scrollWidth > innerWidth ? ['the page scrolls sideways'] : []),
+    ...report('sticks out', shown('[dir=auto], button, input, select').filter(leavesItsGround)),
+    ...report('is cut', shown('div[dir=auto], h1').filter(isCut)),
+    ...report('splits an amount', shown('div[dir=auto], span').filter(splitsAmount)),
+  ];
+}
+
+test('axe finds no serious violation on the money screens', async ({ phone, memberWith }) => {
+  const ana = await memberWith(AURORA, IPE);
+  await setJuneLimits(ana, { restaurantes: 30_000, alimentacao: 90_000 });
+  await phone.open(ana);
+  await walkMoney(phone, inLightAndDark(phone.page));
+});
+
+test('axe finds no serious violation on the account screens', async ({ phone, world, memberWith }) => {
+  await walkSignedOut(phone, await world.invite(), inLightAndDark(phone.page));
+  await phone.open(await memberWith(AURORA));
+  await walkSettings(phone, inLightAndDark(phone.page));
+});
+
+test('every screen fits 320 points, with long names and seven digits below zero', async ({
+  phone,
+  world,
+  memberWith,
+}) => {
+  const ana = await memberWith(AURORA, OVERSIZED);
+  const user = await ana.patch('/account', {
+    displayName: 'Maximiliana-Eduarda de Albuquerque Vasconcelos Figueiredo',
+  });
+  await setJuneLimits(ana, { restaurantes: 100_000_000, moradia: 100_000_000 });
+  await ana.post('/category-rules', {
+    matchText: 'CONSTRUTORAEINCORPORADORAVALEDOPARANAPANEMA',
+    categoryId: 'restaurantes',
+  });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  const inspect = (stop) => settled.poll(() => phone.page.evaluate(misfits), stop).toEqual([]);
+
+  await walkSignedOut(phone, await world.invite(), inspect);
+  await phone.open({ ...ana, user });
+  await phone.sees('-R$ 7.649.821,09');
+  await walkMoney(phone, inspect);
+  await walkSettings(phone, inspect);
+
+  await phone.heading('Tema').evaluate((heading) => (heading.style.minWidth = '400px'));
+  expect(await phone.page.evaluate(misfits), 'a planted overflow is noticed').toContain('sticks out: Tema');
+});
