@@ -12,6 +12,8 @@ import { bullets, lines, paragraphs, say, sentences, type Said } from '../wordin
 import { NoData, type Tool } from './tool.ts';
 
 const MOST_CAUSES = 3;
+/** From here up, a bill called usual needs the rule beside it. */
+const NEAR_THE_LIMIT = 1.1;
 
 interface Compared extends BillComparison {
   card: CardState;
@@ -49,11 +51,11 @@ async function causes({ card, bill, earlier }: Compared, facts: Facts): Promise<
     });
 }
 
-function relationWords({ bill, usualCents }: Compared): string {
+function relationWords({ bill, usualCents, higher }: Compared): string {
   const gap = bill.totalCents - usualCents;
   const percent = percentOf(Math.abs(gap), usualCents);
-  if (gap === 0) return 'igual à';
-  return `${percent ? `${percent}% ` : ''}${gap > 0 ? 'acima' : 'abaixo'} da`;
+  if (gap === 0 || percent === 0) return 'em linha com a';
+  return `${gap > 0 && !higher ? 'só ' : ''}${percent ? `${percent}% ` : ''}${gap > 0 ? 'acima' : 'abaixo'} da`;
 }
 
 async function describeComparison(compared: Compared, facts: Facts): Promise<Said> {
@@ -70,9 +72,9 @@ async function describeComparison(compared: Compared, facts: Facts): Promise<Sai
   const reasons = higher ? await causes(compared, facts) : [];
   return lines(
     sentences(
-      `A fatura ${ofAccount(card.account)} ${higher ? 'está' : 'não está'} mais alta que o normal:`,
+      `A fatura ${ofAccount(card.account)} ${higher ? 'está mais alta que o normal' : 'está dentro do normal'}:`,
       say`${amount}, ${relationWords(compared)} média de ${usual} das ${earlier.length} anteriores.`,
-      !higher && bill.totalCents > usualCents && 'Só considero alta quando passa de 20% acima.',
+      !higher && bill.totalCents > usualCents * NEAR_THE_LIMIT && 'Considero alta quando passa de 20%.',
       bill.status === 'open' && 'Ela ainda está aberta e pode subir.',
       reasons.length > 0 && 'O que mais cresceu:',
     ),
