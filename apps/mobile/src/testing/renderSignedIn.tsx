@@ -1,7 +1,7 @@
 import type { Session } from '@pfa/core/contracts/auth';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { useEffect, type ComponentType } from 'react';
 import { Text } from 'react-native';
 import { SessionProvider, useOptionalSession } from '../contexts/SessionContext';
@@ -42,9 +42,12 @@ function Gate({ screen }: { screen: ComponentType }) {
 /** Starts the app on one screen, as a user who signed in earlier. */
 export async function renderSignedIn(screen: ComponentType, userId = 'ana') {
   await saveSession(sessionOf(userId));
-  return render(
+  const view = render(
     <SessionProvider>
       <Gate screen={screen} />
     </SessionProvider>,
   );
+  // Lets the saved session and cache load.
+  await act(async () => {});
+  return view;
 }

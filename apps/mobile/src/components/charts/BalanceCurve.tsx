@@ -32,11 +32,13 @@ const Tick = (props: Parameters<typeof AppText>[0]) => (
   <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2} {...props} />
 );
 
-function AmountTicks({ layout: { high, yOf } }: { layout: CurveLayout }) {
+function AmountTicks({ layout: { guides, yOf } }: { layout: CurveLayout }) {
   const styles = useStyles();
-  const ticks: Cents[] = yOf(0) - yOf(high) > space.lg ? [high, 0] : [0];
+  // Labels sit above their line, but the lowest sits below it, clear of the curve.
+  const topOf = (cents: Cents) => yOf(cents) + (cents < 0 ? 4 : -18);
+  const ticks = [0, ...guides.filter((cents) => Math.abs(topOf(cents) - topOf(0)) > space.md)];
   return ticks.map((cents) => (
-    <Tick key={cents} style={[styles.tick, { top: yOf(cents) - 18 }]}>
+    <Tick key={cents} style={[styles.tick, { top: topOf(cents) }]}>
       {formatMoney(cents).replace(/,00$/, '')}
     </Tick>
   ));
@@ -108,7 +110,7 @@ export function BalanceCurve({ points, today }: { points: ProjectionPoint[]; tod
         <DayReadout point={touched} today={today} />
       ) : (
         <AppText variant="caption" color="muted" align="center">
-          O tracejado é a previsão. Toque para ver cada dia.
+          Tracejado é previsão. Toque em um dia.
         </AppText>
       )}
     </Column>

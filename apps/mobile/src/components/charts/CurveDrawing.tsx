@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Stop } from 'react-native-svg'
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { useTheme } from '../../contexts/ThemeContext';
-import { CURVE_HEIGHT, CURVE_PADDING, layOutCurve } from './curveLayout';
+import { CURVE_HEIGHT, layOutCurve } from './curveLayout';
 
 const TOP_DOWN = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0, y1: 0, y2: CURVE_HEIGHT } as const;
 
@@ -18,7 +18,7 @@ export const CurveDrawing = memo(function CurveDrawing({
 }) {
   const { colors } = useTheme();
   const id = useId().replace(/\W/g, '');
-  const { low, high, lastIndex, todayIndex, xOf, yOf } = layOutCurve(points, width);
+  const { low, high, guides, padding, lastIndex, todayIndex, xOf, yOf } = layOutCurve(points, width);
   const data = points.map(({ cents }, x) => ({ x, y: cents, y0: 0 }));
   const above = colors.brand.bright;
   const below = low < 0 ? colors.negative.bright : above;
@@ -28,7 +28,7 @@ export const CurveDrawing = memo(function CurveDrawing({
     standalone: false,
     width,
     height: CURVE_HEIGHT,
-    padding: CURVE_PADDING,
+    padding,
     domain: { x: [0, lastIndex] as [number, number], y: [low, high] as [number, number] },
     interpolation: 'monotoneX',
   } as const;
@@ -49,7 +49,9 @@ export const CurveDrawing = memo(function CurveDrawing({
           <Stop offset={1} stopColor={below} stopOpacity={0.3} />
         </LinearGradient>
       </Defs>
-      {high > 0 && <Line {...guide(high)} stroke={colors.border} strokeDasharray="3 4" />}
+      {guides.map((cents) => (
+        <Line key={cents} {...guide(cents)} stroke={colors.border} strokeDasharray="3 4" />
+      ))}
       <Line {...guide(0)} stroke={colors.fieldBorder} />
       <VictoryArea {...plot} data={data} style={{ data: { fill: `url(#${id}fill)`, stroke: 'none' } }} />
       {todayIndex > 0 && (

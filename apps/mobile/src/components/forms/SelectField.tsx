@@ -79,6 +79,8 @@ const useStyles = themedStyles((colors) => ({
   },
   compact: {
     minHeight: TOUCH_TARGET,
+    paddingLeft: space.sm,
+    paddingRight: space.lg + space.xs,
     borderWidth: 0,
     backgroundColor: colors.neutral.tint,
     fontFamily: fonts.medium,

@@ -31,7 +31,7 @@ export function Composer({ isEnabled, canSend, onSend }: Props) {
         <TextField
           label="Sua pergunta"
           hideLabel
-          placeholder="Pergunte sobre seu dinheiro"
+          placeholder="Escreva sua pergunta"
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={send}

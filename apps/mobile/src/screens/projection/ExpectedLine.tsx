@@ -51,7 +51,7 @@ export function ExpectedLine({ line }: { line: ProjectionLine }) {
             )}
             {line.late && (
               <Row>
-                <StatusBadge label="Ainda não apareceu no extrato" tone="caution" />
+                <StatusBadge label="Passou da data" tone="caution" />
               </Row>
             )}
           </AmountRow>

@@ -4,7 +4,8 @@ import { formatMoney } from '@pfa/core/money';
 import { countOf } from '@pfa/core/text';
 import { useState } from 'react';
 import { RangeBar } from '../../components/charts/RangeBar';
-import { AppText, Button, FactRow, Money, Note, Row, RuledRows } from '../../components/common';
+import { AppText, Button, Money, Note, Row, RuledRows } from '../../components/common';
+import { AmountRow } from '../../components/lists/AmountRow';
 import { useCalendar } from '../../hooks/useCalendar';
 import { Explained } from './Explained';
 import { Lines } from './SumCard';
@@ -65,17 +66,20 @@ export function FreeToSpendCard({ projection: { freeToSpend, lowest } }: { proje
       )}
       <RuledRows>
         {totalCents >= 0 && (
-          <FactRow label={`Total para ${countOf(days, 'dia')}`} value={formatMoney(totalCents)} />
-        )}
-        {nextIncome && (
-          <FactRow
-            label={`Próxima receita (${formatDay(nextIncome.day, today)})`}
-            value={formatMoney(nextIncome.cents)}
+          <AmountRow
+            title={`Total para ${countOf(days, 'dia')}`}
+            amount={<Money cents={totalCents} variant="label" />}
           />
         )}
-        <FactRow
-          label={`Menor saldo previsto (${formatRelativeDay(lowest.day, today)})`}
-          value={formatMoney(lowest.cents)}
+        {nextIncome && (
+          <AmountRow
+            title={`Próxima receita (${formatDay(nextIncome.day, today)})`}
+            amount={<Money cents={nextIncome.cents} variant="label" />}
+          />
+        )}
+        <AmountRow
+          title={`Menor saldo previsto (${formatRelativeDay(lowest.day, today)})`}
+          amount={<Money cents={lowest.cents} variant="label" />}
         />
       </RuledRows>
     </Explained>

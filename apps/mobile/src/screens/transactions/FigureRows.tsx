@@ -1,7 +1,7 @@
 import { formatPeriod } from '@pfa/core/calendar';
 import type { Selection } from '@pfa/core/contracts/selection';
 import type { SelectionSummary } from '@pfa/core/contracts/transactions';
-import { formatMoney, sumCents } from '@pfa/core/money';
+import { sumCents } from '@pfa/core/money';
 import { countOf } from '@pfa/core/text';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import {
@@ -10,11 +10,11 @@ import {
   Column,
   DetailHeader,
   EmptyView,
-  FactRow,
   Money,
   RuledRows,
   Screen,
 } from '../../components/common';
+import { AmountRow } from '../../components/lists/AmountRow';
 import { Statement } from '../../components/lists/Statement';
 import { useCalendar } from '../../hooks/useCalendar';
 import type { ScreenProps } from '../../navigation/routes';
@@ -47,12 +47,22 @@ function Total({ selection, summary }: { selection: Selection; summary: Selectio
       </Column>
       {adjustments.length > 0 && (
         <RuledRows>
-          <FactRow
-            label="Transações abaixo"
-            value={formatMoney(totalCents - sumCents(adjustments, ({ cents }) => cents))}
+          <AmountRow
+            title="Transações abaixo"
+            amount={
+              <Money
+                cents={totalCents - sumCents(adjustments, ({ cents }) => cents)}
+                variant="label"
+                color="text"
+              />
+            }
           />
           {adjustments.map(({ label, cents }) => (
-            <FactRow key={label} label={label} value={formatMoney(cents)} />
+            <AmountRow
+              key={label}
+              title={label}
+              amount={<Money cents={cents} variant="label" color="text" />}
+            />
           ))}
         </RuledRows>
       )}
