@@ -12,7 +12,7 @@ import { openSite } from '../support/site.ts';
 const KILLS_PER_ENGINE = 25;
 const FIRST_ROWS = 120;
 const LATER_ROWS = 200;
-const MAX_EDITS = 2000;
+const MAX_REPEATS = 50_000;
 const CATEGORIES = ['lazer', 'saude', 'transporte', 'moradia', 'compras'];
 
 /** Undefined when the kill took the reply. Any other failure is the server's. */
@@ -44,7 +44,7 @@ async function startEditor(founder) {
   for (const write of writes) await write.send(founder, 1);
 
   async function repeat(write, member) {
-    while (write.acknowledged < MAX_EDITS * KILLS_PER_ENGINE) {
+    while (write.acknowledged < MAX_REPEATS) {
       await write.send(member, write.acknowledged + 1);
       write.acknowledged += 1;
     }
@@ -127,6 +127,7 @@ async function survivesKills(env, onTestFinished) {
 
   for (const [round, chance] of fc.sample(fc.noBias(fc.nat(99)), KILLS_PER_ENGINE).entries()) {
     const { leave, hasLeft } = WAYS_TO_LEAVE[round % WAYS_TO_LEAVE.length];
+    const editing = editor.run(server.as(founder));
     const joiner = await server.signUp(founder);
     servePurchases(bank, joiner, FIRST_ROWS);
     const [edited] = (await server.as(puller).get('/transactions')).transactions;
@@ -155,7 +156,7 @@ async function survivesKills(env, onTestFinished) {
       .then(() => sleep((spreadMs * chance) / 100))
       .then(() => server.end('SIGKILL'));
     async function keepReading(member, allowed) {
-      for (let read = 0; read < MAX_EDITS; read += 1)
+      for (let read = 0; read < MAX_REPEATS; read += 1)
         expect(allowed).toContain(await purchasesOnHome(member));
     }
     firstSync.release();
@@ -164,7 +165,7 @@ async function survivesKills(env, onTestFinished) {
       unlessKilled(leave(server.as(leaver))),
       unlessKilled(keepReading(server.as(joiner), [null, FIRST_ROWS])),
       unlessKilled(keepReading(server.as(puller), [FIRST_ROWS, LATER_ROWS])),
-      editor.run(server.as(founder)),
+      editing,
       killed,
     ]);
     stopRefusing();

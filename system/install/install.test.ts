@@ -65,8 +65,9 @@ describe.each([
       expect(response.status, path).toBe(200);
       return response.text();
     };
-    const [entry] = /\/_expo\/[^"]+\.js/.exec(await read('/'));
-    const needed = (await read(entry)).match(/(?<=")\/(assets|_expo)\/[^"]+\.\w+(?=")/g);
+    const filesNamedIn = (text) => text.match(/(?<=")\/(assets|_expo)\/[^"]+\.\w+(?=")/g) ?? [];
+    const scripts = await Promise.all(filesNamedIn(await read('/')).map(read));
+    const needed = scripts.flatMap(filesNamedIn);
     expect(needed.join()).toContain('.ttf');
     for (const path of needed) await read(path);
 
