@@ -1,7 +1,7 @@
 import { capitalise } from '@pfa/core/text';
 import type { Reading, ToolCall, ToolName } from '../calls.ts';
 import { clarify, hasSubject, namesBank, type Ask } from './ask.ts';
-import { ASKS_FIGURE } from './cueGroups.ts';
+import { ASKS_FIGURE, FLOWS } from './cueGroups.ts';
 import { rowCountIn } from './slots/amounts.ts';
 import { followsPreposition, is, isAccount, type Token } from './token.ts';
 
@@ -12,7 +12,7 @@ const FEW = 1000;
 
 /** A number is harmless where a total would confirm or correct it ("gastei 900, né?"), and a filter elsewhere. */
 function strayNumbers(ask: Ask): Token[] {
-  if (!ask.has(...ASKS_FIGURE, 'list', 'when', 'item')) return [];
+  if (ask.has(...FLOWS) && !ask.has(...ASKS_FIGURE, 'list', 'when', 'item', 'outlay')) return [];
   return ask.tokens.filter((token, index) => {
     const next = ask.tokens[index + 1];
     const countsNames = isAccount(next) || is(next, 'each', 'all', 'filler', 'byCategory');
@@ -23,7 +23,7 @@ function strayNumbers(ask: Ask): Token[] {
 }
 
 function doubtsOfTransactions(ask: Ask): Token[] {
-  const isPlain = hasSubject(ask) && ask.has(...ASKS_FIGURE, 'total');
+  const isPlain = hasSubject(ask) && ask.has('howMuch', 'total');
   return [...ask.strangers, ...(isPlain ? [] : ask.strays), ...ask.unusable, ...strayNumbers(ask)];
 }
 

@@ -11,6 +11,7 @@ import {
   type Ask,
   type Intent,
 } from '../ask.ts';
+import { SPENDING } from '../cueGroups.ts';
 import { isSalary, unionOf } from '../slots/subjects.ts';
 
 /** A budget is kept by category, so "orçamento de mercado" is that of Alimentação. */
@@ -32,7 +33,12 @@ function impliesBudget(ask: Ask): boolean {
     ask.has('remaining', 'limit', 'leftOver') ||
     (ask.has('can') && ask.has('howMuch', 'still')) ||
     (ask.has('have') && ask.has('still', 'buy'));
-  return asksWhatIsLeft && categoriesOf(ask).length > 0 && !ask.has('instalment', 'owe', 'save');
+  return (
+    asksWhatIsLeft &&
+    categoriesOf(ask).length > 0 &&
+    !ask.has('instalment', 'owe', 'save') &&
+    !(ask.has('remaining') && ask.subjects.some(({ merchants }) => merchants) && !ask.has('buy'))
+  );
 }
 
 export const budget: Intent = (ask) => {
@@ -70,6 +76,13 @@ export const canSpend: Intent = (ask) => {
 export const whereToSave: Intent = (ask) => {
   const overspends = ask.has('where', 'what') && ask.has('tooMuch');
   const comparesPast = ask.has('than', 'compare') && hasPeriod(ask) && !ask.has('how', 'where', 'what');
-  if (!(ask.has('save', 'advice') || overspends) || comparesPast) return undefined;
+  // "Uma dica de filme" and "economizar tempo" name no money.
+  const isOfSomethingElse =
+    ask.strangers.length + ask.strays.length > 0 || (hasSubject(ask) && !ask.has('save'));
+  const isOfMoney =
+    ask.has(...SPENDING, 'money', 'currency', 'toSpend', 'budget') ||
+    !isOfSomethingElse ||
+    (ask.has('save') && ask.has('where', 'what'));
+  if (!(ask.has('save', 'advice') || overspends) || comparesPast || !isOfMoney) return undefined;
   return { tool: 'where-to-save', include: unionOf(ask.subjects.filter((subject) => !isSalary(subject))) };
 };

@@ -57,7 +57,10 @@ function impliesBalance(ask: Ask): boolean {
   if (ask.has('have', 'remaining') && (ask.has('howMuch', 'money', 'what') || hasAccount(ask))) return true;
   if (periodsOf(ask).some(({ from }) => from !== ask.today)) return false;
   if (hasAccount(ask))
-    return ask.has('leftOver', 'how', 'total', 'present') || !ask.has('be', 'item', 'when', 'where', 'what');
+    return (
+      ask.has('leftOver', 'how', 'total', 'present') ||
+      !ask.has('be', 'item', 'when', 'where', 'what', 'unknown', 'story')
+    );
   return (
     (ask.has('red') && ask.has('be')) || (ask.has('money') && ask.has('how', 'howMuch') && !ask.has('past'))
   );

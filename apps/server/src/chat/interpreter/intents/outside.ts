@@ -42,7 +42,10 @@ export const glossary: Intent = (ask) => {
 };
 
 export const offTopic: Intent = (ask) => {
-  const isOwnMoney = asksOwnSum(ask) || ask.has('bill', 'budget') || (ask.has('can') && ask.price.cents);
+  const isOwnMoney =
+    asksOwnSum(ask) ||
+    ask.has('bill', 'budget', 'byCategory', 'instalment') ||
+    (ask.has('can') && ask.price.cents);
   return ask.has('offTopic') && !isOwnMoney && !ask.has('notShared', 'market')
     ? { tool: 'refusal' }
     : undefined;

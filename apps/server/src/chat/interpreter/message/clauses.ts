@@ -29,7 +29,12 @@ export const addsFigure = (tokens: Tokens): boolean =>
 /** "Fui ao mercado quanto gastei" starts anew; "academia me custou quanto" asks in place. */
 function asksAnew(interrogative: Token, clause: Tokens): boolean {
   const last = clause.at(-1);
-  if (is(last, 'reason') || (is(interrogative, 'relative') && !is(last, 'and'))) return false;
+  if (
+    is(last, 'reason') ||
+    holds(clause.slice(-2), 'wonders') ||
+    (is(interrogative, 'relative') && !is(last, 'and'))
+  )
+    return false;
   const verb = firstBeyond(clause.toReversed(), 'preposition', 'filler');
   return !is(verb, ...VERBS_OF_AMOUNT) && holds(clause, ...VERBS, ...INTERROGATIVES);
 }
@@ -41,7 +46,7 @@ function opensClause(token: Token, ahead: Tokens, clause: Tokens): boolean {
     return holds(clause, ...ASKS_FIGURE) && holds(clause, ...VERBS) && clause.some(isSlot);
   if (addsFigure(ahead)) return holds(clause, ...FIGURES) && !holds(clause, 'pay', 'owe');
   if (is(token, 'tell')) return holds(clause, ...VERBS, ...ABOUT_MONEY) && !holds(clause, ...INTERROGATIVES);
-  return is(token, ...ASKS_FIGURE, 'when', 'where') && asksAnew(token, clause);
+  return is(token, ...ASKS_FIGURE, 'when', 'where') && ahead.length > 1 && asksAnew(token, clause);
 }
 
 function splitSentence(tokens: Tokens): Token[][] {

@@ -32,8 +32,12 @@ function forceOf(tokens: Tokens): number {
     tokens.length < 3 && !tokens.some(isSlot) && !holds(tokens, ...INTERROGATIVES, ...MATTERS, ...SHAPES);
   if (isEcho || (is(tokens[0], 'reason') && !is(tokens[0], 'why')))
     return hasSubstance(tokens) ? FORCE.aside : FORCE.nothing;
-  if (tokens.some((token, index) => is(token, ...ASKS_FIGURE) && tokens[index - 1]?.text !== 'sei'))
-    return FORCE.figure;
+  const asksAt = tokens.findIndex((token) => is(token, ...ASKS_FIGURE));
+  // "Não faço ideia de quanto..." only wonders.
+  if (asksAt >= 0)
+    return holds(tokens.slice(Math.max(0, asksAt - 2), asksAt), 'wonders') && !holds(tokens, 'you')
+      ? FORCE.question
+      : FORCE.figure;
   if (!hasSubstance(tokens) && !holds(tokens, 'remaining')) return FORCE.nothing;
   const opener = tokens.find(
     (token) => is(token, ...INTERROGATIVES) || !is(token, ...COURTESIES, 'and', 'preposition'),

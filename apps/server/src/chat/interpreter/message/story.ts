@@ -27,6 +27,7 @@ const LENT_MATTERS: Cue[] = [
   'forecast',
   'latest',
   'income',
+  'subscription',
 ];
 const UNDATED: Cue[] = [
   ...CARD_MATTERS,

@@ -91,7 +91,8 @@ class Tokeniser {
   }
 
   private periodAt(index: number, phrase: Meaning | undefined): Meaning | undefined {
-    const found = periodAt(this.texts, index, this.today);
+    const countsInstalments = this.texts[index + 1] === 'meses' && holds(this.tokens, 'can', 'buy');
+    const found = countsInstalments ? undefined : periodAt(this.texts, index, this.today);
     const twin = phrase?.length === found?.length ? phrase : undefined;
     return found && !is(twin, 'idiom') ? { ...found, cues: twin?.cues ?? [] } : undefined;
   }

@@ -1,3 +1,4 @@
+import { minBy } from '@pfa/core/collections';
 import { capitalise, foldText } from '@pfa/core/text';
 import type { AccountChoice, QuestionContext } from '../../calls.ts';
 import { hasOwnSense, LEXICON, sensesOf, wordsOfPhrase } from '../lexicon.ts';
@@ -8,19 +9,27 @@ import { NARROW_WORDS } from '../vocabulary/subjects.ts';
 const LINKS = new Set(['de', 'do', 'da', 'dos', 'das', 'e']);
 const NARROW = new Set(wordList(NARROW_WORDS));
 const LONGEST_NAME = 6;
+/** Each costs a pass over the user's merchants, and no real question needs more. */
+const MOST_LOOKUPS = 16;
+
+interface Run {
+  asked: number;
+  known: number;
+  key: readonly string[];
+}
 
 const namesSomething = (word: string) => NARROW.has(word) || (word.length > 2 && !hasOwnSense(word));
 const titleOf = (words: string[]) =>
   words.map((word) => (LINKS.has(word) ? word : capitalise(word))).join(' ');
 
-/** How far a question and a merchant's key go on alike, links aside: "rateio do futebol" is RATEIO FUTEBOL. */
-function sharedRun(words: readonly string[], key: readonly string[]): { length: number; shared: string[] } {
-  let run = { length: 0, shared: [] as string[] };
+/** How many words of a question and of a merchant's key go on alike, links aside: "rateio do futebol" is RATEIO FUTEBOL. */
+function sharedRun(words: readonly string[], key: readonly string[]): Run {
+  let run = { asked: 0, known: 0, key };
   for (let asked = 0, known = 0; asked < words.length && known < key.length;) {
     if (LINKS.has(words[asked] ?? '')) asked += 1;
     else if (LINKS.has(key[known] ?? '')) known += 1;
     else if (words[asked] !== key[known]) break;
-    else run = { length: (asked += 1), shared: key.slice(0, (known += 1)) };
+    else run = { asked: (asked += 1), known: (known += 1), key };
   }
   return run;
 }
@@ -28,15 +37,16 @@ function sharedRun(words: readonly string[], key: readonly string[]): { length: 
 /** The words that only this user has: the names of their banks, cards, shops and payees. */
 export class UserNames {
   private readonly accounts: { account: AccountChoice; words: string[] }[];
-  /** One key to a line, with a space on each side of every word. */
+  /** The keys between bars, with a space on each side of every word. */
   private readonly merchantText: string;
+  private readonly lookupsLeft = { spelling: MOST_LOOKUPS, merchant: MOST_LOOKUPS };
 
   constructor({ accounts, merchants }: Pick<QuestionContext, 'accounts' | 'merchants'>) {
     this.accounts = accounts.map((account) => ({
       account,
       words: wordsOfPhrase(`${account.institutionName} ${account.name}`),
     }));
-    this.merchantText = ` ${merchants.map(foldText).join(' \n ')} `;
+    this.merchantText = ` ${foldText(merchants.join(' | '))} `;
   }
 
   knows(word: string): boolean {
@@ -44,13 +54,16 @@ export class UserNames {
   }
 
   correctSpelling(word: string): string | undefined {
-    if (!/^[a-z]{3,20}$/.test(word)) return word;
+    if (!/^[a-z]{4,20}$/.test(word) || this.lookupsLeft.spelling-- <= 0) return undefined;
     const alike = new RegExp(`(?<= )${word.charAt(0)}[a-z]{${word.length - 2},${word.length}}(?= )`, 'g');
     const names = [
       ...this.accounts.flatMap(({ words }) => words),
       ...new Set(this.merchantText.match(alike)),
     ];
-    return spellerOf(names.filter(namesSomething), [])(word);
+    const near = names.filter(
+      (name) => name[0] === word[0] && [...word].filter((letter) => !name.includes(letter)).length < 2,
+    );
+    return near.length > 0 ? spellerOf(near.filter(namesSomething), [])(word) : undefined;
   }
 
   accountsNamed(word: string): string[] {
@@ -67,14 +80,15 @@ export class UserNames {
   /** The longest run of words from `start` that is part of a merchant's name and says more than a kind would. */
   merchantAt(words: readonly string[], start: number): { name: string; length: number } | undefined {
     const first = words[start] ?? '';
+    if (!/^[a-z][a-z0-9]*$/.test(first)) return undefined;
     const isKind = sensesOf(first).some((sense) => sense.subject?.kinds ?? sense.subject?.categories);
-    if (!this.merchantText.includes(` ${first} `) || !(isKind || namesSomething(first))) return undefined;
+    if (!(isKind || namesSomething(first)) || !this.merchantText.includes(` ${first} `)) return undefined;
+    if (this.lookupsLeft.merchant-- <= 0) return undefined;
     const asked = words.slice(start, start + LONGEST_NAME);
-    let best = { length: 0, shared: [] as string[] };
-    for (const tail of this.merchantText.split(` ${first} `).slice(1)) {
-      const run = sharedRun(asked, [first, ...wordList(tail.split('\n', 1).join(''))]);
-      if (run.length > best.length && run.shared.some(namesSomething)) best = run;
-    }
-    return best.length > 0 ? { name: titleOf(best.shared), length: best.length } : undefined;
+    const keys = this.merchantText.match(new RegExp(`(?<= )${first} [^|]*`, 'g')) ?? [];
+    const runs = keys.map((key) => sharedRun(asked, key.trim().split(' ')));
+    const best = minBy(runs, (run) => -run.asked);
+    const shared = best?.key.slice(0, best.known) ?? [];
+    return best && shared.some(namesSomething) ? { name: titleOf(shared), length: best.asked } : undefined;
   }
 }

@@ -1,7 +1,7 @@
 import { addDays, firstDayOf, monthOf, type Day, type Period } from '@pfa/core/calendar';
 import { PERIOD_OPENERS } from '../vocabulary/timeWords.ts';
 import { namedSpan, type Found } from './names.ts';
-import { daysOfMonth, fixed, inside, shift, type Span } from './spans.ts';
+import { daysOfMonth, fixed, inside, oneDay, shift, type Span } from './spans.ts';
 
 export interface When extends Pick<Span, 'months' | 'isEnd' | 'unit' | 'endsUnit'> {
   /** Its latest occurrence. Null for a date that doesn't exist. */
@@ -40,7 +40,9 @@ function rangeEnd(text: string, today: Day): Found | undefined {
 
 function between(first: Span, last: Span): Span {
   const at = (reference: Day) => {
-    const end = last.at(reference);
+    // In "de 2 de maio até o dia 15" the bare day follows the start; otherwise the start leads up to the end.
+    const anchor = first.cycle === 'year' && last.cycle === 'month' ? first.at(reference) : null;
+    const end = last.at(anchor ? addDays(shift(anchor.from, 'month', 1), -1) : reference);
     const start = end && first.at(end.to);
     return start && start.from <= end.to ? { from: start.from, to: end.to } : null;
   };
@@ -49,7 +51,8 @@ function between(first: Span, last: Span): Span {
 
 function since(span: Span, today: Day, isAfter = false): Span {
   const start = span.at(today);
-  return fixed(start && { from: isAfter ? addDays(start.to, 1) : start.from, to: today });
+  const from = start && (isAfter ? addDays(start.to, 1) : start.from);
+  return fixed(from && from <= today ? { from, to: today } : null);
 }
 
 function until(span: Span, today: Day): Span {
@@ -65,8 +68,17 @@ function until(span: Span, today: Day): Span {
   return { at, cycle: span.cycle, isEnd: span.isEnd };
 }
 
+/** "Antes do dia 10" ends on the 9th. Of a day to come, and of a month's end, it only means "by then". */
+function dayBefore(span: Span, today: Day): Span {
+  const at = (reference: Day) => {
+    const period = span.at(reference);
+    return period && !span.isEnd && period.to <= today ? oneDay(addDays(period.from, -1)) : period;
+  };
+  return { ...span, at };
+}
+
 const TO_NOW =
-  /^(?:pra (?:ca|frente)|em diante|ate (?:agora|aqui|entao|o (?:presente )?momento|a (?:presente data|data de hoje|data atual))) /;
+  /^(?:pra (?:ca|frente|hoje)|em diante|ate (?:agora|aqui|entao|o (?:presente )?momento|a (?:presente data|data de hoje|data atual))) /;
 
 function range(text: string, today: Day): Found | undefined {
   const listed = after(text, /^entre (?:os? |a )?/);
@@ -74,7 +86,15 @@ function range(text: string, today: Day): Found | undefined {
   if (!first) return undefined;
   const toNow = first.span.months ? undefined : after(first.rest, TO_NOW);
   if (toNow !== undefined) return { span: since(first.span, today), rest: toNow };
-  const second = after(first.rest, listed ? /^(?:e|a|ate) (?:[oa] )?/ : /^(?:ao?|ate) (?:[oa] )?/);
+  // "Jan-mar" has lost its hyphen by now.
+  const isHyphenated =
+    first.span.unit === 'month' &&
+    first.span.cycle &&
+    /^(?!mes)[a-z]/.test(first.rest) &&
+    nested(first.rest, today)?.span.unit === 'month';
+  const second = isHyphenated
+    ? first.rest
+    : after(first.rest, listed ? /^(?:e|a|ate) (?:[oa] )?/ : /^(?:ao?|ate) (?:[oa] )?/);
   const last = second === undefined ? undefined : rangeEnd(second, today);
   const areBareNumbers = /^\d+ \w+ \d+ $/.test(text.slice(0, text.length - (last?.rest.length ?? 0)));
   if (!last || areBareNumbers) return undefined;
@@ -101,10 +121,14 @@ function anyPeriod(text: string, today: Day): Found | undefined {
     ) ??
     opened(text, today, /^(?:depois d[eoa]|apos(?: [oa])?) (?!amanha)/, (span) => since(span, today, true)) ??
     opened(text, today, /^ate (?:[oa] )?/, (span) => until(span, today)) ??
+    opened(text, today, /^antes d[eoa] (?!ontem)/, (span) => until(dayBefore(span, today), today)) ??
     range(text, today) ??
     nested(text, today)
   );
 }
+
+const plausible = (period: Period | null) =>
+  period && period.from >= '2000' && period.to < '2100' ? period : null;
 
 /** The period that starts at a word, and how many words it takes. */
 export function periodAt(
@@ -118,8 +142,8 @@ export function periodAt(
   const found = anyPeriod(text, today);
   if (!found) return undefined;
   const { at, cycle, ...traits } = found.span;
-  const period = at(today);
-  const ahead = cycle && (!period || period.to < today) ? at(shift(today, cycle, 1)) : period;
+  const period = plausible(at(today));
+  const ahead = cycle && (!period || period.to < today) ? plausible(at(shift(today, cycle, 1))) : period;
   const length = text.slice(0, text.length - found.rest.length).split(' ').length - 1;
   return { when: { period, ahead, ...traits }, length };
 }

@@ -107,11 +107,13 @@ const TABLE: [string, Build][] = [
   ['(?:dia de )?ontem', dayOffset(-1)],
   ['(?:dia de )?hoje(?! em dia)', dayOffset(0)],
   ['(?:mesmo mes|mesma epoca) (?:d[oe]|no) ano passado', (today) => fixed(calendarUnit(shift(today, 'year', -1), 'month', 0), 'month')],
+  ['retrasad([oa])', (today, gender) => offsetBy(-2)(today, gender === 'a' ? 'semana' : 'mes')],
+  [`(?:ultimos ${COUNT}|${COUNT} ultimos) meses(?= (?:de 20\\d\\d|do ano) )`, (_, a, b) => monthsOfYear(13 - countOf(a ?? b), countOf(a ?? b))],
   ['ytd', (today) => offsetBy(0)(today, 'ano')],
   ['q([1-4])', (today, nth) => nthOf(today, nth, 'trimestre')],
   ['depois de amanha', dayOffset(2)],
   ['amanha', dayOffset(1)],
-  [String.raw`(\d{4}-\d\d-\d\d)`, (_, day = '') => fixed(isDay(day) ? oneDay(day) : null)],
+  [String.raw`(20[0-4]\d-\d\d-\d\d)`, (_, day = '') => fixed(isDay(day) ? oneDay(day) : null)],
   [String.raw`(?:mes )?(\d\d?)/(20\d\d|[2-9]\d)`, (_, month, year) => inside(monthsOfYear(Number(month), 1), wholeYear(Number(year)))],
   [String.raw`(?:dia )?(\d\d?)[/.-](\d\d?)[/.-](\d\d|20\d\d)`, numericDate],
   [String.raw`(?:dia )?(\d\d?)/(\d\d?)`, numericDate],
@@ -123,11 +125,13 @@ const TABLE: [string, Build][] = [
   [`(?:ultim[oa]s ${COUNT}|${COUNT} ultim[oa]s) dias(?= de ${MONTH} | do mes )`, (_, a, b) => lastDaysOfMonth(Math.min(28, countOf(a ?? b)))],
   [`(?:ultim[oa]s? ${COUNT}|${COUNT} ultim[oa]s|[nd]?es[st][ea]s ${COUNT}) ${UNIT}`, (today, a, b, c, unit) => rolling(today, a ?? b ?? c, unit)],
   [`${COUNT} ${UNIT} (?:pra (?:ca|tras)|ate (?:hoje|agora))`, rolling],
+  [String.raw`(\d{1,3}) (dias|semanas|meses)(?! (?:atras|uteis) )`, rolling],
   ['ultimos meses', (today) => rolling(today, '3', 'meses')],
   ['ultimas 24 (?:horas|h)', (today) => rolling(today, '2', 'dias')],
   [`(?:ha|faz) ${COUNT} ${UNIT}(?: atras)?|${COUNT} ${UNIT} atras`, (today, a, first, b, second) => offsetBy(-countOf(a ?? b))(today, first ?? second)],
   [`daqui (?:a )?${COUNT} ${UNIT}|proxim[oa]s ${COUNT} ${UNIT}`, (today, a, first, b, second) => fixed({ from: today, to: shift(today, unitNamed(first ?? second), countOf(a ?? b)) })],
   [`(?:primeiros ${COUNT}|${COUNT} primeiros) (dias|meses)`, (_, a, b, unit) => (unit === 'dias' ? daysOfMonth : monthsOfYear)(1, countOf(a ?? b))],
+  [`${ORDINAL}(?= (?:e|ou|com|x) (?:[dn]?[oa] )?${ORDINAL} ${UNIT} )`, (today, nth, _, unit) => nthOf(today, nth, unit)],
   [`${ORDINAL} metade(?= do ano )`, (today, nth) => nthOf(today, nth, 'semestre')],
   [`${ORDINAL} metade`, (today, nth) => nthOf(today, nth, 'quinzena')],
   [`${ORDINAL} (?!dias|meses|semanas|ano|mes (?!do ano))${UNIT}(?! passad| retrasad)`, nthOf],
@@ -159,6 +163,8 @@ const TABLE: [string, Build][] = [
 
 const NAMES = TABLE.map(([pattern, build]) => ({ pattern: new RegExp(`^(?:${pattern}) `), build }));
 
+const ANY_NAME = new RegExp(`^(?:${TABLE.map(([pattern]) => pattern).join('|')}) `);
+
 export interface Found {
   span: Span;
   /** The text after it. Every word of such a text ends in a space. */
@@ -166,6 +172,7 @@ export interface Found {
 }
 
 export function namedSpan(text: string, today: Day): Found | undefined {
+  if (!ANY_NAME.test(text)) return undefined;
   for (const { pattern, build } of NAMES) {
     const match = pattern.exec(text);
     if (match) return { span: build(today, ...match.slice(1)), rest: text.slice(match[0].length) };

@@ -1,4 +1,4 @@
-import { ASKS_FIGURE, SPENDING } from '../cueGroups.ts';
+import { ASKS_FIGURE, SPENDING, VERBS } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
 import {
   firstBeyond,
@@ -24,7 +24,7 @@ const MAY_FOLLOW_COM: Cue[] = [
 ];
 // prettier-ignore
 const MAY_LEAD_TO_NOUN: Cue[] = [
-  'pause', 'unknown', 'determiner', 'spend', 'expense', 'item', 'income', 'be', 'total', 'average', 'only', 'and', 'or',
+  'pause', 'unknown', 'determiner', 'spend', 'expense', 'item', 'income', 'be', 'total', 'average', 'only', 'and', 'or', 'latest', 'largest',
   ...ASKS_FIGURE,
 ];
 const CANNOT_BE_EXCLUDED: Cue[] = ['instalment', 'fixedBills', 'largest', 'that'];
@@ -41,7 +41,13 @@ function standsAsFilter(token: Token, index: number, tokens: Tokens): boolean {
     !ADJECTIVE.test(token.text);
   const governsSubject =
     /(ndo|[ai]d[oa]s?)$/.test(token.text) && is(tokens[index + 1], 'article') && isSubject(tokens[index + 2]);
-  return is(token, 'unknown') && (is(before, 'determiner') || qualifiesName || governsSubject);
+  // "Quanto minha mãe mandou" is about her; in "quanto gastei, meu filho" he is only spoken to.
+  const acts =
+    is(token, 'person') &&
+    is(before, 'determiner') &&
+    is(tokens[index + 1], ...VERBS) &&
+    holds(tokens.slice(0, index), ...ASKS_FIGURE);
+  return acts || (is(token, 'unknown') && (is(before, 'determiner') || qualifiesName || governsSubject));
 }
 
 /** "As contas" and "com conta" are bills to pay, which no filter finds. */
@@ -75,7 +81,9 @@ export const strangersIn = (tokens: Tokens): Token[] =>
 export const straysIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
     const before = tokens[index - 1];
-    const isVerb = is(before, 'howMuch') && /[ae]m$/.test(token.text);
+    const isImperative = (!before || is(before, 'pause')) && is(tokens[index + 1], 'determiner');
+    const isParticiple = is(before, 'expense', 'item', 'be') && ADJECTIVE.test(token.text);
+    const isVerb = isImperative || isParticiple || (is(before, 'howMuch') && /[ae]m$/.test(token.text));
     return (
       is(token, 'unknown') && !isVerb && (!before || isPeriod(before) || is(before, ...MAY_LEAD_TO_NOUN))
     );

@@ -34,7 +34,7 @@ function periodsIn(tokens: Tokens, today: Day): When[] {
   }
   const named = tokens.filter(isPeriod);
   // Beside "este mês", with nothing to contrast them, "hoje" only says when it is asked.
-  const isContrast = holds(tokens, 'and', 'or', 'than', 'compare');
+  const isContrast = holds(tokens, 'and', 'or', 'comparative', 'compare');
   const precise = named.filter((token) => !is(token, 'vagueTime') && (isContrast || token.text !== 'hoje'));
   return distinct((precise.length > 0 ? precise : named.slice(-1)).map(({ when }) => when));
 }

@@ -27,7 +27,8 @@ const LAUGHTER = /^(?:k{2,}|(?:rs)+|(?:h[aeiu]){2,}h?|(?:ks){2,}k?|(?:hua)+)$/;
 function standardise(piece: string): string[] {
   if (/^[.!?…]/.test(piece)) return [piece.includes('?') ? '?' : '.'];
   if (/^[,;:()—–\s]/.test(piece)) return [','];
-  const folded = foldText(piece.replace('°', 'º'));
+  if (/^nº$/i.test(piece)) return ['numero'];
+  const folded = /^[\w$]+$/.test(piece) ? piece.toLowerCase() : foldText(piece.replace('°', 'º'));
   if (LAUGHTER.test(folded)) return [','];
   const unstretched = folded.replace(/([a-z])\1{2,}/g, '$1');
   return STANDARD.get(unstretched) ?? [unstretched];

@@ -18,7 +18,7 @@ export const GRAMMAR_CUES = {
   aside: 'mas, porem, so que, entao, dai, enfim, por isso, ai eu, (acho|sinto|parece) que, estou achando que',
   reason: `porque, pois, ja que, visto que, uma vez que,
     [so] pra (eu|mim|gente) (saber|ver|ter|poder|me|conferir|anotar|colocar|fazer|passar|mostrar|lancar|botar|organizar|nao),
-    [so] pra (saber|ver se|ter uma|poder|conferir|anotar), se nao for, a fim de`,
+    [so] pra (saber|ver se|ter uma|poder|conferir|anotar), se nao for, a fim de, antes (de|que)`,
   /** What follows replaces what was just said. */
   correction: '[nao] (quer|quis) dizer, alias, digo, ou melhor, minto, nao (pera|perai|espera), corrigindo',
   /** What follows may name a filter. */
@@ -35,7 +35,7 @@ export const GRAMMAR_CUES = {
     totaliza, totalizam, estou, estava, fiz, fui, tive, teve, houve, rolou, bateu, estive, estivemos, montam, monta, perfaz, perfazem, importaram, importam, importou, atingiu, atingiram, alcancou, alcancaram, soma, resultou, encontra se, ficamos, fizemos, daria, dava`,
   except: `sem (contar|considerar|incluir|somar|botar|colocar|levar em conta) [com], tirando, tirante, exceto, excluindo, excetuando, descontando,
     desconsiderando, desconsidera, desconsidere, ignorando, ignora, ignore, exclui, exclua, salvo, afora, (com|a) excecao, nao (contando|incluindo|conta|inclui|considerando|considere),
-    deixando de (fora|lado), retirando, removendo, (se [eu]|) tirar, que nao (seja|sejam|foi|e|for), alem, tudo menos, excetuando se, excluido, excluida, excluidos, excluidas, descontado o, abatendo, subtraindo, esquece, esquecendo, pulando, deixa de fora, sem (por|meter), sem (ser|usar|pegar), nao sendo, que nao (foram|fosse|seja de), menos o que, ressalvado, ressalvada, ressalvando, abstraindo, desprezando, omitindo, eliminando`,
+    deixando de (fora|lado), retirando, removendo, (se [eu]|) tirar, que nao (seja|sejam|foi|e|for), alem, tudo menos, excetuando se, excluido, excluida, excluidos, excluidas,  abatendo, subtraindo, esquece, esquecendo, pulando, deixa de fora, sem (por|meter), sem (ser|usar|pegar), nao sendo, que nao (foram|fosse|seja de), menos o que, ressalvado, ressalvada, ressalvando, abstraindo, desprezando, omitindo, eliminando`,
   /** These exclude only when a name follows. */
   without: 'sem, fora, menos, tira, tire, depois (de|do|da)',
   /** Excludes the names before it. */
@@ -60,7 +60,7 @@ export const GRAMMAR_CUES = {
   /** Filters that no tool has: a threshold, a time of day, a kind of day, an unnamed date. */
   unsupported: `(a|de|pela|na) (noite|manha|tarde|madrugada), (nos|aos|em) (fins|finais) de semana, (aos|nos) (sabados|domingos), (as|nas) (segundas|tercas|quartas|quintas|sextas),
     dias uteis, dia util, dias de semana, ferias, feriado, feriados, feriadao, aniversario, ultimos dias, ultimas semanas, esses dias, outro dia, verao, inverno,
-    a vista, exterior, internacional, internacionais, pendente, pendentes, duplicada, duplicado, duplicadas, desde [que], antes (de|do|da), porcentagem, percentual, por cento, %,
+    a vista, exterior, internacional, internacionais, pendente, pendentes, duplicada, duplicado, duplicadas, desde [que],  porcentagem, percentual, por cento, %,
     estorno, estornos, reembolso, reembolsos, cashback, devolucao, boleto, boletos, em especie, em dinheiro, no dinheiro, aproximacao, virtual, adicional, (segundo|segunda|terceiro|terceira) (maior|menor|mais), penultimo, penultima, (primeiro|primeira) (compra|gasto|vez|pagamento|pedido)`,
   /** Said of one's own transfers and bill payments, which are never spending anyway. */
   alreadyOut: `[o que] [eu] [mandei|transferi|passei] pra mim (mesmo|mesma), [transferencia|transferencias] entre [as] [minhas] [proprias] contas, pagamento (de|da|das) (fatura|faturas)`,

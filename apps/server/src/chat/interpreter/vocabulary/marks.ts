@@ -23,7 +23,7 @@ export const MARKS = {
   lasts: 'sobra da chega dura',
   ends: 'acaba acabam termina terminam',
   toSpend: 'gastar',
-  charges: 'pago pagando cobram cobra cobrado debitado sai desconta',
+  charges: 'pago pagando cobram cobra cobrado debitado sai desconta descontam descontado',
   costs: 'pago valor mensalidade custa',
   should: 'deveria devia devo ideal custa',
   /** Verbs that want to be told what was paid. */
@@ -34,7 +34,7 @@ export const MARKS = {
   comparative: 'mais menos',
   versus: 'x',
   outlay: 'gasto gastos despesa despesas',
-  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico',
+  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico vez',
   eachRow: 'cada pedido pedidos corrida corridas compra',
   several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras mais_altos mais_altas
     mais_baratos mais_baratas`,
@@ -49,7 +49,7 @@ export const MARKS = {
   adding: 'somando junto_com',
   pix: 'pix',
   payment:
-    'pix ted doc transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao',
+    'pagamento_da_fatura pagamento_de_fatura pagamento_das_faturas pix ted doc transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao',
   conta: 'conta contas',
   shopping: 'compras comprinhas',
   /** Harmless words, until they stand where a purchase would: "gastei no aplicativo". */
@@ -62,10 +62,11 @@ export const MARKS = {
   pointing: 'esse essa nesse nessa desse dessa aquele aquela naquele naquela daquele daquela',
   /** Words that open a clause which goes on with the question: "do que paguei em maio, quanto foi...". */
   fronting: 'de do da dos das de_tudo entre considerando somando juntando contando pegando',
+  wonders: 'sei ideia nocao lembro',
   tagQuestion: 'ne sabe viu nao_e entende',
   /** Words after which an unknown word is an adjective. */
   copula: 'ser sou estou fiquei fico ando tao meio bem super',
   /** Periods that are said in passing too often to be taken from a story, or to be set against another. */
-  vagueTime: 'mes ano semana quinzena mar set out dom',
+  vagueTime: 'mes ano semana quinzena bimestre trimestre semestre mar set out dom',
   thisMonth: 'mes esse_mes este_mes desse_mes deste_mes nesse_mes neste_mes mes_atual',
 };

@@ -9,7 +9,7 @@ export const OTHER_CUES = {
     aumentar, liberar, renegociar, emitir, efetuar, providenciar, emprestar, suspender, solicitar, cadastrar, pagasse, transferisse, cancelasse, bloqueasse, agendasse, efetuasse`,
   /** Orders only with money or a payment as their object. */
   move: `faz, faca, fazer, fizesse, manda, mande, mandar, mandasse, envia, envie, enviar, passa, passe, joga, jogue, jogar, bota, bote, botar, coloca, coloque, colocar, poe, ponha, move, mova, mover,
-    realize, realiza, realizar, guarda, guarde, separa, separe, gera, gere, gerar, pede, peca, tira, tire, devolve, muda, mude, mudar, altera, altere, alterar, sobe, abaixa, reduza, troca`,
+    realize, realiza, realizar, guarda, guarde, separa, separe, gera, gere, gerar, pede, peca, tira, tire, devolve, muda, mude, mudar, altera, altere, alterar, sobe, abaixa, reduza, troca, desenrola, resolve, resolva, adianta, adiante, agiliza, providencia, programa, solta, dispara, executa, execute, proceda`,
   request: `pode, poderia, podia, podes, consegue, conseguiria, quero, queria, gostaria [de], preciso, desejo, tem como, teria como, favor, por (favor|gentileza|obsequio), bora, pra mim, por mim, da pra voce`,
   define: `[o] que [que] (e|sao|seria|significa|quer dizer|vem a ser), significa, significado, como [e] [que] (funciona|funcionam), explica, explique, explicar, explicacao, ensina, pra que serve,
     vale [mais] a pena, compensa, (e|eh) (bom|boa|ruim|melhor|perigoso), o que acontece, definicao, conceito, rende, rendem, nao entendo, duvida sobre`,

@@ -6,7 +6,7 @@ export const CATEGORY_WORDS: Record<CategoryId, string> = {
   alimentacao:
     'alimentacao, alimentos, alimento, mantimentos, generos alimenticios, compras (de|da|pra) casa, (compra|compras|feira) de mes, comida (de|pra|em) casa',
   restaurantes: `restaurante, restaurantes, (comer|comendo|comida|almoco|almocos|almocar|almocando|jantar|jantares|jantando|refeicao|refeicoes|comi|almocei|jantei|alimentacao) (fora|na rua) [de casa],
-    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao, refeicoes`,
+    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao, refeicoes, restauracao`,
   transporte:
     'transporte, transportes, locomocao, deslocamento, deslocamentos, mobilidade, me locomover, me deslocar',
   moradia:
@@ -55,8 +55,8 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
   ['paozinho, paezinhos, pao frances, panificacao', { kinds: ['bakery'] }],
   ['super, mercadao, venda da esquina, armazem, bodega', { kinds: ['supermarket'] }],
   ['farma, botica, medicacao, medicacoes', { kinds: ['pharmacy'] }],
-  ['malhar, ginastica, acad, gym', { kinds: ['gym'] }],
-  ['oleo diesel, gas natural', { kinds: ['fuel'] }],
+  ['malhar, ginastica, ginasio, acad, gym', { kinds: ['gym'] }],
+  ['oleo diesel, gasoleo, gas natural', { kinds: ['fuel'] }],
   ['espotifai, spotifai, espotify', { merchants: ['Spotify'] }],
   ['cine', { kinds: ['cinema'] }],
   ['servicos de streaming, servico de streaming', { kinds: ['streaming'] }],

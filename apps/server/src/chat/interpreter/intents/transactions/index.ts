@@ -38,7 +38,9 @@ function measureOf(ask: Ask): Measure {
   const isCharge =
     ask.has('fell') &&
     (namesCard(ask) || ask.has('expense', 'outlay') || ask.tokens.some(({ within }) => within));
-  const receives = (ask.has('income') && !isCharge) || (ask.subjects.some(isSalary) && !ask.has('spend'));
+  const receives =
+    (ask.has('income') && !isCharge) ||
+    (ask.subjects.some(isSalary) && !ask.has('spend', 'where', 'share', 'byCategory'));
   if (
     ask.has('net', 'leftOver', 'willRemain', 'red', 'closed', 'balance') ||
     (receives && ask.has(...SPENDING))
@@ -51,7 +53,7 @@ function measureOf(ask: Ask): Measure {
 const asksMarketPrice = (ask: Ask) =>
   ask.has('present') &&
   !ask.has('mine', 'expense', 'of') &&
-  ask.subjects.some(({ merchants }) => !merchants) &&
+  ask.tokens.some(({ subject }) => subject && !subject.merchants) &&
   periodsOf(ask).every(({ from }) => from === ask.today);
 
 /** The sum is the default reading, but not of a question that shows signs of asking for something else. */
@@ -74,7 +76,8 @@ export const transactions: Intent = (asked) => {
     ...asked,
     subjects: asked.subjects.filter((subject) => measure === 'income' || !isSalary(subject)),
   };
-  if (measure === 'net' && hasSubject(ask)) return clarify('unclear');
+  const isRunTogether = ask.has('income') && ask.has('iPaid') && !ask.has('and', 'or', 'than', 'comparative');
+  if (measure === 'net' && (hasSubject(ask) || isRunTogether)) return clarify('unclear');
   if (measure === 'spending' && hasSubject(asked) && !hasSubject(ask) && asked.has('with'))
     return clarify('subject');
   return withAccounts(ask, undefined, (accountIds) => {

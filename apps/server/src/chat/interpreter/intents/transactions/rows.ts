@@ -1,6 +1,6 @@
 import { monthOf, periodOfMonth } from '@pfa/core/calendar';
 import type { MerchantKind } from '@pfa/core/merchants';
-import { clarify, hasPeriod, hasSubject, type Ask } from '../../ask.ts';
+import { clarify, hasAccount, hasPeriod, hasSubject, type Ask } from '../../ask.ts';
 import { SPENDING } from '../../cueGroups.ts';
 import { countOf, rowCountIn } from '../../slots/amounts.ts';
 import type { Shape } from './shape.ts';
@@ -20,7 +20,9 @@ const STEADY_KINDS: MerchantKind[] = [
 export const count: Shape = (ask, base) => {
   if (!ask.has('howMany')) return undefined;
   const countsRows =
-    (ask.has('times', 'item', 'income', ...SPENDING) || hasSubject(ask)) && !ask.has('notRows');
+    (ask.has('times', 'item', 'income', ...SPENDING) || hasSubject(ask)) &&
+    !ask.has('notRows') &&
+    !(ask.has('have') && !ask.has('mine') && !hasPeriod(ask) && !hasAccount(ask));
   return countsRows ? { tool: 'count', ...base } : clarify('unclear');
 };
 
