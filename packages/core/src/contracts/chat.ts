@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../inputs/index.ts';
+import { LIMITS, QUESTION_TOO_LONG_MESSAGE } from '../inputs/index.ts';
 import { categoryId, cents, id, instant, month, period } from './common.ts';
 import { selection } from './selection.ts';
 
@@ -42,7 +42,7 @@ export const chatQuestion = z.object({
     .string('Escreva sua pergunta')
     .trim()
     .min(1, 'Escreva sua pergunta')
-    .max(LIMITS.questionLength, 'Sua mensagem passou de 1.000 caracteres. Resuma a pergunta e envie de novo'),
+    .max(LIMITS.questionLength, QUESTION_TOO_LONG_MESSAGE),
   /** Any text unique to this question. A retry that repeats it gets the same reply and stores no duplicate. */
   requestId: z
     .string()

@@ -61,6 +61,9 @@ export const INPUT_RULES = {
   },
 } satisfies Record<string, InputRule>;
 
+export const QUESTION_TOO_LONG_MESSAGE =
+  'Sua mensagem passou de 1.000 caracteres. Resuma a pergunta e envie de novo';
+
 export const BUDGET_LIMIT_MESSAGE = 'Informe um valor entre R$ 0 e R$ 1.000.000';
 
 export const isBudgetLimit = (cents: number): boolean =>

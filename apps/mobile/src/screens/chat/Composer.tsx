@@ -1,10 +1,8 @@
-import { LIMITS } from '@pfa/core/inputs';
+import { LIMITS, QUESTION_TOO_LONG_MESSAGE } from '@pfa/core/inputs';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '../../components/common';
 import { TextField } from '../../components/forms';
-
-const TOO_LONG = 'Sua mensagem passou de 1.000 caracteres. Resuma a pergunta e envie de novo';
 
 interface Props {
   isEnabled: boolean;
@@ -39,7 +37,7 @@ export function Composer({ isEnabled, canSend, onSend }: Props) {
           enterKeyHint="send"
           // The web build doesn't know `submitBehavior`.
           blurOnSubmit={false}
-          error={isTooLong ? TOO_LONG : undefined}
+          error={isTooLong ? QUESTION_TOO_LONG_MESSAGE : undefined}
         />
       </Column>
       <Column style={styles.send}>
