@@ -39,6 +39,7 @@ async function lastMigration(db: Db): Promise<string> {
 
 async function* backupLines(tx: Db, count: (rows: number) => void): AsyncGenerator<string> {
   yield `${JSON.stringify({ version, migration: await lastMigration(tx) })}\n`;
+  await tx.execute(sql`set local time zone 'UTC'`);
   const nextBatch = () => texts(tx, sql.raw(`fetch ${BATCH_ROWS} from backup`));
   for (const [name, table] of tablesByName()) {
     await tx.execute(sql`declare backup cursor for select to_json(t.*)::text as text from ${table} t`);

@@ -3,7 +3,7 @@ import { syncBuiltinESMExports } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
-import { lockDataDir, openOnDisk } from './embedded.ts';
+import { embeddedEngine, lockDataDir, openOnDisk } from './embedded.ts';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'embedded-'));
 afterAll(() => fs.rmSync(dataDir, { recursive: true }));
@@ -23,4 +23,14 @@ test('every commit is flushed to disk', async () => {
   for (let n = 0; n < 5; n += 1) await lite.query('insert into probe values ($1)', [n]);
   expect(flush.mock.calls.length).toBeGreaterThanOrEqual(5);
   await lite.close();
+});
+
+test('maintenance makes a checkpoint, so that the log can be reused', async () => {
+  const lite = await openOnDisk(dataDir);
+  const engine = await embeddedEngine(lite);
+  const checkpoint = async () => (await lite.query('select redo_lsn from pg_control_checkpoint()')).rows;
+  const before = await checkpoint();
+  await engine.maintain();
+  expect(await checkpoint()).not.toEqual(before);
+  await engine.close();
 });

@@ -9,8 +9,16 @@ import { refusal } from './refusal.ts';
 
 export const POOL_SIZE = 20;
 
+/** Frees the locks of a machine that vanished in a minute, where the system's default takes two hours. */
+const SESSION_OPTIONS = '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3';
+
 function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ ...config, keepAlive: true, application_name: 'personal-finance-ai' });
+  const pool = new pg.Pool({
+    ...config,
+    options: SESSION_OPTIONS,
+    keepAlive: true,
+    application_name: 'personal-finance-ai',
+  });
   // Without these listeners a database restart would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
