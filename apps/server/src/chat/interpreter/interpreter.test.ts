@@ -20,7 +20,7 @@ describe('question sets', () => {
   });
 
   test('a whole question takes nothing from the one before it', () => {
-    const outcomes = play('0-development.txt', { inOneThread: true });
+    const outcomes = play('00-development.txt', { inOneThread: true });
     expect(outcomes.filter(({ verdict }) => verdict !== 'right')).toEqual([]);
   });
 });

@@ -71,6 +71,10 @@ function learnSubject(phrases: readonly string[], subject: Subject): void {
 const startsWithCue = (phrase: string) =>
   sensesOf(wordsOfPhrase(phrase)[0] ?? '').some(({ cue }) => cue && cue !== 'determiner');
 
+/** "CEEE" would be read as a stretched "cê". */
+const survivesStandardising = (alias: string) =>
+  alias.includes(' ') || wordsOfPhrase(alias).join('') === alias;
+
 const NEVER_CORRECTED_TO: Cue[] = [
   'offTopic',
   'person',
@@ -97,7 +101,7 @@ for (const [bank, table] of entriesOf(subjects.BANKS)) learn(LEXICON, phrasesOf(
 for (const { name, kind, aliases, ambiguousAliases } of BRANDS) {
   const sense = { subject: { merchants: [name] }, within: MERCHANT_KINDS[kind].categoryId };
   learn(DOUBTFUL_NAMES, ambiguousAliases, sense, otherWords);
-  for (const alias of aliases) {
+  for (const alias of aliases.filter(survivesStandardising)) {
     learn(
       startsWithCue(alias) ? DOUBTFUL_NAMES : LEXICON,
       [alias],

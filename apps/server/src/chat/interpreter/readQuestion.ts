@@ -6,6 +6,7 @@ import {
   hasAccount,
   hasPeriod,
   hasSubject,
+  periodsOf,
   type Ask,
   type Intent,
 } from './ask.ts';
@@ -58,6 +59,11 @@ function readingOf(ask: Ask): Reading {
   );
 }
 
+function upToToday(ask: Ask): Ask {
+  const periods = periodsOf(ask).map(({ from }) => ({ from, to: ask.today }));
+  return { ...ask, periods: periods.map((period) => ({ period, ahead: period })) };
+}
+
 /** "Quanto gastei com isso?" or "naquele mês", with nothing before it to point at. */
 const pointsAtNothing = (ask: Ask) =>
   (pointsBack(ask.tokens) && ask.has('howMuch', 'howMany') && !hasSubject(ask) && !hasAccount(ask)) ||
@@ -74,7 +80,7 @@ export function readQuestion(
   const talk = holds(question.story.flat(), ...ABOUT_MONEY) ? undefined : smallTalk(own);
   if (talk) return { calls: [talk].flat(), understood: true };
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
-  const reading = readingOf(ask);
+  const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
   const dangles = ask === own && ((isLost && !hasSubject(ask) && !hasAccount(ask)) || pointsAtNothing(ask));
   return dangles && reading.calls.some((call) => 'measure' in call)
     ? { calls: [clarify('subject')], understood: false }

@@ -27,7 +27,11 @@ function pointsAhead(ask: Ask): boolean {
 
 function looksAhead(ask: Ask): boolean {
   if (ask.has('forecast')) return true;
-  if (ask.has('perMonth', 'average') || (ask.has('closed', 'past') && !ask.has('future'))) return false;
+  if (
+    ask.has('perMonth', 'average') ||
+    (ask.has('closed', 'past') && !(ask.has('future') && ask.has(...WHAT_IS_LEFT, 'have')))
+  )
+    return false;
   if (ask.has(...SPENDING) && !ask.has(...WHAT_IS_LEFT, 'finish')) return false;
   if (ask.has('willRemain') || pointsAhead(ask)) return true;
   const asksPlainly =
@@ -54,7 +58,8 @@ export const projection: Intent = (ask) => {
 /** "Quanto tenho?", "como tá minha conta?" and "tô no vermelho?" don't say "saldo". */
 function impliesBalance(ask: Ask): boolean {
   if (hasSubject(ask) || ask.has(...SPENDING, 'income', ...SHAPES)) return false;
-  if (ask.has('have', 'remaining') && (ask.has('howMuch', 'money', 'what') || hasAccount(ask))) return true;
+  if (ask.has('have', 'remaining') && (ask.has('howMuch', 'total', 'money', 'what') || hasAccount(ask)))
+    return true;
   if (periodsOf(ask).some(({ from }) => from !== ask.today)) return false;
   if (hasAccount(ask))
     return (

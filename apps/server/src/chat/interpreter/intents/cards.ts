@@ -40,7 +40,7 @@ function partOfLimit(ask: Ask): CallOf<'bill'>['about'] {
 }
 
 export const limit: Intent = (ask) =>
-  ask.has('limit') || impliesLimit(ask)
+  (ask.has('limit') && !(ask.has('when') && ask.has('iPay'))) || impliesLimit(ask)
     ? withAccounts(ask, 'credit', (accountIds) => ({ tool: 'bill', about: partOfLimit(ask), accountIds }))
     : undefined;
 
@@ -48,7 +48,8 @@ export const limit: Intent = (ask) =>
 function impliesBill(ask: Ask): boolean {
   if (hasSubject(ask) || !(namesCard(ask) || namesBank(ask))) return false;
   if (ask.has('due', 'wasDue', 'closing', 'owe') || (ask.has('when') && ask.has('iPay'))) return true;
-  if (!namesCard(ask) || ask.has(...SPENDING, 'item', 'largest', 'howMany', 'share')) return false;
+  const wantsRow = ask.has('largest') && ask.has('which', 'what', 'howMuch');
+  if (!namesCard(ask) || wantsRow || ask.has(...SPENDING, 'item', 'howMany', 'share')) return false;
   const cardIsSubject = !followsPreposition(ask.tokens, ask.tokens.findIndex(isAccount));
   return ask.has('comes') || (cardIsSubject && ask.has('be', 'high', 'usual'));
 }

@@ -79,7 +79,8 @@ export const notInData: Intent = (ask) => {
   if (asksForItems || asksWhatWasBought) return { tool: 'not-in-data', about: 'items' };
   if (ask.has('score') && !ask.has('spend')) return { tool: 'not-in-data', about: 'credit-score' };
   const investsInSubject = ask.subjects.some(({ categories, kinds }) => categories ?? kinds);
-  if (ask.has('investments') && !investsInSubject) return { tool: 'not-in-data', about: 'investments' };
+  if (ask.has('investments') && !investsInSubject && !(ask.has('have') && hasAccount(ask)))
+    return { tool: 'not-in-data', about: 'investments' };
   if (ask.has('market')) return { tool: 'not-in-data', about: 'market' };
   return ask.has('notShared') ? { tool: 'not-in-data', about: 'other' } : undefined;
 };

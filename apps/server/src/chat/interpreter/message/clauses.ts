@@ -9,7 +9,7 @@ export interface Clause {
   isAsked: boolean;
 }
 
-const LOOKAHEAD = 4;
+const LOOKAHEAD = 5;
 const FIGURES: Cue[] = ['balance', 'bill', 'limit', 'budget', 'forecast', 'due'];
 const VERBS_OF_AMOUNT: Cue[] = ['be', 'spend', 'have', 'income', 'leftOver', 'due', 'future', 'finish'];
 const REASON =
@@ -19,6 +19,13 @@ const REASON =
 export const givesReason = (tokens: Tokens): boolean =>
   is(tokens[0], 'reason') ||
   (is(tokens[0], 'and', 'than') && REASON.test(tokens.map(({ text }) => text).join(' ')));
+
+/** "... ou foi só ilusão?", "... ou tô viajando?". */
+const isIdleAlternative = (tokens: Tokens) =>
+  is(tokens[0], 'or') &&
+  is(tokens[1], 'be', 'and') &&
+  !tokens.some(isSlot) &&
+  !holds(tokens, ...ABOUT_MONEY, 'usual', 'high', 'comparative');
 
 /** "... e a fatura", "... e o meu limite". */
 export const addsFigure = (tokens: Tokens): boolean =>
@@ -35,13 +42,13 @@ function asksAnew(interrogative: Token, clause: Tokens): boolean {
     (is(interrogative, 'relative') && !is(last, 'and'))
   )
     return false;
-  const verb = firstBeyond(clause.toReversed(), 'preposition', 'filler');
+  const verb = firstBeyond(clause.toReversed(), 'preposition', 'filler', 'idiom');
   return !is(verb, ...VERBS_OF_AMOUNT) && holds(clause, ...VERBS, ...INTERROGATIVES);
 }
 
 /** Dictation has no commas, so the words themselves must show where a clause ends. */
 function opensClause(token: Token, ahead: Tokens, clause: Tokens): boolean {
-  if (is(token, 'aside', 'reason')) return true;
+  if (is(token, 'aside', 'reason') || isIdleAlternative(ahead)) return true;
   if (givesReason(ahead))
     return holds(clause, ...ASKS_FIGURE) && holds(clause, ...VERBS) && clause.some(isSlot);
   if (addsFigure(ahead)) return holds(clause, ...FIGURES) && !holds(clause, 'pay', 'owe');

@@ -8,6 +8,7 @@ import {
   SHAPES,
   VERBS,
 } from '../cueGroups.ts';
+import { excludedTokens } from '../slots/exclusions.ts';
 import { COMMA, firstBeyond, holds, is, isSlot, type Token, type Tokens } from '../token.ts';
 import { addsFigure, clausesOf, givesReason, type Clause } from './clauses.ts';
 
@@ -54,6 +55,10 @@ function strengthOf({ tokens, isAsked }: Clause): number {
 
 const asksNext = ({ tokens }: Clause) =>
   addsFigure(tokens) || (is(tokens[0], 'and') && is(tokens[1], ...INTERROGATIVES) && !is(tokens[1], 'what'));
+
+/** "Por que eu sou assim?", before the real question. */
+const isRhetorical = ({ tokens }: Clause) =>
+  is(tokens[0], 'why') && !tokens.some(isSlot) && !holds(tokens, 'bill');
 
 /** The clauses that ask: the plainest, and those that go on asking after it. */
 function headsOf(clauses: Clause[]): Clause[] {
@@ -106,6 +111,8 @@ function setsScope(tokens: Tokens): boolean {
 /** Within the question's own sentence: "pegando os últimos três meses, ...", "se eu comprar um sofá, ...". */
 function completesSentence(tokens: Tokens): boolean {
   if (holds(tokens, 'can', 'forecast', 'compare')) return true;
+  const givesPurpose = is(tokens[0], 'to') && /[aei]r$/.test(tokens[1]?.text ?? '');
+  if (givesPurpose || (is(tokens[0], 'or') && !tokens.some(isSlot))) return false;
   if (is(tokens[0], 'fronting') && tokens.some(isSlot) && !holds(tokens, 'story')) return true;
   if (tellsStory(tokens) || holds(tokens, 'person') || (givesReason(tokens) && !is(tokens[0], 'and')))
     return false;
@@ -117,7 +124,7 @@ function isAfterthought(tokens: Tokens): boolean {
   if (holds(tokens, 'person', ...INTERROGATIVES) || givesReason(tokens)) return false;
   if (holds(tokens, 'unknown'))
     return is(openerOf(tokens), 'preposition', 'without') || is(tokens[0], 'only');
-  return tokens.some(isSlot) || holds(tokens, ...SHAPES, 'all', 'each');
+  return tokens.some(isSlot) || holds(tokens, ...SHAPES, 'all', 'each', 'usual');
 }
 
 function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question {
@@ -125,15 +132,23 @@ function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question 
   const storySentences = new Set(
     others.filter(({ tokens }) => tellsStory(tokens)).map((clause) => clause.sentence),
   );
+  const place = all.findIndex((clause) => heads.includes(clause));
+  // "Quanto, em média, eu gasto..." goes on after its commas.
+  const isCutShort = heads.every(({ tokens }) => !hasSubstance(tokens) && !holds(tokens, ...VERBS));
   const belongs = (clause: Clause) => {
-    if (setsScope(clause.tokens)) return true;
-    if (heads.some((head) => head.sentence === clause.sentence)) return completesSentence(clause.tokens);
+    if (
+      setsScope(clause.tokens) ||
+      (isCutShort && clause.sentence === sentence && all.indexOf(clause) > place)
+    )
+      return true;
+    const isLeftBehind = all.indexOf(clause) < place && heads[0]?.tokens[0]?.text === 'mas';
+    if (heads.some((head) => head.sentence === clause.sentence))
+      return !isLeftBehind && completesSentence(clause.tokens);
     return (
       clause.sentence > sentence && !storySentences.has(clause.sentence) && isAfterthought(clause.tokens)
     );
   };
   const own = new Set([...heads, ...others.filter(belongs)]);
-  const place = all.findIndex((clause) => heads.includes(clause));
   const distance = (clause: Clause) => Math.abs(all.indexOf(clause) - place + 0.5);
   return {
     tokens: all.filter((clause) => own.has(clause)).flatMap(({ tokens }) => [...tokens, COMMA]),
@@ -148,7 +163,9 @@ function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question 
 /** Finds what is asked in a message, however much else it says. */
 export function questionsIn(tokens: Tokens): Question[] {
   const clauses = clausesOf(tokens);
-  const heads = headsOf(clauses);
+  const heads = headsOf(clauses).filter(
+    (head, index, all) => index === all.length - 1 || !isRhetorical(head),
+  );
   const groups = groupHeads(heads);
   const starts = groups.map((group) => clauses.findIndex((clause) => group.includes(clause)));
   return groups.map((group, index) => {

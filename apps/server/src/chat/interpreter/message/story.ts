@@ -11,6 +11,7 @@ import {
   isPeriod,
   isSlot,
   isSubject,
+  leadTo,
   type Token,
   type Tokens,
 } from '../token.ts';
@@ -64,6 +65,9 @@ const isHeading = (clause: Tokens) =>
   clause.some(isSubject) &&
   clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and'));
 
+const isUnknownObject = (token: Token, index: number, clause: Tokens) =>
+  is(token, 'unknown') && is(leadTo(clause, index), 'preposition', 'spend', 'story', 'filler');
+
 function lentMatter(own: Tokens, story: Story): Token[] {
   const isBare =
     !own.some(isSlot) &&
@@ -78,8 +82,10 @@ function lentMatter(own: Tokens, story: Story): Token[] {
 function lentAccounts(own: Tokens, story: Story): Token[] {
   if (own.some(isAccountName) || holds(own, 'all')) return [];
   const pointsAtAccount = own.some((token, index) => isAccount(token) && is(own[index - 1], 'pointing'));
+  const asksWhatItHolds = holds(own, 'have') && !holds(own, 'mine') && !own.some(isAccount);
   const lacksOne =
     pointsAtAccount ||
+    asksWhatItHolds ||
     pointsBack(own) ||
     holds(own, ...CARD_MATTERS) ||
     (isElliptical(own) && !own.some(isSubject));
@@ -103,7 +109,10 @@ function lacksSubject(asked: Tokens, story: Story): boolean {
     holds(asked, 'howMuch') && story.some((clause) => clause.some(isSubject) && holds(clause, 'overdoes'));
   return (
     !holds(asked, 'all', 'total') &&
-    (holds(asked, 'wantsObject') || isAboutHabit || story.some(isHeading) || !asked.some(isSlot))
+    (holds(asked, 'wantsObject') ||
+      isAboutHabit ||
+      story.some(isHeading) ||
+      !(asked.some(isSlot) || holds(asked, 'thatTime')))
   );
 }
 
@@ -112,14 +121,21 @@ function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
   if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
   const naming = story.filter((clause) => clause.some(isPayee));
   if (naming.length > 0) return nearest(naming, isSubject);
-  return pointsBack(own) && accounts.some(isAccountName) ? [] : nearest(story, isSubject);
+  if (pointsBack(own) && accounts.some(isAccountName)) return [];
+  // Of "um café na padaria", only the place is in the bank's rows.
+  const named = nearest(story, isSubject);
+  return named.slice(
+    Math.max(
+      0,
+      named.findLastIndex((token, index) => is(token, 'at') && isSubject(named[index - 1])),
+    ),
+  );
 }
 
 /** A story's single day ("ontem levei um susto") dates the question only when the question leans on the story. */
 function lentPeriods(asked: Tokens, story: Story, leans: boolean): Token[] {
   if (asked.some(isPeriod) || holds(asked, 'allTime')) return [];
-  if (holds(asked, 'thatTime'))
-    return asked.some(({ text }) => /pra ca$|^desde/.test(text)) ? [] : nearest(story, isPeriod);
+  if (holds(asked, 'thatTime')) return nearest(story, isPeriod);
   const isUsable = ({ when, cues }: Token) =>
     when !== undefined && !when.isEnd && !is({ cues }, 'vagueTime') && (leans || when.unit !== undefined);
   return holds(asked, ...UNDATED) ? [] : nearest(holds(asked, 'both') ? asOneClause(story) : story, isUsable);
@@ -154,6 +170,6 @@ export function withStory({ tokens: own, story }: Question): Completed {
       part.length > 0 ? [...part, FULL_STOP] : [],
     ),
     borrows: leans || periods.length > 0,
-    isLost: wantsSubject && !leans && meansSomething && holds(story.flat(), 'unknown'),
+    isLost: wantsSubject && !leans && meansSomething && story.some((clause) => clause.some(isUnknownObject)),
   };
 }

@@ -97,7 +97,8 @@ function range(text: string, today: Day): Found | undefined {
     : after(first.rest, listed ? /^(?:e|a|ate) (?:[oa] )?/ : /^(?:ao?|ate) (?:[oa] )?/);
   const last = second === undefined ? undefined : rangeEnd(second, today);
   const areBareNumbers = /^\d+ \w+ \d+ $/.test(text.slice(0, text.length - (last?.rest.length ?? 0)));
-  if (!last || areBareNumbers) return undefined;
+  // "Entre esta semana e a passada" runs backwards, and so names two periods.
+  if (!last || areBareNumbers || (listed && !between(first.span, last.span).at(today))) return undefined;
   return {
     span: { ...between(first.span, last.span), months: first.span.months, isEnd: last.span.isEnd },
     rest: last.rest,

@@ -70,9 +70,17 @@ function isOutOfPlace(token: Token, index: number, tokens: Tokens): boolean {
   return is(token, 'story', 'byMerchant', 'thing') && !holds(tokens, 'which', 'each', 'largest', 'more');
 }
 
+/** Talk that runs into a whole question: "mano do céu quanto gastei de iFood". "Com X quanto gastei" is no such talk. */
+function isPreamble(index: number, tokens: Tokens): boolean {
+  const asksAt = tokens.findIndex((token) => is(token, ...ASKS_FIGURE));
+  if (index > asksAt || is(leadTo(tokens, index), 'with', 'at', 'except', 'without')) return false;
+  return tokens.slice(asksAt).some(isSubject) && !tokens.slice(0, asksAt).some(isSubject);
+}
+
 /** Words that stand where a filter would, and name nothing that can be looked for. */
 export const strangersIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
+    if (isPreamble(index, tokens)) return false;
     const isForeign = is(token, 'unknown') || (is(token, ...FOREIGN) && !isSubject(token));
     return isForeign ? standsAsFilter(token, index, tokens) : isOutOfPlace(token, index, tokens);
   });

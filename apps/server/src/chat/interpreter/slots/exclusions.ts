@@ -1,5 +1,9 @@
 import { INTERROGATIVES } from '../cueGroups.ts';
+import type { Cue } from '../lexicon.ts';
 import { firstBeyond, is, isAccount, isSubject, type Token, type Tokens } from '../token.ts';
+
+/** "Fora *o que gastei no* mercado". */
+const RELATIVE_CLAUSE: Cue[] = ['what', 'filler', 'be', 'spend', 'preposition'];
 
 const isName = (token: Token | undefined) => isSubject(token) || isAccount(token) || is(token, 'unknown');
 const isLink = (token: Token) => is(token, 'and', 'or', 'determiner', 'without', 'of') || token.text === ',';
@@ -26,7 +30,14 @@ function opensExclusion(tokens: Tokens, index: number): boolean {
   if (is(tokens[index], 'except')) return !setsAside(tokens, index);
   const isComparative = is(tokens[index], 'less') && is(tokens[index - 1], 'spend', 'buy');
   if (!is(tokens[index], 'without') || isComparative) return false;
-  const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'expense', 'of', 'with');
+  const next = firstBeyond(
+    tokens.slice(index + 1),
+    'determiner',
+    'expense',
+    'of',
+    'with',
+    ...(is(tokens[index + 1], 'what') ? RELATIVE_CLAUSE : []),
+  );
   return isName(next) || is(next, 'instalment', 'fixedBills', 'bill');
 }
 

@@ -1,4 +1,4 @@
-import { addMonths, firstDayOf, monthOf, type Day } from '@pfa/core/calendar';
+import { addMonths, firstDayOf, isWithin, monthOf, type Day } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
 import type { AccountChoice } from '../../calls.ts';
 import { distinct } from '../distinct.ts';
@@ -36,7 +36,19 @@ function periodsIn(tokens: Tokens, today: Day): When[] {
   // Beside "este mês", with nothing to contrast them, "hoje" only says when it is asked.
   const isContrast = holds(tokens, 'and', 'or', 'comparative', 'compare');
   const precise = named.filter((token) => !is(token, 'vagueTime') && (isContrast || token.text !== 'hoje'));
-  return distinct((precise.length > 0 ? precise : named.slice(-1)).map(({ when }) => when));
+  const whens = (precise.length > 0 ? precise : named.slice(-1)).flatMap(({ when }) => when ?? []);
+  // "Em 2026, em maio" is May, and a period that is said twice is one.
+  const holdsOther = ({ period }: When, index: number) =>
+    whens.some(
+      ({ period: other }, at) =>
+        at !== index &&
+        period &&
+        other &&
+        isWithin(other.from, period) &&
+        isWithin(other.to, period) &&
+        (at < index || other.from !== period.from || other.to !== period.to),
+    );
+  return isContrast ? distinct(whens) : whens.filter((when, index) => !holdsOther(when, index));
 }
 
 export function slotsOf(said: Tokens, today: Day, accounts: readonly AccountChoice[]): Slots {

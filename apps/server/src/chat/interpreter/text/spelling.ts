@@ -42,7 +42,8 @@ function isSlip(typed: string, word: string): boolean {
   while (typed[at] === word[at]) at += 1;
   if (typed.length < word.length)
     return without(word, at) === typed && (at < typed.length || word.length > 6);
-  if (typed.length > word.length) return without(typed, at) === word && (at < word.length || word.length > 5);
+  if (typed.length > word.length)
+    return without(typed, at) === word && (at < word.length || (word.length > 5 && !/[iurm]$/.test(typed)));
   const [wrong, right] = [typed.charAt(at), word.charAt(at)];
   const isNear = isNearKey(wrong, right) || isNearVowel(wrong, right);
   return isNear && word.length > 5 && without(typed, at) === without(word, at);

@@ -74,6 +74,8 @@ export const ABBREVIATIONS: Record<string, string> = {
   obrigado: 'obg obgd brigado brigada obrigada obgda vlw valeu brigadao obrigadao',
   beleza: 'blz',
   x: 'vs versus',
+  vezes: 'vzs vezs',
+  vez: 'vz',
   qualquer: 'qq qlq qlqr',
   nada: 'nd',
   'mais ou menos': 'mom',

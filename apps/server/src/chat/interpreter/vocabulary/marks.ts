@@ -36,8 +36,8 @@ export const MARKS = {
   outlay: 'gasto gastos despesa despesas',
   oneRow: 'compra pedido despesa facada paulada pagamento transacao unico vez',
   eachRow: 'cada pedido pedidos corrida corridas compra',
-  several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras mais_altos mais_altas
-    mais_baratos mais_baratas`,
+  several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras
+    mais_altos mais_altas mais_baratos mais_baratas`,
   whichOne: 'qual',
   whichOnes: 'quais',
   onWhat: 'em_que com_que de_que no_que com_o_que quem',
@@ -48,8 +48,8 @@ export const MARKS = {
   whole: 'todos todas tudo minhas meus meu',
   adding: 'somando junto_com',
   pix: 'pix',
-  payment:
-    'pagamento_da_fatura pagamento_de_fatura pagamento_das_faturas pix ted doc transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao',
+  payment: `pagamento_da_fatura pagamento_de_fatura pagamento_das_faturas quitacao bloqueio pix ted doc
+    transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao`,
   conta: 'conta contas',
   shopping: 'compras comprinhas',
   /** Harmless words, until they stand where a purchase would: "gastei no aplicativo". */
@@ -68,5 +68,6 @@ export const MARKS = {
   copula: 'ser sou estou fiquei fico ando tao meio bem super',
   /** Periods that are said in passing too often to be taken from a story, or to be set against another. */
   vagueTime: 'mes ano semana quinzena bimestre trimestre semestre mar set out dom',
+  sinceThen: 'desde_entao de_la_pra_ca',
   thisMonth: 'mes esse_mes este_mes desse_mes deste_mes nesse_mes neste_mes mes_atual',
 };

@@ -3,21 +3,24 @@ import type { Subject } from '@pfa/core/contracts/selection';
 import type { AccountType } from '@pfa/core/ledger';
 
 export const CATEGORY_WORDS: Record<CategoryId, string> = {
-  alimentacao:
-    'alimentacao, alimentos, alimento, mantimentos, generos alimenticios, compras (de|da|pra) casa, (compra|compras|feira) de mes, comida (de|pra|em) casa',
-  restaurantes: `restaurante, restaurantes, (comer|comendo|comida|almoco|almocos|almocar|almocando|jantar|jantares|jantando|refeicao|refeicoes|comi|almocei|jantei|alimentacao) (fora|na rua) [de casa],
-    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao, refeicoes, restauracao`,
+  alimentacao: `alimentacao, alimentos, alimento, mantimentos, generos alimenticios, compras (de|da|pra) casa,
+    (compra|compras|feira) de mes, comida (de|pra|em) casa`,
+  restaurantes: `restaurante, restaurantes,
+    (comer|comendo|comida|almoco|almocos|almocar|almocando|jantar|jantares|jantando|refeicao|refeicoes|comi|almocei|jantei|alimentacao) (fora|na rua) [de casa],
+    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao,
+    refeicoes, restauracao`,
   transporte:
     'transporte, transportes, locomocao, deslocamento, deslocamentos, mobilidade, me locomover, me deslocar',
-  moradia:
-    'moradia, habitacao, (conta|contas|despesas|gastos|custos) (de|da) casa, (despesas|gastos|contas) (domesticas|domesticos), com [a] [minha] casa, morar',
+  moradia: `moradia, habitacao, (conta|contas|despesas|gastos|custos) (de|da) casa,
+    (despesas|gastos|contas) (domesticas|domesticos), com [a] [minha] casa, morar`,
   saude: 'saude, cuidados (medicos|com a saude)',
-  lazer:
-    'lazer, diversao, diversoes, entretenimento, role, roles, rolezinho, rolezinhos, curticao, divertimento, divertimentos, me (divertir|divertindo), farra, recreacao',
+  lazer: `lazer, diversao, diversoes, entretenimento, role, roles, rolezinho, rolezinhos, curticao, divertimento,
+    divertimentos, me (divertir|divertindo), farra, recreacao`,
   compras: 'categoria [de] compras, shopping',
-  assinaturas: `assinatura, assinaturas, servicos (de|por) assinatura, servicos (me cobram|assinados|mensais|recorrentes)`,
-  salario:
-    'salario, salarios, ordenado, vencimentos do mes, remuneracao, proventos, meu pagamento, pagamento da (firma|empresa), aposentadoria',
+  assinaturas: `assinatura, assinaturas, servicos (de|por) assinatura,
+    servicos (me cobram|assinados|mensais|recorrentes)`,
+  salario: `salario, salarios, ordenado, vencimentos do mes, remuneracao, proventos, meu pagamento,
+    pagamento da (firma|empresa), aposentadoria`,
   transferencias: 'transferencia, transferencias, transferi',
   outros: 'categoria outros, (em|com) outros',
 };
@@ -30,15 +33,20 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
   ['pix, pixs, pixes', { merchants: ['PIX'] }],
   ['ted, teds', { merchants: ['TED'] }],
   [
-    'abasteco, abastecimentos, abastecida, abastecidas, abastecemos, (abasteci|abastecer|abastecendo) [o|a] [meu|minha] (carro|moto|tanque), (encher|enchi|enchendo) o tanque, tanque, alcool, gasolina (do|pro|no) carro, posto de combustivel, postos de (gasolina|combustivel)',
+    `abasteco, abastecimentos, abastecida, abastecidas, abastecemos,
+    (abasteci|abastecer|abastecendo) [o|a] [meu|minha] (carro|moto|tanque),
+    (encher|enchi|enchendo) o tanque, tanque, alcool, gasolina (do|pro|no) carro, posto de combustivel,
+    postos de (gasolina|combustivel)`,
     { kinds: ['fuel'] },
   ],
   [
-    '(pedir|pedindo|pedi|peco) comida, comida (por|de|no|pelo) (aplicativo|app|entrega), entrega, entregas, (apps|aplicativos) de (comida|entrega|delivery), (app|aplicativo) de (entrega|delivery)',
+    `(pedir|pedindo|pedi|peco) comida, comida (por|de|no|pelo) (aplicativo|app|entrega), entrega, entregas,
+    (apps|aplicativos) de (comida|entrega|delivery), (app|aplicativo) de (entrega|delivery)`,
     { kinds: ['delivery'] },
   ],
   [
-    '(corrida|corridas|carro|carros) (de|por) (aplicativo|app), (app|aplicativo|apps|aplicativos) de (corrida|carro|transporte)',
+    `(corrida|corridas|carro|carros) (de|por) (aplicativo|app),
+    (app|aplicativo|apps|aplicativos) de (corrida|carro|transporte)`,
     { kinds: ['ride'] },
   ],
   ['(aluguel) (do|da|de) (apartamento|ape|apto|casa)', { kinds: ['rent'] }],
@@ -66,7 +74,8 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
 export type AccountWord = AccountType | 'current' | 'cash';
 
 export const ACCOUNT_WORDS: Record<AccountWord, string> = {
-  credit: `cartao, cartoes, credito, (cartao|cartoes) de credito, plastico, (qual|que|cada|por) cartao, qual dos [meus] [2|dois] cartoes`,
+  credit: `cartao, cartoes, credito, (cartao|cartoes) de credito, plastico, (qual|que|cada|por) cartao,
+    qual dos [meus] [2|dois] cartoes`,
   savings: 'poupanca, poupancas, conta poupanca, caderneta [de poupanca], poupancinha',
   current: 'corrente, conta corrente, contas correntes',
   checking: 'debito, cartao de debito, carteira [digital], conta (digital|de pagamento|pre paga)',
@@ -100,7 +109,8 @@ export const DOUBLE_MEANINGS =
   'juro show trem super seguro consulta net gato jogo entrega feira morar agua luz corrida';
 
 /** Words that name only part of their kind. A merchant of the user's that bears one is the better reading. */
-export const NARROW_WORDS = `pizzaria churrascaria marmita hamburgueria pastelaria sorveteria acai peixaria adega metro onibus taxi borracharia
-  diarista faxina faxineira encanador eletricista iptu terapia psicologo psicologa hospital laboratorio clinica pilates crossfit teatro hotel pousada
-  escola colegio faculdade creche curso barbearia barbeiro manicure salao lavanderia cartorio contador advogado dizimo igreja anuidade iof
-  veterinario consorcio financiamento consignado papelaria livraria loteria aposentadoria`;
+export const NARROW_WORDS = `pizzaria churrascaria marmita hamburgueria pastelaria sorveteria acai peixaria
+  adega metro onibus taxi borracharia diarista faxina faxineira encanador eletricista iptu terapia psicologo
+  psicologa hospital laboratorio clinica pilates crossfit teatro hotel pousada escola colegio faculdade
+  creche curso barbearia barbeiro manicure salao lavanderia cartorio contador advogado dizimo igreja
+  anuidade iof veterinario consorcio financiamento consignado papelaria livraria loteria aposentadoria`;

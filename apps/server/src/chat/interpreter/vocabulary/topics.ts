@@ -6,14 +6,14 @@ export const TOPIC_WORDS: Partial<Record<TopicId, string>> = {
   rotativo: 'rotativo, (atrasar|nao pagar) a fatura',
   'parcelamento-da-fatura': '(parcelar|parcelamento) (a|da|de) fatura',
   'melhor-dia-de-compra': 'melhor (dia|data) (de|pra) (compra|compras|comprar)',
-  'a-vista-ou-parcelado':
-    'vista ou [no] (parcelado|parcelar|parcelo|a prazo), (parcelado|parcelar|parcelo) ou [pagar|pago] a vista',
+  'a-vista-ou-parcelado': `vista ou [no] (parcelado|parcelar|parcelo|a prazo),
+    (parcelado|parcelar|parcelo) ou [pagar|pago] a vista`,
   'cheque-especial': 'cheque especial',
   'juros-compostos': 'juros (compostos|simples|sobre juros), juro composto',
   cet: 'cet, custo efetivo',
   portabilidade: 'portabilidade',
-  'sair-das-dividas':
-    '(sair|saio|livrar|livro) (das|de|da|do) (dividas|divida|vermelho|buraco), (quitar|negociar|renegociar|pagar) [as] [minhas] dividas, endividado, endividada',
+  'sair-das-dividas': `(sair|saio|livrar|livro) (das|de|da|do) (dividas|divida|vermelho|buraco),
+    (quitar|negociar|renegociar|pagar) [as] [minhas] dividas, endividado, endividada`,
   'nome-sujo': 'nome (sujo|negativado), (limpar|limpo) [o] [meu] nome, negativacao',
   'reserva-de-emergencia': '(reserva|fundo) (de|pra) (emergencia|emergencias), reserva financeira',
   'regra-50-30-20': '50 30 20, regra (dos|do) 50',

@@ -4,7 +4,7 @@ import { accountGroups, clarify, hasPeriod, hasSubject, periodsOf, type Ask } fr
 import { DEGREES, INTERROGATIVES, SHAPES, SPENDING } from '../../cueGroups.ts';
 import { joined, neighbour } from '../../periods/arithmetic.ts';
 import { calendarUnit } from '../../periods/spans.ts';
-import { holds, is } from '../../token.ts';
+import { holds, is, isPeriod } from '../../token.ts';
 import type { Shape } from './shape.ts';
 
 const MOST_SIDES = 6;
@@ -43,13 +43,22 @@ function impliedPeriods(ask: Ask): Period[] {
     : [period, neighbour(period, unit, -1)];
 }
 
+/** "Abril e maio" may be summed; "maio acima de abril" may not. */
+function listsPeriods({ tokens }: Ask): boolean {
+  const between = tokens.slice(tokens.findIndex(isPeriod) + 1, tokens.findLastIndex(isPeriod));
+  return between.every(
+    (token) => isPeriod(token) || is(token, 'and', 'pause', 'preposition', 'determiner', 'more', 'filler'),
+  );
+}
+
 /** What each side has of its own, when the question compares. */
 function sidesOf(ask: Ask): Filter[] | undefined {
   const periods = periodsOf(ask);
   const changes = asksForChange(ask);
   const picksOne = degreeAt(ask) >= 0 && ask.has('which', 'where');
   const contrasts = changes || picksOne || weighsAgainst(ask) || ask.has('compare', 'or', 'each');
-  if (periods.length > 1 && (contrasts || !joined(periods))) return periods.map((period) => ({ period }));
+  if (periods.length > 1 && (contrasts || !joined(periods) || !listsPeriods(ask)))
+    return periods.map((period) => ({ period }));
   const meansEither =
     ask.has('or') &&
     ask.has('howMuch', 'howMany') &&

@@ -14,6 +14,7 @@ import {
 import { FLOWS, SHAPES, SPENDING } from '../../cueGroups.ts';
 import { joined } from '../../periods/arithmetic.ts';
 import { isSalary, unionOf } from '../../slots/subjects.ts';
+import { is } from '../../token.ts';
 import { average } from './average.ts';
 import { breakdown } from './breakdown.ts';
 import { comparison, weighsAgainst } from './comparison.ts';
@@ -33,6 +34,7 @@ function isAboutTransactions(ask: Ask): boolean {
 }
 
 function measureOf(ask: Ask): Measure {
+  if (ask.has('outlay') && ask.excluded.length > 0 && !ask.has('income')) return 'spending';
   if (ask.has('iSaved') && (ask.has('compare', 'than') || hasSubject(ask))) return 'spending';
   // Salary "cai" on the account, but so does a charge on a card, and spending that shrinks.
   const isCharge =
@@ -60,7 +62,12 @@ const asksMarketPrice = (ask: Ask) =>
 function asksForSum(ask: Ask): boolean {
   if (ask.has('define', 'limit', 'toReceive', 'forecast', 'can', 'should'))
     return ask.has('howMuch') && ask.has('iSpent');
-  if (asksMarketPrice(ask)) return false;
+  const asksOtherThing =
+    (ask.has('what', 'why', 'where', 'how') || is(ask.tokens[0], 'than')) &&
+    ask.has('story', 'unknown') &&
+    !ask.has('howMuch', 'total', 'past', 'be');
+
+  if (asksMarketPrice(ask) || asksOtherThing) return false;
   if (ask.has('howMuch', 'total', 'red', ...FLOWS)) return true;
   if (ask.has('act', 'buy', 'future', 'why')) return false;
   const isTerse = !ask.has('story', 'unknown', 'how', 'which', 'what', 'where', 'order', 'move');
