@@ -191,6 +191,28 @@ CREATE TABLE "consent_accounts" (
 );
 --> statement-breakpoint
 ALTER TABLE "consent_accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"user_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"posted_at" date NOT NULL,
+	"category_id" text NOT NULL,
+	"merchant_kind" text,
+	"spent_cents" bigint NOT NULL,
+	"income_cents" bigint NOT NULL,
+	"row_count" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "daily_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "descriptions" (
+	"user_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text NOT NULL,
+	"merchant" text NOT NULL,
+	"ruleable_count" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "descriptions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "transactions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -298,6 +320,10 @@ ALTER TABLE "category_rules" ADD CONSTRAINT "category_rules_user_id_users_id_fk"
 ALTER TABLE "consent_accounts" ADD CONSTRAINT "consent_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_accounts" ADD CONSTRAINT "consent_accounts_consent_id_consents_id_fk" FOREIGN KEY ("consent_id") REFERENCES "public"."consents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_accounts" ADD CONSTRAINT "consent_accounts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "descriptions" ADD CONSTRAINT "descriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "descriptions" ADD CONSTRAINT "descriptions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outlooks" ADD CONSTRAINT "outlooks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -318,9 +344,14 @@ CREATE INDEX "consents_sync_due_at_index" ON "consents" USING btree ("sync_due_a
 CREATE INDEX "card_bills_user_id_index" ON "card_bills" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consent_accounts_user_id_index" ON "consent_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consent_accounts_account_id_index" ON "consent_accounts" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "transactions_by_day" ON "transactions" USING btree ("user_id","posted_at","id","category_id","spent_cents");--> statement-breakpoint
+CREATE INDEX "daily_totals_user_id_posted_at_index" ON "daily_totals" USING btree ("user_id","posted_at");--> statement-breakpoint
+CREATE INDEX "daily_totals_account_id_index" ON "daily_totals" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "descriptions_user_id_index" ON "descriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "descriptions_account_id_index" ON "descriptions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_posted_at_id_index" ON "transactions" USING btree ("user_id","posted_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_description_index" ON "transactions" USING btree ("user_id","description");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_posted_at_id_index" ON "transactions" USING btree ("account_id","posted_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_bill_id_index" ON "transactions" USING btree ("bill_id") WHERE "transactions"."bill_id" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_bill_id_posted_at_id_index" ON "transactions" USING btree ("bill_id","posted_at","id") WHERE "transactions"."bill_id" is not null;--> statement-breakpoint
 CREATE INDEX "projection_choices_account_id_index" ON "projection_choices" USING btree ("account_id");--> statement-breakpoint
 CREATE POLICY "owner" ON "invites" AS PERMISSIVE FOR ALL TO "app_user" USING ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("invites"."created_by_user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "mail_codes" AS PERMISSIVE FOR ALL TO "app_user" USING ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("mail_codes"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
@@ -336,6 +367,8 @@ CREATE POLICY "owner" ON "accounts" AS PERMISSIVE FOR ALL TO "app_user" USING ("
 CREATE POLICY "owner" ON "card_bills" AS PERMISSIVE FOR ALL TO "app_user" USING ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("card_bills"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "category_rules" AS PERMISSIVE FOR ALL TO "app_user" USING ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("category_rules"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "consent_accounts" AS PERMISSIVE FOR ALL TO "app_user" USING ("consent_accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("consent_accounts"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "daily_totals" AS PERMISSIVE FOR ALL TO "app_user" USING ("daily_totals"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("daily_totals"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner" ON "descriptions" AS PERMISSIVE FOR ALL TO "app_user" USING ("descriptions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("descriptions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "transactions" AS PERMISSIVE FOR ALL TO "app_user" USING ("transactions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("transactions"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "outlooks" AS PERMISSIVE FOR ALL TO "app_user" USING ("outlooks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("outlooks"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner" ON "projection_choices" AS PERMISSIVE FOR ALL TO "app_user" USING ("projection_choices"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK ("projection_choices"."user_id" = (select nullif(current_setting('app.user_id', true), '')::uuid));--> statement-breakpoint

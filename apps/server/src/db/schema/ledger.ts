@@ -126,20 +126,45 @@ export const transactions = pgTable(
     isRecurring: boolean().notNull().default(false),
   },
   (table) => [
-    // The last two columns let a month's spending be summed from the index alone.
-    index('transactions_by_day').on(
-      table.userId,
-      table.postedAt,
-      table.id,
-      table.categoryId,
-      table.spentCents,
-    ),
+    index().on(table.userId, table.postedAt, table.id),
+    index().on(table.userId, table.description),
     index().on(table.accountId, table.postedAt, table.id),
     index()
-      .on(table.billId)
+      .on(table.billId, table.postedAt, table.id)
       .where(sql`${table.billId} is not null`),
     ownedBy(table.userId),
   ],
+);
+
+/** The rows that count as spending or income, added up. Its columns are named as theirs, so one condition fits both. */
+export const dailyTotals = pgTable(
+  'daily_totals',
+  {
+    userId: ownerId(),
+    accountId: accountId(),
+    postedAt: date().notNull(),
+    categoryId: text().$type<CategoryId>().notNull(),
+    merchantKind: text().$type<MerchantKind>(),
+    spentCents: cents().notNull(),
+    incomeCents: cents().notNull(),
+    rowCount: integer().notNull(),
+  },
+  (table) => [index().on(table.userId, table.postedAt), index().on(table.accountId), ownedBy(table.userId)],
+);
+
+/** Each distinct description of an account's rows. */
+export const descriptions = pgTable(
+  'descriptions',
+  {
+    userId: ownerId(),
+    accountId: accountId(),
+    description: text().notNull(),
+    searchText: text().notNull(),
+    merchant: text().notNull(),
+    /** Its listed rows whose category the user has not set by hand. */
+    ruleableCount: integer().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.accountId), ownedBy(table.userId)],
 );
 
 export const categoryRules = pgTable(
