@@ -19,6 +19,7 @@ import {
   signInChallenge,
   signInWithPasskey,
 } from './passkeys.ts';
+import { tokenHashOf } from './sessions.ts';
 
 const publicPasskey = ({ id, createdAt, lastUsedAt }: typeof passkeys.$inferSelect): Passkey => ({
   id,
@@ -45,7 +46,8 @@ export const passkeyRoutes: Routes = (api, services) => {
   api.post(
     '/auth/passkeys',
     { schema: { summary: 'Add a passkey', body: passkeyAnswer, response: { 200: passkey } } },
-    async ({ userId, body }) => publicPasskey(await registerPasskey(services, userId, body)),
+    async (request) =>
+      publicPasskey(await registerPasskey(services, request.userId, tokenHashOf(request), request.body)),
   );
 
   api.delete(

@@ -1,6 +1,7 @@
 import type { PasskeyChallenge, Session } from '@pfa/core/contracts/auth';
 import { LIMITS } from '@pfa/core/inputs';
 import * as webAuthn from '@simplewebauthn/server';
+import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import { and, eq, gt } from 'drizzle-orm';
 import { currentUser } from '../account/users.ts';
 import { passkeyChallenges, passkeys, users } from '../db/schema/index.ts';
@@ -8,12 +9,14 @@ import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
 import type { Services } from '../services.ts';
 import { after, MINUTE_MS } from '../time.ts';
-import { startSession } from './sessions.ts';
+import { confirmSession, startSession } from './sessions.ts';
 
 interface Answer {
   challengeId: string;
   credential: { id: string };
 }
+
+type Expectations = Awaited<ReturnType<typeof takeExpectations>>;
 
 function refuse(): never {
   throw new ApiError(400, 'passkey_invalid', 'Não foi possível validar a chave de acesso');
@@ -23,6 +26,14 @@ const relyingPartyOf = ({ settings }: Services) => new URL(settings.publicUrl).h
 
 export const passkeysOf = ({ tx, userId }: UserScope) =>
   tx.select().from(passkeys).where(eq(passkeys.userId, userId)).orderBy(passkeys.createdAt);
+
+async function passkeysWithRoom(scope: UserScope) {
+  const held = await passkeysOf(scope);
+  if (held.length >= LIMITS.passkeys) {
+    throw new ApiError(409, 'passkey_limit', `Você pode ter até ${LIMITS.passkeys} chaves de acesso`);
+  }
+  return held;
+}
 
 async function keepChallenge(
   { unscoped, now }: Services,
@@ -51,11 +62,8 @@ async function takeExpectations(services: Services, challengeId: string) {
 export async function registrationChallenge(services: Services, userId: string): Promise<PasskeyChallenge> {
   const { user, held } = await services.read(userId, async (scope) => ({
     user: await currentUser(scope),
-    held: await passkeysOf(scope),
+    held: await passkeysWithRoom(scope),
   }));
-  if (held.length >= LIMITS.passkeys) {
-    throw new ApiError(409, 'passkey_limit', `Você pode ter até ${LIMITS.passkeys} chaves de acesso`);
-  }
   const options = await webAuthn.generateRegistrationOptions({
     rpName: 'Finanças Pessoais',
     rpID: relyingPartyOf(services),
@@ -68,29 +76,39 @@ export async function registrationChallenge(services: Services, userId: string):
   return keepChallenge(services, options);
 }
 
-export async function registerPasskey(services: Services, userId: string, answer: Answer) {
+/** We ask for no certificates. Given some, the library would download revocation lists from addresses in them. */
+function hasNoCertificates({ response }: webAuthn.RegistrationResponseJSON): boolean {
+  const attestation = decodeAttestationObject(isoBase64URL.toBuffer(response.attestationObject));
+  return ['none', 'packed'].includes(attestation.get('fmt')) && !attestation.get('attStmt').get('x5c');
+}
+
+async function verifyNewCredential(expected: Expectations, response: webAuthn.RegistrationResponseJSON) {
+  if (!hasNoCertificates(response)) refuse();
+  const { registrationInfo } = await webAuthn.verifyRegistrationResponse({ ...expected, response });
+  // The library does not compare the two, and only the outer id has a bounded length.
+  return registrationInfo?.credential.id === response.id ? registrationInfo.credential : refuse();
+}
+
+export async function registerPasskey(services: Services, userId: string, tokenHash: string, answer: Answer) {
   const expected = await takeExpectations(services, answer.challengeId);
-  const { registrationInfo } = await webAuthn
-    .verifyRegistrationResponse({
-      ...expected,
-      response: answer.credential as webAuthn.RegistrationResponseJSON,
-    })
-    .catch(refuse);
-  const { id, publicKey, counter } = registrationInfo?.credential ?? refuse();
-  const [stored = refuse()] = await services.write(userId, ({ tx, now }) =>
-    tx
+  const response = answer.credential as webAuthn.RegistrationResponseJSON;
+  const { id, publicKey, counter } = await verifyNewCredential(expected, response).catch(refuse);
+  return services.write(userId, async (scope) => {
+    await confirmSession(scope, tokenHash);
+    await passkeysWithRoom(scope);
+    const [stored = refuse()] = await scope.tx
       .insert(passkeys)
       .values({
         userId,
         credentialId: id,
         publicKey: Buffer.from(publicKey).toString('base64url'),
         counter,
-        createdAt: now,
+        createdAt: scope.now,
       })
       .onConflictDoNothing()
-      .returning(),
-  );
-  return stored;
+      .returning();
+    return stored;
+  });
 }
 
 export async function signInChallenge(services: Services): Promise<PasskeyChallenge> {
@@ -119,10 +137,13 @@ export async function signInWithPasskey(services: Services, answer: Answer): Pro
   if (!verified) refuse();
 
   return services.write(user.id, async ({ tx, now }) => {
-    await tx
+    const used = await tx
       .update(passkeys)
       .set({ counter: authenticationInfo.newCounter, lastUsedAt: now })
-      .where(eq(passkeys.id, passkey.id));
+      .where(eq(passkeys.id, passkey.id))
+      .returning({ id: passkeys.id });
+    // A reset may have removed it while it was being checked.
+    if (used.length === 0) refuse();
     return startSession(tx, user, now);
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { confirmEmailRequest, resetCodeRequest, resetRequest, session, user } from '@pfa/core/contracts/auth';
 import { noContent } from '@pfa/core/contracts/common';
 import { eq } from 'drizzle-orm';
@@ -70,7 +71,9 @@ export const recoveryRoutes: Routes = (api, services) => {
     async ({ body }) => {
       const passwordHash = await hashPassword(body.newPassword);
       const known = await findUserByEmail(services.unscoped, body.email);
-      if (!known || !(await redeemMailCode(services, known.id, 'reset', body.code))) throw wrongCode();
+      // Tried for an unknown address too, so that the time taken does not tell who has an account.
+      const isRight = await redeemMailCode(services, known?.id ?? randomUUID(), 'reset', body.code);
+      if (!known || !isRight) throw wrongCode();
       return services.write(known.id, async (scope) => {
         // Whoever had the old password may have added a passkey.
         await scope.tx.delete(passkeys).where(eq(passkeys.userId, known.id));

@@ -2,15 +2,17 @@ import { changePasswordRequest, session, signInRequest, signUpRequest } from '@p
 import { noContent } from '@pfa/core/contracts/common';
 import { and, eq, ne } from 'drizzle-orm';
 import { currentUser, findUserByEmail, updateUser } from '../account/users.ts';
-import { sessions } from '../db/schema/index.ts';
+import { sessions, users } from '../db/schema/index.ts';
 import type { Routes } from '../http/api.ts';
 import { ApiError } from '../http/apiError.ts';
 import { perAddress, perUser } from '../http/rateLimit.ts';
 import { perEmail } from './emailLimit.ts';
 import { mailCodeJob } from './mailCodes.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
-import { startSession, tokenHashOf } from './sessions.ts';
+import { confirmSession, startSession, tokenHashOf } from './sessions.ts';
 import { signUp } from './signUp.ts';
+
+const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'E-mail ou senha incorretos');
 
 export const authRoutes: Routes = (api, services) => {
   api.post(
@@ -36,8 +38,13 @@ export const authRoutes: Routes = (api, services) => {
     async ({ body }) => {
       const user = await findUserByEmail(services.unscoped, body.email);
       const matches = await passwordMatches(user?.passwordHash, body.password);
-      if (!user || !matches) throw new ApiError(401, 'wrong_credentials', 'E-mail ou senha incorretos');
-      return startSession(services.unscoped, user, services.now());
+      if (!user || !matches) throw wrongCredentials();
+      return services.write(user.id, async ({ tx, now }) => {
+        // The password may have been reset, or the account deleted, while it was being checked.
+        const isUnchanged = and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash));
+        if ((await tx.$count(users, isUnchanged)) === 0) throw wrongCredentials();
+        return startSession(tx, user, now);
+      });
     },
   );
 
@@ -73,6 +80,7 @@ export const authRoutes: Routes = (api, services) => {
       }
       const passwordHash = await hashPassword(body.newPassword);
       await services.write(userId, async (scope) => {
+        await confirmSession(scope, tokenHashOf(request));
         await updateUser(scope, { passwordHash });
         await scope.tx
           .delete(sessions)

@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { publicUser, type UserRow } from '../account/users.ts';
 import type { Db } from '../db/engine.ts';
 import { sessions } from '../db/schema/index.ts';
+import type { UserScope } from '../db/scope.ts';
 import { signedOut } from '../http/apiError.ts';
 import type { Services } from '../services.ts';
 import { after, DAY_MS } from '../time.ts';
@@ -23,6 +24,11 @@ export async function startSession(db: Db, user: UserRow, now: Date): Promise<Se
     .insert(sessions)
     .values({ tokenHash: hashOf(token), userId: user.id, expiresAt: after(now, IDLE_MS) });
   return { token, user: publicUser(user) };
+}
+
+/** For a change of credentials: a reset or a sign-out may have ended the session since the request began. */
+export async function confirmSession({ tx }: UserScope, tokenHash: string): Promise<void> {
+  if ((await tx.$count(sessions, eq(sessions.tokenHash, tokenHash))) === 0) throw signedOut();
 }
 
 /** The id of the user whose bearer token the request carries. */
