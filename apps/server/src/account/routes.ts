@@ -31,8 +31,7 @@ export const accountRoutes: Routes = (api, services) => {
     '/account',
     { schema: { summary: 'Revoke every consent and delete all data', response: { 204: noContent } } },
     async ({ userId }, reply) => {
-      await revokeAllConsents(services, userId);
-      await services.write(userId, ({ tx }) => tx.delete(users).where(eq(users.id, userId)));
+      await revokeAllConsents(services, userId, ({ tx }) => tx.delete(users).where(eq(users.id, userId)));
       return reply.code(204).send(null);
     },
   );

@@ -73,22 +73,38 @@ export async function revokeConsent(services: Services, userId: string, consentI
   });
   await tellBanks(services, [consentId]);
   if (before.status === 'revoked') return;
-  await services.write(userId, async (scope) =>
-    applyEnding(scope, await requireConsent(scope, consentId), { status: 'revoked', endReason: null }),
-  );
+  await services.write(userId, async (scope) => {
+    const consent = await requireConsent(scope, consentId);
+    // A link that was just starting may have reached the bank meanwhile.
+    if (!before.externalConsentId) await queueRevocations(scope, [consent]);
+    await applyEnding(scope, consent, { status: 'revoked', endReason: null });
+  });
 }
 
-/** For account deletion, which then removes the rows. */
-export async function revokeAllConsents(services: Services, userId: string): Promise<void> {
-  const live = await services.write(userId, async (scope) => {
-    const rows = await scope.tx
-      .select()
-      .from(consents)
-      .where(inArray(consents.status, ['pending', 'active']));
-    await queueRevocations(scope, rows);
-    return rows.map(({ id }) => id);
+async function queueLiveConsents(scope: UserScope, except: string[]): Promise<string[]> {
+  const live = await scope.tx
+    .select()
+    .from(consents)
+    .where(inArray(consents.status, ['pending', 'active']));
+  const owed = live.filter(({ id, externalConsentId }) => externalConsentId && !except.includes(id));
+  await queueRevocations(scope, owed);
+  return owed.map(({ id }) => id);
+}
+
+/** Revokes every consent and then runs `erase`, whose transaction also catches any link made in between. */
+export async function revokeAllConsents(
+  services: Services,
+  userId: string,
+  erase: (scope: UserScope) => Promise<unknown>,
+): Promise<void> {
+  const revoked = await services.write(userId, (scope) => queueLiveConsents(scope, []));
+  await tellBanks(services, revoked);
+  const late = await services.write(userId, async (scope) => {
+    const ids = await queueLiveConsents(scope, revoked);
+    await erase(scope);
+    return ids;
   });
-  await tellBanks(services, live);
+  await tellBanks(services, late);
 }
 
 /** A return that is being verified has taken the hand-off, and is left to finish. */

@@ -14,7 +14,10 @@ const LONGEST_BACKOFF_MS = 6 * HOUR_MS;
 const PATIENCE_MS = 4000;
 
 /** Comes before any call to the bank, so that a crash loses no revocation. */
-export async function queueRevocations({ tx, now }: UserScope, ending: StoredConsent[]): Promise<void> {
+export async function queueRevocations(
+  { tx, now }: Pick<UserScope, 'tx' | 'now'>,
+  ending: StoredConsent[],
+): Promise<void> {
   const rows = ending.flatMap(({ id, institutionId, externalConsentId }) =>
     externalConsentId ? [{ consentId: id, institutionId, externalConsentId, queuedAt: now, dueAt: now }] : [],
   );

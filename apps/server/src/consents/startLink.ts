@@ -16,6 +16,7 @@ import type { Services } from '../services.ts';
 import { after, DAY_MS } from '../time.ts';
 import type { Vault } from '../vault.ts';
 import { abandonLink, endConsent, failure, isPending } from './end.ts';
+import { queueRevocations, tellBanks } from './revocationQueue.ts';
 import { sealHandOff, storeCpf, storedCpf } from './secrets.ts';
 import { requireConsent, showConsent, withStatus, type StoredConsent } from './stored.ts';
 
@@ -85,7 +86,13 @@ async function handOver(services: Services, consent: StoredConsent, cpf: string,
   const bank = await services.receiver.bank(consent.institutionId);
   const asked = permissionsFor(askedScopes);
   const created = await bank.consents.create(cpf, asked, after(services.now(), CONSENT_DAYS * DAY_MS));
-  await note({ externalConsentId: created.id });
+  if ((await note({ externalConsentId: created.id })).length === 0) {
+    // Outside the user's scope, as the consent's row or the whole account may be gone.
+    const orphan = { ...consent, externalConsentId: created.id };
+    await queueRevocations({ tx: services.unscoped, now: services.now() }, [orphan]);
+    await tellBanks(services, [id]);
+    return null;
+  }
   refuseExtras(created.permissions, asked);
   const scopes = scopesGrantedBy(created.permissions);
   if (scopes.length === 0) throw nothingOffered();

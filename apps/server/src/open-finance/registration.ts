@@ -7,6 +7,7 @@ import { allow } from './allowList.ts';
 import type { ReceiverContext } from './context.ts';
 import { fault } from './faults.ts';
 import { jsonCall, jsonOf, withBearer } from './gateway.ts';
+import { externalId } from './parsers/fields.ts';
 import { parseOrFail } from './parsers/parse.ts';
 import { CLIENT_SCOPES } from './permissions.ts';
 import { fetchSoftwareStatement } from './softwareStatement.ts';
@@ -30,7 +31,7 @@ export const CLIENT_METADATA = {
 };
 
 const registered = z.object({
-  client_id: z.string().min(1),
+  client_id: externalId,
   registration_access_token: z.string().optional(),
 });
 

@@ -29,7 +29,7 @@ const consent = z.object({
     consentId: z.string().regex(SAFE_ID),
     status: z.enum(['AWAITING_AUTHORISATION', 'AUTHORISED', 'REJECTED']),
     permissions: z.array(z.string()),
-    expirationDateTime: instant.nullish(),
+    expirationDateTime: instant.refine((at) => at.getTime() >= 0).nullish(),
     rejection: z.object({ reason: z.object({ code: rejection }).nullish() }).nullish(),
   }),
 });
