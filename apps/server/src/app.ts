@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import { errorBody } from '@pfa/core/contracts/common';
 import { LIMITS } from '@pfa/core/inputs';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes.ts';
 import { passkeyRoutes } from './auth/passkeyRoutes.ts';
 import { recoveryRoutes } from './auth/recoveryRoutes.ts';
@@ -16,10 +16,11 @@ import { chatRoutes } from './chat/routes.ts';
 import { consentRoutes } from './consents/routes.ts';
 import { homeRoutes } from './home/routes.ts';
 import type { Api, Routes } from './http/api.ts';
-import { sendError } from './http/errors.ts';
+import { refuseConnection, sendError } from './http/errors.ts';
 import { acceptOnlyStorableJson } from './http/jsonBody.ts';
 import { registerRateLimits } from './http/rateLimit.ts';
 import { statusRoutes } from './http/statusRoutes.ts';
+import { validateInput } from './http/validation.ts';
 import { serveWebApp } from './http/webApp.ts';
 import { inviteRoutes } from './invites/routes.ts';
 import { projectionRoutes } from './projection/routes.ts';
@@ -69,8 +70,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     requestTimeout: 30_000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
+    // A request that arrives during a stop is served: the library's refusal is not in our error shape.
+    return503OnClosing: false,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(validateInput);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   acceptOnlyStorableJson(app);

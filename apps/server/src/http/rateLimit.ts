@@ -1,6 +1,6 @@
 import rateLimit, { type FastifyRateLimitStore, type RateLimitOptions } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { rateLimits } from '../db/schema/index.ts';
 import type { Services } from '../services.ts';
 import { tooManyRequests } from './apiError.ts';
@@ -22,9 +22,11 @@ export function perTarget(
 ) {
   const keyGenerator = (request: FastifyRequest) => `${request.routeOptions.url} ${targetOf(request.body)}`;
   const check = app.createRateLimit({ max, timeWindow, keyGenerator });
-  return async (request: FastifyRequest) => {
+  return async (request: FastifyRequest, reply: FastifyReply) => {
     const verdict = await check(request);
-    if (!verdict.isAllowed && verdict.isExceeded) throw tooManyRequests();
+    if (verdict.isAllowed || !verdict.isExceeded) return;
+    void reply.header('retry-after', verdict.ttlInSeconds);
+    throw tooManyRequests();
   };
 }
 
