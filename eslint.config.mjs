@@ -6,8 +6,34 @@ const TESTS = ['**/*.test.ts', '**/*.test.tsx', '**/*.spec.ts'];
 
 const NETWORK_MESSAGE = 'Only the gateway, the model adapter and the mail adapter may use the network.';
 const NETWORK_MODULES =
-  '^(node:)?(https?|http2|net|tls|dgram|dns|child_process|worker_threads|module)(/|$)|^(undici|axios|got|ky|node-fetch|ws|nodemailer|ai|@ai-sdk)(/|$)';
+  '^(node:)?(_http_\\w+|_tls_\\w+|https?|http2|net|tls|dgram|dns|child_process|cluster|worker_threads|module|vm|inspector)(/|$)|node_modules|/testing/|^(undici|axios|got|ky|node-fetch|ws|nodemailer|ai|@ai-sdk)(/|$)';
 const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'EventSource', 'XMLHttpRequest'];
+
+/** Ways to reach a client without naming it where the other rules look. */
+const INDIRECT_ACCESS = [
+  'ImportExpression:not([source.value=/^\\./])',
+  'ImportExpression[source.value=/node_modules|testing/]',
+  'Identifier[name=/^(global|getBuiltinModule|eval|Function)$/]:not(Property > .key)',
+  "MemberExpression[object.name='process'][property.name=/^(binding|dlopen)$/]",
+  ":not(MemberExpression[computed=false]) > Identifier[name='globalThis']",
+];
+
+const noNetworkGlobals = {
+  'no-restricted-globals': [
+    'error',
+    {
+      globals: NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+      checkGlobalObject: true,
+    },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...INDIRECT_ACCESS.map((selector) => ({
+      selector,
+      message: 'Import packages statically and name globals plainly, where the rules see them.',
+    })),
+  ],
+};
 
 const forbid = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 const networkModules = { regex: NETWORK_MODULES, allowTypeImports: true, message: NETWORK_MESSAGE };
@@ -65,24 +91,9 @@ export default defineConfig(
   {
     files: ['apps/server/src/**/*.ts'],
     ignores: [...TESTS, 'apps/server/src/testing/**'],
-    rules: {
-      ...forbid(networkModules, remoteKeys, bankProtocol, standIn),
-      'no-restricted-globals': [
-        'error',
-        {
-          globals: NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
-          checkGlobalObject: true,
-        },
-      ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportExpression:not([source.value=/^\\./])',
-          message: 'Import packages statically, where the rules see them.',
-        },
-      ],
-    },
+    rules: { ...forbid(networkModules, remoteKeys, bankProtocol, standIn), ...noNetworkGlobals },
   },
+  { files: ['packages/core/src/**/*.ts'], ignores: TESTS, rules: noNetworkGlobals },
   {
     files: ['apps/server/src/open-finance/{oauthClient,authorisation}.ts'],
     rules: forbid(networkModules, remoteKeys, standIn),

@@ -15,7 +15,7 @@ async function violationsIn(file, code) {
 }
 
 test('no server code has a network client of its own, whatever its lint comments say', async () => {
-  const results = await eslint.lintFiles('apps/server/src');
+  const results = await eslint.lintFiles(['apps/server/src', 'packages/core/src']);
   expect(results.length).toBeGreaterThan(50);
   expect(
     results.flatMap(({ filePath, messages }) => messages.map(({ message }) => `${filePath}: ${message}`)),
@@ -35,11 +35,23 @@ test.each([
   "import { createRemoteJWKSet } from 'jose';",
   "import { exec } from 'node:child_process';",
   "await import('node:https');",
+  "process.getBuiltinModule('node:https');",
+  "await global.fetch('https://bank.example');",
+  'const { fetch: get } = globalThis;',
+  "await globalThis['fet' + 'ch']('https://bank.example');",
+  "import { ClientRequest } from '_http_client';",
+  "import { request } from '../../../../node_modules/undici/index.js';",
+  "import { clientOf } from '../testing/client.ts';",
   "// eslint-disable-next-line\nawait fetch('https://bank.example');",
 ])('planted: %s', async (code) => {
   for (const file of ['chat/tools/planted.ts', 'consents/planted.ts', 'open-finance/planted.ts']) {
     expect(await violationsIn(file, code), file).toBeGreaterThan(0);
   }
+});
+
+test('planted: a call from core, which the server loads', async () => {
+  const code = "await fetch('https://bank.example');";
+  expect(await violationsIn('../../../packages/core/src/planted.ts', code)).toBe(1);
 });
 
 test('the gateway may use the network', async () => {
