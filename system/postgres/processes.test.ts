@@ -45,13 +45,10 @@ async function queueSyncs({ user }, copies) {
     await boss.send('sync-now', { consentId, kind: 'daily' }, { singletonKey: `copy ${copy}` });
 }
 
-const untilOpenSyncJobs = (count) =>
-  eventually(`${count} open sync jobs`, async () => {
-    const open = await database.query(
-      `select from pgboss.job where name ~ '^sync-(now|daily)' and state < 'completed'`,
-    );
-    return open.length === count;
-  });
+const openJobs = (names) =>
+  database.query(`select from pgboss.job where name ~ $1 and state < 'completed'`, [names]);
+const untilNoSyncIsQueued = () =>
+  eventually('the queues to empty', async () => (await openJobs('sync-(now|daily)')).length === 0);
 
 test('four processes that start together on an empty database migrate it once and offer one invite', async () => {
   const applied = await database.query('select hash from drizzle.__drizzle_migrations order by id');
@@ -93,7 +90,7 @@ test('pulls through both API processes make one sync', async () => {
   servePurchases(site.bank, member, 3);
   await statusesOf(10, (api) => api.as(member).call('POST', '/sync'));
   await untilHomeShows(member, 3);
-  await untilOpenSyncJobs(0);
+  await untilNoSyncIsQueued();
   expect(balanceCallsOf(member)).toBe(2);
 });
 
@@ -101,10 +98,16 @@ test('a consent is never synced twice at once', async () => {
   const member = members[1];
   servePurchases(site.bank, member, 3);
   const sync = site.bank.pause('sol', callTo(member, 'transactions-current'));
-  await queueSyncs(member, 200);
+  // Each worker is suspended in turn, so that the second surely meets the sync that the first is making.
+  const resumeSecond = workers[1].suspend();
+  await queueSyncs(member, 1);
   await sync.reached;
-  await untilOpenSyncJobs(1);
+  const resumeFirst = workers[0].suspend();
+  resumeSecond();
+  await queueSyncs(member, 8);
+  await eventually('the copies to be taken', async () => (await openJobs('sync-now')).length <= 1);
   expect(balanceCallsOf(member)).toBe(2);
+  resumeFirst();
   sync.release();
   await untilHomeShows(member, 3);
 });
@@ -116,7 +119,7 @@ test("the workers share one count of a bank's calls, and stop at its allowance",
   await database.query(`update bank_call_counts set calls = ${ceiling - 2} where ${isBalance}`);
   for (let sync = 0; sync < 4; sync += 1) {
     await queueSyncs(member, 8);
-    await untilOpenSyncJobs(0);
+    await untilNoSyncIsQueued();
   }
   expect(await database.query(`select calls from bank_call_counts where ${isBalance}`)).toEqual([
     { calls: ceiling },
@@ -138,7 +141,7 @@ test('after three days without a worker, each consent is synced once', async () 
 
   const restarted = await startTwo('worker');
   for (const member of behind) await untilHomeShows(member, 4);
-  await untilOpenSyncJobs(0);
+  await untilNoSyncIsQueued();
   expect(behind.map(balanceCallsOf)).toEqual(behind.map(() => 2));
   for (const process of [...apis, ...workers, ...restarted])
     expect(process.output()).not.toMatch(/"level":[56]0/);

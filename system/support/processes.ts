@@ -9,6 +9,8 @@ export interface Running {
   exited: Promise<number | null>;
   /** Waits for a match, and fails if the process ends first. */
   printed(pattern: RegExp): Promise<string>;
+  /** Freezes it until the returned function is called. */
+  suspend(): () => void;
   end(signal: NodeJS.Signals): Promise<number | null>;
 }
 
@@ -32,6 +34,10 @@ export function launch(command: string, args: string[], options: SpawnOptionsWit
         if (!match && hasEnded) throw new Error(`It ended without printing ${pattern}:\n${output}`);
         return match;
       }),
+    suspend() {
+      child.kill('SIGSTOP');
+      return () => void child.kill('SIGCONT');
+    },
     end(signal) {
       child.kill(signal);
       return exited;
