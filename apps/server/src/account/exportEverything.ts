@@ -10,6 +10,8 @@ const LEFT_OUT: unknown[] = [
   schema.sessions,
   schema.mailCodes,
   schema.outlooks,
+  schema.dailyTotals,
+  schema.descriptions,
   schema.syncMarks,
   schema.bankCallCounts,
 ];

@@ -3,18 +3,31 @@ import { earlierOf, monthOf, periodOfMonth, type Month } from '@pfa/core/calenda
 import type { Budget, BudgetEdit, BudgetSuggestion } from '@pfa/core/contracts/budgets';
 import { coveredFullMonths, coverageOf } from '@pfa/core/ledger';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { budgetLines, budgets } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { loadAccounts, spendingByCategory } from '../ledger/index.ts';
 
-export async function readBudget(scope: UserScope, month: Month): Promise<Budget> {
-  const limits = await scope.tx
+const selectLimits = prepared((tx) =>
+  tx
     .select({ categoryId: budgetLines.categoryId, limitCents: budgetLines.limitCents })
     .from(budgetLines)
     .innerJoin(budgets, eq(budgets.id, budgetLines.budgetId))
-    .where(and(eq(budgets.userId, scope.userId), eq(budgets.month, month)));
+    .where(and(eq(budgets.userId, THE_USER), eq(budgets.month, sql.placeholder('month')))),
+);
+
+async function spendingIn(scope: UserScope, month: Month) {
   const spending = await spendingByCategory(scope, periodOfMonth(month));
-  return buildBudget(month, limits, spending.size > 0 || (await isShared(scope, month)) ? spending : null);
+  return spending.size > 0 || (await isShared(scope, month)) ? spending : null;
+}
+
+export const readBudget = async (scope: UserScope, month: Month): Promise<Budget> =>
+  buildBudget(month, await selectLimits(scope, { month }), await spendingIn(scope, month));
+
+/** Home's bar, which needs no spending while the month has no limit. */
+export async function readBudgetTotal(scope: UserScope, month: Month): Promise<Budget['total']> {
+  const limits = await selectLimits(scope, { month });
+  return limits.length > 0 ? buildBudget(month, limits, await spendingIn(scope, month)).total : null;
 }
 
 /** Whether no spending in a month means zero. A month that has not been read yet takes after the present. */

@@ -1,4 +1,4 @@
-import type { PgDatabase, PgQueryResultHKT, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type PgBoss from 'pg-boss';
 
 /** A database handle or a transaction. */
@@ -8,8 +8,8 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 export interface Engine {
   /** Connected as the tables' owner, which row-level security does not restrict. */
   db: Db;
-  /** What a read needs in order to see one moment across several statements. */
-  snapshot: PgTransactionConfig | undefined;
+  /** Sends the `opening` statements with the BEGIN. A connection always has the same handle, so it can keep prepared queries. */
+  transaction<T>(opening: string, work: (tx: Db) => Promise<T>): Promise<T>;
   jobConnection: PgBoss.Db;
   /** Runs `work` unless some process is running work under that key, and tells whether it ran. */
   tryExclusive(key: string, work: () => Promise<void>): Promise<boolean>;

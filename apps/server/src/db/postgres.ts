@@ -26,17 +26,33 @@ function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
 }
 
 /** Drizzle's own transactions keep their connection for good when BEGIN fails, so restarts would drain the pool. */
-function databaseOn(pool: pg.Pool): NodePgDatabase {
+function transactionsOn(pool: pg.Pool): Pick<Engine, 'transaction'> & { db: NodePgDatabase } {
   const handleOn = (client: pg.Pool | pg.PoolClient) => drizzle(client, { casing: 'snake_case' });
   const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
-  const db = handleOn(pool);
-  db.transaction = async (work, config) => {
+  async function onConnection<T>(work: (handle: NodePgDatabase, client: pg.PoolClient) => Promise<T>) {
     const client = await pool.connect();
     const handle = handles.get(client) ?? handleOn(client);
     handles.set(client, handle);
-    return handle.transaction(work, config).finally(() => client.release());
+    return work(handle, client).finally(() => client.release());
+  }
+
+  const db = handleOn(pool);
+  db.transaction = (work, config) => onConnection((handle) => handle.transaction(work, config));
+  return {
+    db,
+    transaction: (opening, work) =>
+      onConnection(async (handle, client) => {
+        try {
+          await client.query(`begin; ${opening}`);
+          const result = await work(handle);
+          await client.query('commit');
+          return result;
+        } catch (error) {
+          await client.query('rollback');
+          throw error;
+        }
+      }),
   };
-  return db;
 }
 
 /**
@@ -62,7 +78,7 @@ function advisoryLocks(session: pg.Pool): Engine['tryExclusive'] {
 export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
   const pool = openPool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 }, log);
   const lockSession = openPool({ connectionString, max: 1, idleTimeoutMillis: 0 }, log);
-  const db = databaseOn(pool);
+  const { db, transaction } = transactionsOn(pool);
   const tryExclusive = advisoryLocks(lockSession);
 
   await pool.query('select 1').catch(refusal('Cannot use the database at DATABASE_URL'));
@@ -72,7 +88,7 @@ export async function postgresEngine(connectionString: string, log: Logger): Pro
 
   return {
     db,
-    snapshot: { isolationLevel: 'repeatable read' },
+    transaction,
     jobConnection: { executeSql: (text, values) => pool.query(text, values) },
     tryExclusive,
     maintain: async () => {},

@@ -1,5 +1,5 @@
 import { saoPauloDay, type Day, type IsHoliday } from '@pfa/core/calendar';
-import { sql } from 'drizzle-orm';
+import pg from 'pg';
 import { isBankHoliday } from '../bankHolidays.ts';
 import type { Db, Engine } from './engine.ts';
 
@@ -21,25 +21,21 @@ export interface UserScopes {
   write: InScope;
 }
 
+// The id is written into these statements because several can be sent at once only without parameters.
 const actAs = (userId: string) =>
-  sql`select set_config('role', 'app_user', true), set_config('app.user_id', ${userId}, true)`;
+  `set local role app_user; set local app.user_id = ${pg.escapeLiteral(userId)}`;
+const toRead = (userId: string) =>
+  `set transaction isolation level repeatable read, read only; ${actAs(userId)}`;
+const toWrite = (userId: string) =>
+  `${actAs(userId)}; select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(userId)}, 0))`;
 
-export function userScopes({ db, snapshot }: Engine, clock: () => Date): UserScopes {
-  function scopeOf(tx: Db, userId: string): UserScope {
-    const now = clock();
-    return { tx, userId, now, today: saoPauloDay(now), isHoliday: isBankHoliday };
-  }
-
-  return {
-    read: (userId, work) =>
-      db.transaction(async (tx) => {
-        await tx.execute(sql`${actAs(userId)}, set_config('transaction_read_only', 'on', true)`);
-        return work(scopeOf(tx, userId));
-      }, snapshot),
-    write: (userId, work) =>
-      db.transaction(async (tx) => {
-        await tx.execute(sql`${actAs(userId)}, pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
-        return work(scopeOf(tx, userId));
-      }),
-  };
+export function userScopes(engine: Engine, clock: () => Date): UserScopes {
+  const opening =
+    (statementsFor: (userId: string) => string): InScope =>
+    (userId, work) =>
+      engine.transaction(statementsFor(userId), (tx) => {
+        const now = clock();
+        return work({ tx, userId, now, today: saoPauloDay(now), isHoliday: isBankHoliday });
+      });
+  return { read: opening(toRead), write: opening(toWrite) };
 }

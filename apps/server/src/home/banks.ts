@@ -3,12 +3,13 @@ import { ascending, minBy } from '@pfa/core/collections';
 import type { BankNotice, Home } from '@pfa/core/contracts/home';
 import { and, eq, inArray } from 'drizzle-orm';
 import { isExpiringSoon } from '../consents/stored.ts';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { after, DAY_MS } from '../time.ts';
 import type { HomeFigures } from './figures.ts';
 
-function linkedConsents({ tx, userId }: UserScope) {
+const linkedConsents = prepared((tx) => {
   const { institutionId, institutionName, status, expiresAt, lastSyncAt, lastSyncError, syncDueAt } =
     consents;
   return tx
@@ -22,8 +23,8 @@ function linkedConsents({ tx, userId }: UserScope) {
       syncDueAt,
     })
     .from(consents)
-    .where(and(eq(consents.userId, userId), inArray(status, ['active', 'expired'])));
-}
+    .where(and(eq(consents.userId, THE_USER), inArray(status, ['active', 'expired'])));
+});
 
 type Consent = Awaited<ReturnType<typeof linkedConsents>>[number];
 type Held = Pick<HomeFigures, 'accounts' | 'problems'>;

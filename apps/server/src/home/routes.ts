@@ -1,23 +1,26 @@
 import { monthOf } from '@pfa/core/calendar';
 import { home, type Home } from '@pfa/core/contracts/home';
-import type { UserScope } from '../db/scope.ts';
+import { readBudgetTotal } from '../budgets/queries.ts';
+import type { UserScope, UserScopes } from '../db/scope.ts';
 import type { Routes } from '../http/api.ts';
 import { withStored } from '../projection/outlook.ts';
 import { readBankStatus } from './banks.ts';
-import { readBudgetBar } from './budgetBar.ts';
 import type { HomeFigures } from './figures.ts';
 
 async function homeOf(scope: UserScope, stored: HomeFigures): Promise<Home> {
-  const { problems, spending, ...figures } = stored;
+  const { problems, ...figures } = stored;
   const month = monthOf(scope.today);
   return {
     today: scope.today,
     month,
     ...figures,
     ...(await readBankStatus(scope, stored)),
-    budget: await readBudgetBar(scope, month, stored),
+    budget: await readBudgetTotal(scope, month),
   };
 }
+
+export const readHome = (scopes: UserScopes, userId: string): Promise<Home> =>
+  withStored(scopes, userId, 'home', homeOf);
 
 export const homeRoutes: Routes = (api, services) => {
   api.get(
@@ -28,6 +31,6 @@ export const homeRoutes: Routes = (api, services) => {
         response: { 200: home },
       },
     },
-    ({ userId }) => withStored(services, userId, 'home', homeOf),
+    ({ userId }) => readHome(services, userId),
   );
 };

@@ -5,7 +5,7 @@ import { categoryRules } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import type { StoredRow } from './rowStore.ts';
 
-type Filing = Pick<StoredRow, 'categoryId' | 'categorySource'>;
+export type Filing = Pick<StoredRow, 'categoryId' | 'categorySource'>;
 
 /** Files a row that the user has not edited: by the newest rule that matches, else automatically. */
 export type Filer = (description: string, automatic: CategoryId) => Filing;

@@ -1,5 +1,6 @@
 import type { Ledger, LedgerAccount, LedgerBill } from '@pfa/core/ledger';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { consents } from '../db/schema/consents.ts';
 import { accounts, cardBills, consentAccounts } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
@@ -16,8 +17,8 @@ export const hasConsent = (condition: SQL): SQL<boolean> =>
 
 export const hasActiveConsent = hasConsent(sql`consents.status = 'active'`);
 
-export async function loadAccounts({ tx, userId }: UserScope): Promise<LedgerAccount[]> {
-  const stored = await tx
+const selectAccounts = prepared((tx) =>
+  tx
     .select({
       id: accounts.id,
       institutionId: accounts.institutionId,
@@ -36,9 +37,12 @@ export async function loadAccounts({ tx, userId }: UserScope): Promise<LedgerAcc
       problem: accounts.problem,
     })
     .from(accounts)
-    .where(eq(accounts.userId, userId))
-    .orderBy(accounts.institutionName, accounts.name, accounts.id);
-  return stored.map(({ from, to, syncedAt, ...account }) => ({
+    .where(eq(accounts.userId, THE_USER))
+    .orderBy(accounts.institutionName, accounts.name, accounts.id),
+);
+
+export async function loadAccounts(scope: UserScope): Promise<LedgerAccount[]> {
+  return (await selectAccounts(scope)).map(({ from, to, syncedAt, ...account }) => ({
     ...account,
     coverage: from && to ? { from, to } : null,
     syncedAt: syncedAt.toISOString(),
@@ -54,10 +58,10 @@ export async function loadLedger(scope: UserScope): Promise<StoredLedger> {
   return { accounts: await loadAccounts(scope), bills: await loadBills(scope), rows: await loadRows(scope) };
 }
 
-export async function merchantNames({ tx, userId }: UserScope): Promise<string[]> {
-  const stored = await tx
-    .select({ names: accounts.merchants })
-    .from(accounts)
-    .where(eq(accounts.userId, userId));
-  return [...new Set(stored.flatMap(({ names }) => names))];
-}
+const selectMerchants = prepared((tx) =>
+  tx.select({ names: accounts.merchants }).from(accounts).where(eq(accounts.userId, THE_USER)),
+);
+
+export const merchantNames = async (scope: UserScope): Promise<string[]> => [
+  ...new Set((await selectMerchants(scope)).flatMap(({ names }) => names)),
+];

@@ -1,11 +1,13 @@
 import { billIdsOfRows } from '@pfa/core/bills';
 import { classifyRows, paysUnlinkedCard, type Ledger } from '@pfa/core/ledger';
 import { eq } from 'drizzle-orm';
-import { accounts } from '../db/schema/ledger.ts';
+import { accounts, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
-import { refreshOutlook, refreshSpending } from '../projection/outlook.ts';
+import { refreshOutlook } from '../projection/outlook.ts';
+import type { Filing } from './categories.ts';
 import { loadLedger, type StoredLedger } from './load.ts';
-import { deleteRows, isSameRow, writeRows, type StoredRow } from './rowStore.ts';
+import { deleteRows, isAnyOf, isSameRow, writeRows, type StoredRow } from './rowStore.ts';
+import { refreshSummaries } from './summaries.ts';
 
 async function storeUnlinkedBillDays({ tx }: UserScope, ledger: Ledger): Promise<void> {
   const payments = ledger.rows.filter(paysUnlinkedCard);
@@ -32,6 +34,7 @@ export async function saveLedger(
   const stored = new Map(storedRows.map((row) => [row.id, row]));
   const added: StoredRow[] = [];
   const changed: StoredRow[] = [];
+  const replaced: StoredRow[] = [];
   for (const row of classified.rows) {
     const billId = billIds.get(row) ?? null;
     const isRecurring = recurring.has(row.id);
@@ -40,10 +43,14 @@ export async function saveLedger(
     const before = stored.get(row.id);
     stored.delete(row.id);
     if (!before) added.push(next);
-    else if (!isSameRow(before, next)) changed.push(next);
+    else if (!isSameRow(before, next)) {
+      changed.push(next);
+      replaced.push(before);
+    }
   }
   await deleteRows(scope, [...stored.keys()]);
   await writeRows(scope, added, changed);
+  await refreshSummaries(scope, [...added, ...changed, ...replaced, ...stored.values()]);
 }
 
 /** Reclassifies the stored rows, after a consent's status or a user's correction has changed. */
@@ -52,6 +59,19 @@ export async function rebuildLedger(scope: UserScope): Promise<void> {
   await saveLedger(scope, ledger, ledger.rows);
 }
 
-/** A category moves only the budget's sums, but the projection also shows it beside the rows that it expects. */
-export const afterRefiling = (scope: UserScope, isAnyProjected: boolean): Promise<void> =>
-  isAnyProjected ? rebuildLedger(scope) : refreshSpending(scope);
+/** Sets rows' category. That moves only sums, but the projection also shows it beside the rows that it expects. */
+export async function refileRows(scope: UserScope, filings: { ids: string[]; to: Filing }[]): Promise<void> {
+  const { id, postedAt, description, isRecurring, status } = transactions;
+  const moved = [];
+  for (const { ids, to } of filings)
+    moved.push(
+      await scope.tx
+        .update(transactions)
+        .set(to)
+        .where(isAnyOf(id, ids))
+        .returning({ postedAt, description, isRecurring, status }),
+    );
+  const rows = moved.flat();
+  await refreshSummaries(scope, rows);
+  if (rows.some((row) => row.isRecurring || row.status === 'scheduled')) await rebuildLedger(scope);
+}

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
 import { forgetAnswersFrom } from '../chat/history.ts';
-import { accounts, consentAccounts, transactions } from '../db/schema/ledger.ts';
+import { accounts, consentAccounts, dailyTotals, descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { hasConsent } from './load.ts';
 import { rebuildLedger } from './rebuild.ts';
@@ -33,7 +33,8 @@ export async function releaseConsent(scope: UserScope, consentId: string): Promi
       ),
     )
     .returning({ id: accounts.id });
-  await tx.delete(transactions).where(inArray(transactions.accountId, idsOf(unshared)));
+  for (const table of [transactions, dailyTotals, descriptions])
+    await tx.delete(table).where(inArray(table.accountId, idsOf(unshared)));
 
   await forgetAnswersFrom(scope, idsOf([...gone, ...unshared]));
   await rebuildLedger(scope);

@@ -3,8 +3,9 @@ import type { CategoryId } from '@pfa/core/categories';
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import { wordsOf } from '@pfa/core/merchants';
 import type { Cents } from '@pfa/core/money';
-import { eq, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { transactions } from '../db/schema/ledger.ts';
+import { eq, gte, inArray, lte, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { prepared, THE_USER } from '../db/prepared.ts';
+import { dailyTotals, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 
 // The one definition of which rows a figure is made of, for Home, Budget, the chat and the list.
@@ -46,7 +47,10 @@ function matchesSubject({ categories = [], kinds = [], merchants = [] }: Subject
   );
 }
 
-export function selectionWhere({ userId }: Pick<UserScope, 'userId'>, selection: Selection): SQL {
+type Slot = string | Placeholder;
+type OpenSelection = Omit<Selection, 'from' | 'to'> & { from?: Slot; to?: Slot };
+
+export function selectionWhere({ userId }: { userId: Slot }, selection: OpenSelection): SQL {
   const { measure, from, to, accountIds, billId, rowIds } = selection;
   const excluded = matchesSubject(selection.exclude);
   return joined(
@@ -68,13 +72,42 @@ export function selectionWhere({ userId }: Pick<UserScope, 'userId'>, selection:
   );
 }
 
+/**
+ * Where to add a selection up: in the daily totals, unless it or the caller needs a column that only rows have.
+ * They stand in under the rows' name, so that `selectionWhere` and `measureOf` hold for both.
+ */
+export function sumsOf(selection: OpenSelection, needsRows = false) {
+  const { measure, billId, rowIds, include, exclude } = selection;
+  const fromRows =
+    needsRows ||
+    measure === 'amount' ||
+    billId ||
+    rowIds ||
+    include?.merchants?.length ||
+    exclude?.merchants?.length;
+  return {
+    source: fromRows ? sql`${transactions}` : sql`${dailyTotals} as ${transactions}`,
+    cents: sql`coalesce(sum(${measureOf(selection)}), 0)`.mapWith(Number),
+    count: (fromRows ? sql`count(*)` : sql`coalesce(sum(row_count), 0)`).mapWith(Number),
+  };
+}
+
+const selectSpending = prepared((tx) => {
+  const selection = {
+    measure: 'spending',
+    from: sql.placeholder('from'),
+    to: sql.placeholder('to'),
+  } as const;
+  const { source, cents } = sumsOf(selection);
+  return tx
+    .select({ categoryId: sql<CategoryId>`${transactions.categoryId}`, cents })
+    .from(source)
+    .where(selectionWhere({ userId: THE_USER }, selection))
+    .groupBy(transactions.categoryId);
+});
+
 /** Holds only the categories with spending. */
 export async function spendingByCategory(scope: UserScope, period: Period): Promise<Map<CategoryId, Cents>> {
-  const selection = { measure: 'spending', ...period } as const;
-  const sums = await scope.tx
-    .select({ categoryId: transactions.categoryId, cents: sql`sum(${measureOf(selection)})`.mapWith(Number) })
-    .from(transactions)
-    .where(selectionWhere(scope, selection))
-    .groupBy(transactions.categoryId);
+  const sums = await selectSpending(scope, { ...period });
   return new Map(sums.map(({ categoryId, cents }) => [categoryId, cents]));
 }

@@ -1,12 +1,11 @@
-import { monthOf, periodOfMonth } from '@pfa/core/calendar';
 import type { Ledger } from '@pfa/core/ledger';
 import { analyse, type Analysis, type Outlook } from '@pfa/core/projection';
 import { and, eq, sql } from 'drizzle-orm';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { outlooks } from '../db/schema/index.ts';
 import type { UserScope, UserScopes } from '../db/scope.ts';
 import { homeFiguresOf, type HomeFigures } from '../home/figures.ts';
 import { loadLedger } from '../ledger/load.ts';
-import { spendingByCategory } from '../ledger/spending.ts';
 import { loadChoices } from './choices.ts';
 
 /** Raise it when the outlook's shape or rules change: stored ones are then worked out again. */
@@ -23,7 +22,7 @@ export const analyseLedger = async (scope: UserScope, ledger: Ledger): Promise<A
 /** Works out and stores today's outlook. Whatever changes the ledger calls it in the same transaction. */
 export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<Analysis & Stored> {
   const analysis = await analyseLedger(scope, ledger);
-  const home = homeFiguresOf(analysis.outlook, ledger);
+  const home = homeFiguresOf(analysis.outlook);
   const excluded = {
     day: sql`excluded.day`,
     version: VERSION,
@@ -37,26 +36,25 @@ export async function refreshOutlook(scope: UserScope, ledger: Ledger): Promise<
   return { ...analysis, home };
 }
 
-async function storedToday<Part extends keyof Stored>(
-  { tx, userId, today }: UserScope,
-  part: Part,
-): Promise<Stored[Part] | undefined> {
-  const [row] = await tx
-    .select({ value: sql<Stored[Part]>`${outlooks[part]}` })
-    .from(outlooks)
-    .where(and(eq(outlooks.userId, userId), eq(outlooks.day, today), eq(outlooks.version, VERSION)));
-  return row?.value;
-}
+const selectPart = (part: keyof Stored) =>
+  prepared((tx) =>
+    tx
+      .select({ value: sql`${outlooks[part]}` })
+      .from(outlooks)
+      .where(
+        and(
+          eq(outlooks.userId, THE_USER),
+          eq(outlooks.day, sql.placeholder('today')),
+          eq(outlooks.version, VERSION),
+        ),
+      ),
+  );
 
-/** Enough after rows change category: that moves no figure but Home's budget bar. */
-export async function refreshSpending(scope: UserScope): Promise<void> {
-  const home = await storedToday(scope, 'home');
-  if (!home) return;
-  const spending = [...(await spendingByCategory(scope, periodOfMonth(monthOf(scope.today))))];
-  await scope.tx
-    .update(outlooks)
-    .set({ home: { ...home, spending } })
-    .where(eq(outlooks.userId, scope.userId));
+const SELECT = { outlook: selectPart('outlook'), home: selectPart('home') };
+
+async function storedToday<Part extends keyof Stored>(scope: UserScope, part: Part) {
+  const [row] = await SELECT[part](scope, { today: scope.today });
+  return row?.value as Stored[Part] | undefined;
 }
 
 /** Today's outlook. It writes nothing, so it works in a read-only scope. */

@@ -1,16 +1,17 @@
 import type { TransactionDetail, TransactionEdit } from '@pfa/core/contracts/transactions';
 import { isOwnMove } from '@pfa/core/ledger';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { accounts, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { hasActiveConsent } from '../ledger/load.ts';
-import { afterRefiling, rebuildLedger } from '../ledger/rebuild.ts';
+import { rebuildLedger, refileRows } from '../ledger/rebuild.ts';
 import { transactionColumns } from './columns.ts';
 import { addRule, countSimilar } from './rules.ts';
 
-async function findRow({ tx, userId }: UserScope, rowId: string) {
-  const [row] = await tx
+const selectRow = prepared((tx) =>
+  tx
     .select({
       ...transactionColumns,
       institutionName: accounts.institutionName,
@@ -20,14 +21,18 @@ async function findRow({ tx, userId }: UserScope, rowId: string) {
     })
     .from(transactions)
     .innerJoin(accounts, eq(accounts.id, transactions.accountId))
-    .where(and(eq(transactions.userId, userId), eq(transactions.id, rowId)));
+    .where(and(eq(transactions.userId, THE_USER), eq(transactions.id, sql.placeholder('rowId')))),
+);
+
+async function findRow(scope: UserScope, rowId: string) {
+  const [row] = await selectRow(scope, { rowId });
   if (!row) throw notFound();
   return row;
 }
 
 export async function readTransaction(scope: UserScope, rowId: string): Promise<TransactionDetail> {
   const row = await findRow(scope, rowId);
-  const similar = { matchText: row.merchant, count: await countSimilar(scope, row.merchant, rowId) };
+  const similar = { matchText: row.merchant, count: await countSimilar(scope, row) };
   return { ...row, ownTransfer: isOwnMove(row.role), similar };
 }
 
@@ -45,19 +50,14 @@ export async function editTransaction(
       'A conexão com este banco expirou. Renove-a para editar a transação.',
     );
 
-  const flipsMark = ownTransfer !== undefined && ownTransfer !== isOwnMove(row.role);
-  if (categoryId || flipsMark)
+  if (categoryId) await refileRows(scope, [{ ids: [rowId], to: { categoryId, categorySource: 'user' } }]);
+  if (categoryId && applyToSimilar) await addRule(scope, { matchText: row.merchant, categoryId });
+  if (ownTransfer !== undefined && ownTransfer !== isOwnMove(row.role)) {
     await scope.tx
       .update(transactions)
-      .set({
-        ...(categoryId && { categoryId, categorySource: 'user' }),
-        ...(flipsMark && { ownTransferOverride: ownTransfer }),
-      })
+      .set({ ownTransferOverride: ownTransfer })
       .where(eq(transactions.id, rowId));
-  if (categoryId && applyToSimilar) await addRule(scope, { matchText: row.merchant, categoryId });
-
-  if (flipsMark) await rebuildLedger(scope);
-  else if (categoryId && categoryId !== row.categoryId)
-    await afterRefiling(scope, row.isRecurring || row.status === 'scheduled');
+    await rebuildLedger(scope);
+  }
   return readTransaction(scope, rowId);
 }

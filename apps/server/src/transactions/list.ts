@@ -4,13 +4,14 @@ import type { Selection } from '@pfa/core/contracts/selection';
 import type { SelectionSummary, TransactionPage, transactionQuery } from '@pfa/core/contracts/transactions';
 import { wordsOf } from '@pfa/core/merchants';
 import { parseTypedMoney, sumCents } from '@pfa/core/money';
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { billAdjustments } from '../cards/adjustments.ts';
-import { accounts, transactions } from '../db/schema/ledger.ts';
+import { accounts, descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
-import { measureOf, selectionWhere } from '../ledger/spending.ts';
+import { measureOf, selectionWhere, sumsOf } from '../ledger/spending.ts';
+import { isDescribedAs } from '../ledger/summaries.ts';
 import { transactionColumns } from './columns.ts';
 
 type Query = z.output<typeof transactionQuery>;
@@ -26,25 +27,32 @@ function olderThan(cursor: string): SQL {
 }
 
 /** Every word typed, or the start of it, in any order; or the amount typed, in either direction. */
-function matchesSearch(typed: string): SQL | undefined {
+async function matchesSearch({ tx, userId }: UserScope, typed: string): Promise<SQL | undefined> {
+  const { description, searchText } = descriptions;
   const words = wordsOf(typed);
+  const hasText =
+    words.length > 0
+      ? words.map((word) => sql`strpos(${searchText}, ${word}) > 0`)
+      : [sql`strpos(${description}, ${typed}) > 0`];
+  const found = await tx
+    .select({ description })
+    .from(descriptions)
+    .where(and(eq(descriptions.userId, userId), ...hasText));
   const cents = parseTypedMoney(typed.replace(/^-/, ''));
   return or(
-    words.length > 0
-      ? and(...words.map((word) => sql`strpos(${transactions.searchText}, ${word}) > 0`))
-      : sql`strpos(${transactions.description}, ${typed}) > 0`,
+    isDescribedAs(found),
     cents === null ? undefined : sql`abs(${transactions.amountCents}) = ${cents}`,
   );
 }
 
-function filtersOf({ month, account, category, q }: Query): SQL | undefined {
+async function filtersOf(scope: UserScope, { month, account, category, q }: Query): Promise<SQL | undefined> {
   const period = month ? periodOfMonth(month) : undefined;
   const typed = q?.trim();
   return and(
     period && sql`${transactions.postedAt} between ${period.from} and ${period.to}`,
     account ? eq(transactions.accountId, account) : undefined,
     category && eq(transactions.categoryId, category),
-    typed ? matchesSearch(typed) : undefined,
+    typed ? await matchesSearch(scope, typed) : undefined,
   );
 }
 
@@ -59,9 +67,10 @@ async function summaryOf(
   selection: Selection,
   filters: SQL | undefined,
 ): Promise<SelectionSummary> {
+  const { source, count } = sumsOf(selection, filters !== undefined);
   const [rows = { cents: 0, count: 0 }] = await scope.tx
-    .select({ cents: sql`coalesce(sum(${countedIn(selection)}), 0)`.mapWith(Number), count: count() })
-    .from(transactions)
+    .select({ cents: sql`coalesce(sum(${countedIn(selection)}), 0)`.mapWith(Number), count })
+    .from(source)
     .where(and(selectionWhere(scope, selection), filters));
   const { measure, billId, ...narrowing } = selection;
   const isWholeBill = billId && measure === 'amount' && !filters && Object.keys(narrowing).length === 0;
@@ -75,7 +84,7 @@ async function summaryOf(
 
 export async function listTransactions(scope: UserScope, query: Query): Promise<TransactionPage> {
   const { selection, cursor } = query;
-  const filters = filtersOf(query);
+  const filters = await filtersOf(scope, query);
   const rows = await scope.tx
     .select({
       ...transactionColumns,

@@ -4,13 +4,14 @@ import { LIMITS } from '@pfa/core/inputs';
 import { categorise, ruleMatcher, wordsOf } from '@pfa/core/merchants';
 import { sumCents } from '@pfa/core/money';
 import { foldText } from '@pfa/core/text';
-import { and, count, eq, ne, sql, type SQL } from 'drizzle-orm';
-import { accounts, categoryRules, transactions } from '../db/schema/ledger.ts';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { accounts, categoryRules, descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { loadFiler, loadRules } from '../ledger/categories.ts';
-import { afterRefiling } from '../ledger/rebuild.ts';
-import { isAnyOf } from '../ledger/rowStore.ts';
+import { refileRows } from '../ledger/rebuild.ts';
+import type { StoredRow } from '../ledger/rowStore.ts';
+import { isDescribedAs } from '../ledger/summaries.ts';
 
 const ruleView = ({
   id,
@@ -24,29 +25,37 @@ const ruleView = ({
   createdAt: createdAt.toISOString(),
 });
 
-/** The rows that a rule's text could match: a wide net, which `ruleMatcher` then narrows. */
-function mayMatch({ userId }: UserScope, matchText: string): SQL | undefined {
+/** The descriptions that a rule's text could match: a wide net, which `ruleMatcher` then narrows. */
+function mayMatch({ tx, userId }: UserScope, matchText: string) {
+  const { description, searchText, merchant, ruleableCount } = descriptions;
   const words = wordsOf(matchText);
-  return and(
-    eq(transactions.userId, userId),
-    ne(transactions.categorySource, 'user'),
-    ...words.map(
-      (word) =>
-        sql`(strpos(${transactions.searchText}, ${word}) > 0 or strpos(${transactions.merchant}, ${word.toUpperCase()}) > 0)`,
-    ),
-    words.length === 0 ? eq(transactions.merchant, matchText) : undefined,
-  );
+  return tx
+    .select({ description, ruleableCount })
+    .from(descriptions)
+    .where(
+      and(
+        eq(descriptions.userId, userId),
+        ...words.map(
+          (word) =>
+            sql`(strpos(${searchText}, ${word}) > 0 or strpos(${merchant}, ${word.toUpperCase()}) > 0)`,
+        ),
+        words.length === 0 ? eq(merchant, matchText) : undefined,
+      ),
+    );
 }
 
-/** How many listed rows, beside one, a rule would file. */
-export async function countSimilar(scope: UserScope, matchText: string, rowId: string): Promise<number> {
-  const texts = await scope.tx
-    .select({ description: transactions.description, rows: count() })
-    .from(transactions)
-    .where(and(mayMatch(scope, matchText), ne(transactions.id, rowId), ne(transactions.status, 'scheduled')))
-    .groupBy(transactions.description);
-  const matches = ruleMatcher([{ matchText, categoryId: 'outros' }]);
-  return sumCents(texts, ({ description, rows }) => (matches(description) ? rows : 0));
+/** How many listed rows, beside this one, a rule for its merchant would file. */
+export async function countSimilar(
+  scope: UserScope,
+  row: Pick<StoredRow, 'merchant' | 'description' | 'categorySource' | 'status'>,
+): Promise<number> {
+  const matches = ruleMatcher([{ matchText: row.merchant, categoryId: 'outros' }]);
+  const reached = (await mayMatch(scope, row.merchant)).filter(({ description }) => matches(description));
+  const isAmongThem =
+    row.categorySource !== 'user' &&
+    row.status !== 'scheduled' &&
+    reached.some(({ description }) => description === row.description);
+  return sumCents(reached, ({ ruleableCount }) => ruleableCount) - Number(isAmongThem);
 }
 
 /** Files again the rows that a rule, made or removed, may reach. */
@@ -66,11 +75,16 @@ async function refile(scope: UserScope, matchText: string): Promise<void> {
     .select({
       ...alike,
       ids: sql<string[]>`json_agg(${transactions.id})`,
-      projected: sql<boolean>`bool_or(${transactions.isRecurring} or ${transactions.status} = 'scheduled')`,
     })
     .from(transactions)
     .innerJoin(accounts, eq(accounts.id, transactions.accountId))
-    .where(mayMatch(scope, matchText))
+    .where(
+      and(
+        eq(transactions.userId, scope.userId),
+        ne(categorySource, 'user'),
+        isDescribedAs(await mayMatch(scope, matchText)),
+      ),
+    )
     .groupBy(...Object.values(alike));
 
   const file = await loadFiler(scope);
@@ -79,17 +93,12 @@ async function refile(scope: UserScope, matchText: string): Promise<void> {
     .filter(
       ({ group, to }) => to.categoryId !== group.categoryId || to.categorySource !== group.categorySource,
     );
-  for (const [first, ...others] of groupBy(
-    moves,
-    ({ to }) => `${to.categoryId} ${to.categorySource}`,
-  ).values()) {
-    if (!first) continue;
-    const ids = [first, ...others].flatMap(({ group }) => group.ids);
-    await scope.tx.update(transactions).set(first.to).where(isAnyOf(transactions.id, ids));
-  }
-  await afterRefiling(
+  const byFiling = groupBy(moves, ({ to }) => `${to.categoryId} ${to.categorySource}`);
+  await refileRows(
     scope,
-    moves.some(({ group }) => group.projected),
+    [...byFiling.values()].flatMap((some) =>
+      some[0] ? { to: some[0].to, ids: some.flatMap(({ group }) => group.ids) } : [],
+    ),
   );
 }
 

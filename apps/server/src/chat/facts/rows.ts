@@ -1,15 +1,13 @@
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import type { Cents } from '@pfa/core/money';
-import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { transactions } from '../../db/schema/ledger.ts';
-import { measureOf, selectionWhere } from '../../ledger/spending.ts';
+import { measureOf, selectionWhere, sumsOf } from '../../ledger/spending.ts';
 import type { Facts } from './index.ts';
 
 // Every query here takes its rows and amounts from the ledger's definition of a selection.
 
 const MOST_ROW_IDS = 100;
-
-const sumOf = (selection: Selection) => sql`coalesce(sum(${measureOf(selection)}), 0)`.mapWith(Number);
 
 export interface Total {
   cents: Cents;
@@ -17,10 +15,8 @@ export interface Total {
 }
 
 export async function totalOf({ scope }: Facts, selection: Selection): Promise<Total> {
-  const [total] = await scope.tx
-    .select({ cents: sumOf(selection), count: count() })
-    .from(transactions)
-    .where(selectionWhere(scope, selection));
+  const { source, ...sums } = sumsOf(selection);
+  const [total] = await scope.tx.select(sums).from(source).where(selectionWhere(scope, selection));
   return total ?? { cents: 0, count: 0 };
 }
 
@@ -46,9 +42,10 @@ export function groupsOf({ scope }: Facts, selection: Selection, by: Grouping): 
     by === 'merchant'
       ? sql`case when count(*) <= ${MOST_ROW_IDS} then array_agg(${transactions.id}::text) end`
       : sql`null`;
+  const { source, ...sums } = sumsOf(selection, by === 'merchant');
   return scope.tx
-    .select({ key: GROUP_KEYS[by], cents: sumOf(selection), count: count(), rowIds })
-    .from(transactions)
+    .select({ key: GROUP_KEYS[by], ...sums, rowIds })
+    .from(source)
     .where(selectionWhere(scope, selection))
     .groupBy(sql`1`)
     .orderBy(sql`2 desc, 1`);
