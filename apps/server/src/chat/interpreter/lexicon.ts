@@ -18,7 +18,7 @@ import { EXPLAINED_WORDS, TOPIC_WORDS } from './vocabulary/topics.ts';
 const CUES = { ...GRAMMAR_CUES, ...MONEY_CUES, ...OTHER_CUES, idiom: IDIOMS };
 
 type Mark = keyof typeof MARKS;
-export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown';
+export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown' | 'unknownVerb';
 
 /** One thing that a phrase can mean. */
 export interface Sense {

@@ -58,8 +58,8 @@ export const projection: Intent = (ask) => {
 /** "Quanto tenho?", "como tá minha conta?" and "tô no vermelho?" don't say "saldo". */
 function impliesBalance(ask: Ask): boolean {
   if (hasSubject(ask) || ask.has(...SPENDING, 'income', ...SHAPES)) return false;
-  if (ask.has('have', 'remaining') && (ask.has('howMuch', 'total', 'money', 'what') || hasAccount(ask)))
-    return true;
+  const isThere = ask.has('have') || (ask.has('remaining') && !ask.has('story', 'unknown'));
+  if (isThere && (ask.has('howMuch', 'total', 'money', 'what') || hasAccount(ask))) return true;
   if (periodsOf(ask).some(({ from }) => from !== ask.today)) return false;
   if (hasAccount(ask))
     return (
@@ -74,6 +74,8 @@ function impliesBalance(ask: Ask): boolean {
 export const balance: Intent = (ask) => {
   if (ask.has('overview')) return [{ tool: 'balance' }, { tool: 'projection' }];
   const isResult = ask.has('net', 'closed') || (ask.has('income') && ask.has(...SPENDING));
+  if (ask.has('iHad') && ask.has('howMuch') && hasAccount(ask) && !ask.has(...SPENDING, 'income'))
+    return { tool: 'not-in-data', about: 'other' };
   if (isResult || !(ask.has('balance') || impliesBalance(ask))) return undefined;
   // "O saldo de maio" is May's result. The balance of a past day isn't kept.
   const isOfMonth = ask.periods[0]?.unit === 'month' && ask.has('of') && !hasAccount(ask);

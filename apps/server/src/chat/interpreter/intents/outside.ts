@@ -67,7 +67,8 @@ function actsOnMoney(token: Token, index: number, tokens: Tokens): boolean {
   const verb = tokens[index + 1];
   if (!is(verb, 'theyDid') || followsPreposition(tokens, index)) return false;
   if (/^el[ea]$/.test(token.text)) return !is(verb, 'have');
-  return is(token, 'person') || (is(token, 'unknown') && is(tokens[index - 1], 'determiner'));
+  const isPayee = token.subject?.merchants !== undefined && !token.within && verb?.text === 'gastou';
+  return isPayee || is(token, 'person') || (is(token, 'unknown') && is(tokens[index - 1], 'determiner'));
 }
 
 export const notInData: Intent = (ask) => {

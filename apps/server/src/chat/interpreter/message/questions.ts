@@ -102,10 +102,8 @@ const openerOf = (tokens: Tokens) => firstBeyond(tokens, 'filler', 'aside', 'and
 /** An exclusion belongs to the question wherever it stands. */
 function setsScope(tokens: Tokens): boolean {
   const opener = openerOf(tokens);
-  return (
-    is(opener, 'except', 'including') ||
-    (tokens.some(isSlot) && (is(opener, 'without') || holds(tokens, 'setAside')))
-  );
+  if (is(opener, 'except', 'including')) return true;
+  return (is(opener, 'without') || holds(tokens, 'setAside')) && [...excludedTokens(tokens)].some(isSlot);
 }
 
 /** Within the question's own sentence: "pegando os últimos três meses, ...", "se eu comprar um sofá, ...". */

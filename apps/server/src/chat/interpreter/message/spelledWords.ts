@@ -13,7 +13,10 @@ function joinBrands(words: readonly Word[]): Word[] {
     const last = joined.at(-1);
     const text = (last?.typed.length === 1 ? last.typed.toLowerCase() : last?.text) + word.text;
     const isBrand =
-      last && !hasOwnSense(word.text) && sensesOf(text).some(({ subject }) => subject?.merchants);
+      last &&
+      text.length > 4 &&
+      !hasOwnSense(word.text) &&
+      sensesOf(text).some(({ subject }) => subject?.merchants);
     if (isBrand) joined.splice(-1, 1, { text, typed: `${last.typed} ${word.typed}` });
     else joined.push(word);
   }

@@ -124,11 +124,13 @@ class Tokeniser {
     // "Abstraindo o aluguel" may well exclude it.
     const governsSubject =
       text.endsWith('ndo') && sensesOf(this.texts[index + 2] ?? '').some(({ subject }) => subject);
-    const isVerb = NOT_A_NAME.test(text) && !this.afterPreposition;
-    const isHarmless =
-      (isVerb && !(governsSubject && is(this.tokens.at(-1) ?? { cues: ['pause'] }, 'pause', 'when'))) ||
-      is(this.tokens.at(-1), 'copula');
-    return { length: 1, cues: [isHarmless ? 'story' : 'unknown'] };
+    const before = this.tokens.at(-1);
+    const isVerb =
+      NOT_A_NAME.test(text) &&
+      !this.afterPreposition &&
+      !(governsSubject && (!before || is(before, 'pause')));
+    if (isVerb) return { length: 1, cues: text.endsWith('mente') ? ['story'] : ['story', 'unknownVerb'] };
+    return { length: 1, cues: [is(before, 'copula') ? 'story' : 'unknown'] };
   }
 }
 

@@ -103,6 +103,10 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
   return tokens.filter((token, index) => {
     if (excluded.has(token) && (isPeriod(token) || (is(token, ...CANNOT_BE_EXCLUDED) && !excludesSubject)))
       return true;
+    // "Durante a viagem" and "quando estava doente" date it by something other than the calendar.
+    const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
+    if (is(token, 'during') && is(tokens[index - 1], ...SPENDING))
+      return isSubject(next) || is(next, ...VERBS, 'unknown');
     if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);
     const denied = firstBeyond(tokens.slice(index + 1), 'preposition', 'determiner', 'be', 'filler');
     return denied !== undefined && !excluded.has(denied) && (isSubject(denied) || isAccount(denied));

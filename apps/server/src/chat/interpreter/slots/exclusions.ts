@@ -1,6 +1,6 @@
 import { INTERROGATIVES } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
-import { firstBeyond, is, isAccount, isSubject, type Token, type Tokens } from '../token.ts';
+import { firstBeyond, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
 
 /** "Fora *o que gastei no* mercado". */
 const RELATIVE_CLAUSE: Cue[] = ['what', 'filler', 'be', 'spend', 'preposition'];
@@ -38,7 +38,11 @@ function opensExclusion(tokens: Tokens, index: number): boolean {
     'with',
     ...(is(tokens[index + 1], 'what') ? RELATIVE_CLAUSE : []),
   );
-  return isName(next) || is(next, 'instalment', 'fixedBills', 'bill');
+  return (
+    isName(next) ||
+    (isPeriod(next) && is(tokens[index - 1], 'pause')) ||
+    is(next, 'instalment', 'fixedBills', 'bill')
+  );
 }
 
 function namesBefore(tokens: Tokens, index: number): Token[] {

@@ -78,7 +78,8 @@ export function subjectsIn(tokens: Tokens): { subjects: Subject[]; clash: Token[
       (is(link, 'with') && holds(tokens, 'compare'));
     const narrow = last && !isListed ? narrower(last, token, link) : undefined;
     named.splice(narrow ? -1 : named.length, 1, narrow ?? token);
-    if (last && link && !narrow && !isListed && !is(link, 'with')) clash.push(last, token);
+    if (last && link && !narrow && !isListed && (!is(link, 'with') || is(token, 'pix')))
+      clash.push(last, token);
   }
   return { subjects: distinct(named.map(({ subject }) => subject)), clash };
 }

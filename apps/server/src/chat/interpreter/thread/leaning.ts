@@ -1,5 +1,5 @@
 import { hasAccount, hasPeriod, hasSubject, type Ask } from '../ask.ts';
-import { COURTESIES, INTERROGATIVES, SHAPES } from '../cueGroups.ts';
+import { ASKS_FIGURE, COURTESIES, INTERROGATIVES, SHAPES } from '../cueGroups.ts';
 import { isElliptical, pointsBack } from '../message/story.ts';
 import { is } from '../token.ts';
 
@@ -30,9 +30,15 @@ function pointsAtEarlier(ask: Ask): boolean {
 function standsAlone(ask: Ask): boolean {
   const named = [hasSubject(ask), hasPeriod(ask), hasAccount(ask)].filter(Boolean).length;
   if (ask.has('byCategory', 'share', 'offTopic', 'future') || ask.periods.length > 1) return true;
+  if (
+    ask.has('compare', 'change') &&
+    (ask.subjects.length > 1 || ask.periods[0]?.endsUnit || ask.has('mine'))
+  )
+    return true;
   if (ask.strangers.length + ask.strays.length > 0 || (ask.has('average') && (named > 0 || ask.has('mine'))))
     return true;
   if (ask.has('thisMonth') && ask.has('than', 'compare') && is(ask.tokens[0], 'thisMonth')) return true;
+  if (ask.price.cents && ask.has(...ASKS_FIGURE)) return true;
   if (ask.has('compare')) return false;
   if (named > 0)
     return named > 1 || ask.has('item') || (asksByItself(ask) && (hasSubject(ask) || hasAccount(ask)));

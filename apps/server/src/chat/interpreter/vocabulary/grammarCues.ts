@@ -89,7 +89,7 @@ export const GRAMMAR_CUES = {
     pendentes, duplicada, duplicado, duplicadas, desde [que], porcentagem, percentual, por cento, %,
     estorno, estornos, reembolso, reembolsos, cashback, devolucao, boleto, boletos, em especie, em dinheiro,
     no dinheiro, aproximacao, virtual, adicional, (segundo|segunda|terceiro|terceira) (maior|menor|mais),
-    penultimo, penultima, (primeiro|primeira) (compra|gasto|vez|pagamento|pedido)`,
+    penultimo, penultima, (primeiro|primeira) (compra|gasto|vez|pagamento|pedido), gastaria, pagaria, custaria, depois que (eu|recebi|paguei|comecei|voltei), dia da semana, dias da semana, mais (frequente|frequentes|comum), por pessoa, online, [em] (que|qual) dia da semana`,
   /** Said of one's own transfers and bill payments, which are never spending anyway. */
   alreadyOut: `[o que] [eu] [mandei|transferi|passei] pra mim (mesmo|mesma),
     [transferencia|transferencias] entre [as] [minhas] [proprias] contas,

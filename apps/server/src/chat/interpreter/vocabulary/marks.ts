@@ -6,6 +6,7 @@ export const MARKS = {
   pause: ', . ?',
   /** Verbs in the first person and the past, which only the user's own money can answer. */
   iSpent: 'gastei paguei torrei comprei usei',
+  iHad: 'tinha tinhamos havia',
   iPaid: 'paguei',
   iGot: 'comprei pedi comi assisti',
   iSaved: 'economizei',
@@ -48,6 +49,7 @@ export const MARKS = {
   whole: 'todos todas tudo minhas meus meu',
   adding: 'somando junto_com',
   pix: 'pix',
+  during: 'durante quando enquanto',
   payment: `pagamento_da_fatura pagamento_de_fatura pagamento_das_faturas quitacao bloqueio pix ted doc
     transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao`,
   conta: 'conta contas',

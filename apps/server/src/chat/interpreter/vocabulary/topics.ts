@@ -3,7 +3,7 @@ import type { TopicId } from '../../glossary/topics.ts';
 /** Terms that ask for an explanation by themselves. The first topic that is named wins. */
 export const TOPIC_WORDS: Partial<Record<TopicId, string>> = {
   'pagamento-minimo': '(pagamento|valor) minimo, (pagar|pago) [so] [o] minimo, minimo (da fatura|do cartao)',
-  rotativo: 'rotativo, (atrasar|nao pagar) a fatura',
+  rotativo: 'rotativo, (atrasar|nao pagar) a fatura, se [eu] atrasar',
   'parcelamento-da-fatura': '(parcelar|parcelamento) (a|da|de) fatura',
   'melhor-dia-de-compra': 'melhor (dia|data) (de|pra) (compra|compras|comprar)',
   'a-vista-ou-parcelado': `vista ou [no] (parcelado|parcelar|parcelo|a prazo),

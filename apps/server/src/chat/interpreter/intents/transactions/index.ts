@@ -14,7 +14,7 @@ import {
 import { FLOWS, SHAPES, SPENDING } from '../../cueGroups.ts';
 import { joined } from '../../periods/arithmetic.ts';
 import { isSalary, unionOf } from '../../slots/subjects.ts';
-import { is } from '../../token.ts';
+import { is, isAccount, isPeriod, isSubject } from '../../token.ts';
 import { average } from './average.ts';
 import { breakdown } from './breakdown.ts';
 import { comparison, weighsAgainst } from './comparison.ts';
@@ -68,10 +68,22 @@ function asksForSum(ask: Ask): boolean {
     !ask.has('howMuch', 'total', 'past', 'be');
 
   if (asksMarketPrice(ask) || asksOtherThing) return false;
-  if (ask.has('howMuch', 'total', 'red', ...FLOWS)) return true;
+  // An unknown verb leaves open whether money came or went: "quanto abocanhei em março?".
+  if (ask.has('howMuch', 'total')) return ask.has(...FLOWS) || hasSubject(ask) || !ask.has('unknownVerb');
+  if (ask.has('red', ...FLOWS))
+    return ask.has('iSpent', 'tell') || hasPeriod(ask) || !ask.has('unknown', 'unknownVerb');
   if (ask.has('act', 'buy', 'future', 'why')) return false;
   const isTerse = !ask.has('story', 'unknown', 'how', 'which', 'what', 'where', 'order', 'move');
   return isTerse || (ask.has('how') && ask.has('be')) || (hasAccount(ask) && ask.has('tell'));
+}
+
+/** "Uber em maio e iFood em abril" gives each subject a filter of its own, which one call can't hold. */
+function pairsFilters({ tokens, subjects, periods, accounts }: Ask): boolean {
+  const between = tokens.slice(tokens.findIndex(isSubject), tokens.findLastIndex(isSubject));
+  return (
+    subjects.length > 1 &&
+    ((periods.length > 1 && between.some(isPeriod)) || (accounts.length > 1 && between.some(isAccount)))
+  );
 }
 
 /** Spending, income or their difference: a sum, unless the question takes another shape. */
@@ -87,6 +99,10 @@ export const transactions: Intent = (asked) => {
   if (measure === 'net' && (hasSubject(ask) || isRunTogether)) return clarify('unclear');
   if (measure === 'spending' && hasSubject(asked) && !hasSubject(ask) && asked.has('with'))
     return clarify('subject');
+  // Moves to one's own savings are neither spending nor income, so any sum of them would mislead.
+  const isSaving =
+    ask.accounts.some(({ word }) => word === 'savings') && (measure === 'net' || ask.has('to'));
+  if (isSaving || pairsFilters(ask)) return clarify('unclear');
   return withAccounts(ask, undefined, (accountIds) => {
     const base = {
       measure,
