@@ -53,6 +53,12 @@ async function land(scope: UserScope, consent: Consent, reading: BankReading): P
     .onConflictDoUpdate({ target: syncMarks.accountId, set: { marks: sql`excluded.marks` } });
 }
 
+/** After this many new rows the planner's statistics are stale, and reads several times slower. */
+const ROWS_THAT_SHIFT_PLANS = 2000;
+
+const rowsIn = ({ accounts }: BankReading) =>
+  accounts.flatMap(({ snapshot }) => snapshot.batches).reduce((count, { rows }) => count + rows.length, 0);
+
 async function attempt(services: Services, consent: Consent, kind: SyncKind): Promise<void> {
   const { id, userId, institutionId } = consent;
   const reader = await openConsent(services, userId, id);
@@ -62,6 +68,7 @@ async function attempt(services: Services, consent: Consent, kind: SyncKind): Pr
   const visit = { consentId: id, reader, meter, today: saoPauloDay(services.now()) };
   const reading = await readBank(visit, known, !consent.lastSyncAt);
   await services.write(userId, (scope) => land(scope, consent, reading));
+  if (!consent.lastSyncAt && rowsIn(reading) >= ROWS_THAT_SHIFT_PLANS) await services.engine.maintain();
 }
 
 async function recordFault(
