@@ -76,7 +76,10 @@ export function readQuestion(
   context: QuestionContext,
 ): Reading {
   const { tokens, borrows, isLost } = withStory(question);
-  const own = askOf(earlier ? withUnit(tokens, earlier, context.today) : tokens, context);
+  const own = askOf(
+    earlier || holds(tokens, 'average') ? withUnit(tokens, earlier?.periods[0], context.today) : tokens,
+    context,
+  );
   const talk = holds(question.story.flat(), ...ABOUT_MONEY) ? undefined : smallTalk(own);
   if (talk) return { calls: [talk].flat(), understood: true };
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;

@@ -44,8 +44,19 @@ class Tokeniser {
     return overlaps ? last : last + 1;
   }
 
+  /** In "o mais caro que eu pedi", "que" compares nothing. */
+  private isRelativeQue(index: number): boolean {
+    const [word, next] = this.texts.slice(index, index + 2);
+    return (
+      word === 'que' &&
+      /^(eu|ja|fiz|paguei|pedi|comprei)$/.test(next ?? '') &&
+      is(this.tokens.at(-1), 'largest', 'smallest')
+    );
+  }
+
   /** The longest meaning wins, and on a tie the one that is listed first. */
   private meaningAt(index: number): Meaning {
+    if (this.isRelativeQue(index)) return { length: 1, cues: ['filler'] };
     const phrase = this.fromBook(LEXICON, index);
     const meanings = [
       this.accountAt(index, phrase),

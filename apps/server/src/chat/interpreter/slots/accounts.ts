@@ -12,7 +12,8 @@ export interface Mention {
 /** "A conta do restaurante" and "faz a conta" name no account. */
 function isOtherConta(tokens: Tokens, index: number): boolean {
   if (tokens[index]?.text !== 'conta' || tokens.some(isAccountName)) return false;
-  if (is(tokens[index + 1], 'of') && isSubject(tokens[index + 2])) return true;
+  const isSum = is(tokens[index - 2], 'without', 'except', 'not') && is(tokens[index - 1], 'at');
+  if (isSum || (is(tokens[index + 1], 'of') && isSubject(tokens[index + 2]))) return true;
   return !followsPreposition(tokens, index) && !is(tokens[index - 1], 'mine', 'and');
 }
 

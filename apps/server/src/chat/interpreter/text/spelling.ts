@@ -16,7 +16,7 @@ const SOUNDS: [RegExp, string][] = [
 ];
 
 /** Equal for spellings that sound the same: "farmasia" and "farmacia". */
-export const soundOf = (word: string): string =>
+const soundOf = (word: string): string =>
   SOUNDS.reduce((sound, [letters, same]) => sound.replace(letters, same), word);
 
 /** "Vera" and "gata" are likely words; "sldo" is not. */

@@ -14,8 +14,8 @@ import { is, type Token } from '../token.ts';
 import { leansOnEarlier } from './leaning.ts';
 import type { Recalled } from './recall.ts';
 
-/** "E nos últimos 6?" counts in the unit of the question before. */
-export function withUnit(tokens: Token[], { periods: [before] }: Recalled, today: string): Token[] {
+/** "E nos últimos 6?" counts in the unit of the period before, or else in months. */
+export function withUnit(tokens: Token[], before: When | undefined, today: string): Token[] {
   const at = tokens.findIndex(
     (token, index) =>
       is(token, 'latest') && countOf(tokens[index + 1], 999) && is(tokens[index + 2], 'pause'),

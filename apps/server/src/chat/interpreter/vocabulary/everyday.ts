@@ -47,7 +47,7 @@ export const IDIOMS = `(perdi|perdendo|perco|perder) (a conta|as contas|a nocao|
   (da|na) minha vida financeira, de (mim|nos), (a|pra) mim, de onde eu,
   uma (ideia|nocao|base|olhada|olhadinha|conferida|checada|espiada|estimada),
   (a|uma) (resposta|verdade|real), (o|um) (seguinte|favor|favorzinho|instante|minuto|minutinho),
-  em (tese|teoria|questao), ao certo, (la|ai) (em cima|embaixo)`;
+  em (tese|teoria|questao), ao certo, (la|ai) (em cima|embaixo), com (sua|a sua|tua) (licenca|permissao|ajuda), faz obsequio, de olho (num|numa|no|na|em)`;
 
 /** Words that change nothing in a question: links, courtesy, interjections and forms of address. */
 export const FILLERS = `eu me mim comigo nois se ja ai aqui ca agora so mesmo mesma bem muito muita muitos

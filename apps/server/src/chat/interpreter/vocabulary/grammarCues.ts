@@ -8,8 +8,8 @@ export const GRAMMAR_CUES = {
   which: 'qual, quais, quem, (em|com|de) que',
   what: 'o que, no que, com o que, [o] que que',
   when: `quando, [em|ate] (que|qual) (dia|data), qual [e|foi] (o dia|a data), data, quantos dias faltam,
-    (faz|ha) quanto tempo`,
-  where: 'onde, cade, pra onde',
+    (faz|ha) quanto tempo, pra (que|qual) (dia|data)`,
+  where: `onde, cade, pra onde, mais pra que`,
   how: 'como',
   why: 'por que, porque',
   /** What follows is the request. */

@@ -9,7 +9,7 @@ export const OTHER_CUES = {
     suspende, compre, solicite, solicita, cadastre, cadastra,
     fosse (feita|feito|realizada|realizado|providenciada|providenciado|paga|pago|efetuada|efetuado|agendada|agendado|transferido|transferida|bloqueado|cancelada|cancelado),
     (solicito|requeiro|peco|quero|desejo|autorizo) [o|a] (bloqueio|cancelamento|estorno|agendamento|resgate|desbloqueio),
-    (proceda|procedam) (ao|a|com), efetive, liquide, salde, remeta, repasse, debite, autorize`,
+    (proceda|procedam) (ao|a|com), efetive, liquide, salde, remeta, repasse, debite, autorize, zera, zere, liquida, abate, abata, amortize, amortiza, trava, trave, congela, congele, desativa, desative, reative, reativa`,
   /** The same acts, which are orders only after a request. */
   act: `pagar, quitar, transferir, agendar, programar, bloquear, desbloquear, cancelar, depositar, sacar,
     resgatar, aplicar, estornar, contestar, antecipar, recarregar, contratar, aumentar, liberar, renegociar,
@@ -51,7 +51,7 @@ export const OTHER_CUES = {
     paga, pagava, gastava, ganhava, tirou, sacou, usou, usa, compra`,
   itemised: `itens, item, produtos, produto, prato, pratos, sabor, cardapio, nota fiscal, cupom, litros,
     quilos, motorista, entregador, endereco, trajeto, destino,
-    (qual|que|quais) (filme|filmes|remedio|remedios|livro|marca|tamanho)`,
+    (qual|que|quais) (filme|filmes|remedio|remedios|livro|marca|tamanho), com quem, que horario, qual horario`,
   score: 'score, serasa, spc, pontuacao, meu nome (esta|foi), meu cpf',
   investments: `investimento, investimentos, investido, investidos, investi, acoes, aplicacao, aplicacoes, aplicado,
     cripto, criptomoeda, criptomoedas, bitcoin, rendeu, rendimento, dividendos, cdb, tesouro, previdencia,

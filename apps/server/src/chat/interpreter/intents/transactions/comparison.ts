@@ -46,8 +46,11 @@ function impliedPeriods(ask: Ask): Period[] {
 /** "Abril e maio" may be summed; "maio acima de abril" may not. */
 function listsPeriods({ tokens }: Ask): boolean {
   const between = tokens.slice(tokens.findIndex(isPeriod) + 1, tokens.findLastIndex(isPeriod));
-  return between.every(
-    (token) => isPeriod(token) || is(token, 'and', 'pause', 'preposition', 'determiner', 'more', 'filler'),
+  return (
+    !holds(between, 'to') &&
+    between.every(
+      (token) => isPeriod(token) || is(token, 'and', 'pause', 'preposition', 'determiner', 'more', 'filler'),
+    )
   );
 }
 
@@ -67,6 +70,12 @@ function sidesOf(ask: Ask): Filter[] | undefined {
   if (ask.subjects.length > 1 && !changes) return ask.subjects.map((include) => ({ include }));
   const accounts = accountGroups(ask);
   if (accounts.length > 1) return accounts.map((accountIds) => ({ accountIds }));
+  if (
+    picksOne &&
+    ask.periods[0]?.endsUnit &&
+    !ask.has('byCategory', 'byMonth', 'item', 'outlay', 'onWhat', 'where')
+  )
+    return impliedPeriods(ask).map((period) => ({ period }));
   const isIncomeAgainstSpending = ask.has('income') && ask.has(...SPENDING);
   const isAgainstPeriod = weighsAgainst(ask) && hasPeriod(ask) && !ask.has('which', 'what', 'where');
   const isOverTime = changes || (!isIncomeAgainstSpending && (ask.has('compare') || isAgainstPeriod));
