@@ -17,7 +17,13 @@ export async function scratchDatabase(serverUrl: string): Promise<{ url: string;
   const name = `pfa_${randomUUID().replaceAll('-', '')}`;
   await runOn(serverUrl, `create database ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-  return { url, drop: () => runOn(serverUrl, `drop database ${name} with (force)`) };
+  async function drop() {
+    // Not "with (force)", which an owner who is no superuser is refused while autovacuum is at work.
+    const ours = `pg_stat_activity where datname = '${name}' and usename = current_user`;
+    await runOn(serverUrl, `select pg_terminate_backend(pid) from ${ours}`);
+    await runOn(serverUrl, `drop database ${name}`);
+  }
+  return { url, drop };
 }
 
 /** An empty database: on PostgreSQL when TEST_DATABASE_URL names a server, else embedded and in memory. */
