@@ -6,7 +6,7 @@ import { NUMBER_WORDS } from './text/numbers.ts';
 import { PhraseBook, phrasesOf, wordList } from './text/phrases.ts';
 import { spellerOf } from './text/spelling.ts';
 import { splitWords, textsOf } from './text/words.ts';
-import { FILLERS, IDIOMS, LOOKALIKES, STORY_WORDS } from './vocabulary/everyday.ts';
+import { COMMONEST, FILLERS, IDIOMS, LOOKALIKES, STORY_WORDS } from './vocabulary/everyday.ts';
 import { GRAMMAR_CUES } from './vocabulary/grammarCues.ts';
 import { MARKS } from './vocabulary/marks.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
@@ -113,7 +113,7 @@ for (const { name, kind, aliases, ambiguousAliases } of BRANDS) {
 for (const table of [...Object.values(TOPIC_WORDS), ...Object.values(EXPLAINED_WORDS)])
   keywords.push(...phrasesOf(table).flatMap(wordsOfPhrase));
 
-export const correctSpelling = spellerOf(keywords, otherWords);
+export const correctSpelling = spellerOf({ commonest: wordList(COMMONEST), keywords, others: otherWords });
 
 const ONLY_NAMES: (Cue | undefined)[] = ['person', 'offTopic', 'itemised'];
 

@@ -34,7 +34,7 @@ function splitRunTogether(text: string): string[] | undefined {
 
 /** "Gastei mas em abril" means "mais". */
 const isMisspeltMais = (words: readonly Word[], index: number) =>
-  words[index]?.text === 'mas' &&
+  /^ma[si]$/.test(words[index]?.text ?? '') &&
   /^(gast|torr|pag)\w+ (em|com|n[oa]|que|do|de|ess[ea])$/.test(
     `${words[index - 1]?.text} ${words[index + 1]?.text}`,
   );

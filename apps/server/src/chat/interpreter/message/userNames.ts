@@ -54,7 +54,7 @@ export class UserNames {
   }
 
   correctSpelling(word: string): string | undefined {
-    if (!/^[a-z]{4,20}$/.test(word) || this.lookupsLeft.spelling-- <= 0) return undefined;
+    if (!/^[a-z]{3,20}$/.test(word) || this.lookupsLeft.spelling-- <= 0) return undefined;
     const alike = new RegExp(`(?<= )${word.charAt(0)}[a-z]{${word.length - 2},${word.length}}(?= )`, 'g');
     const names = [
       ...this.accounts.flatMap(({ words }) => words),
@@ -63,7 +63,9 @@ export class UserNames {
     const near = names.filter(
       (name) => name[0] === word[0] && [...word].filter((letter) => !name.includes(letter)).length < 2,
     );
-    return near.length > 0 ? spellerOf(near.filter(namesSomething), [])(word) : undefined;
+    const keywords = near.filter(namesSomething);
+    const commonest = keywords.filter((name) => this.accountsNamed(name).length > 0);
+    return near.length > 0 ? spellerOf({ commonest, keywords, others: [] })(word) : undefined;
   }
 
   accountsNamed(word: string): string[] {

@@ -19,7 +19,7 @@ import {
 
 const MONTHS =
   'janeiro|jan fevereiro|fev marco|mar abril|abr maio|mai junho|jun julho|jul agosto|ago setembro|set outubro|out novembro|nov dezembro|dez';
-const WEEKDAYS = 'segunda|seg terca quarta|qua quinta sexta|sex sabado|sab domingo|dom';
+const WEEKDAYS = 'segunda|seg terca quarta quinta sexta|sex sabado|sab domingo|dom';
 const ORDINALS = 'primeir[oa]|1[oa]? segund[oa]|2[oa]? terceir[oa]|3[oa]? quart[oa]|4[oa]?';
 const UNITS: Record<Unit, string> = {
   weekend: '(?:fim|final) de semana',

@@ -34,7 +34,10 @@ const INFINITIVE = /[aei]r$/;
 function standsAsFilter(token: Token, index: number, tokens: Tokens): boolean {
   const before = tokens[index - 1];
   const isPurpose = is(before, 'to') && INFINITIVE.test(token.text) && tokens.some(isSubject);
-  const isListed = is(before, 'and', 'or') && (index === 1 || isSubject(tokens[index - 2]));
+  const leadsList =
+    is(tokens[index + 1], 'and', 'or', 'more') && isSubject(tokens[index + 2]) && is(token, 'unknown');
+  const isListed =
+    leadsList || (is(before, 'and', 'or', 'more') && (index === 1 || isSubject(tokens[index - 2])));
   if ((followsPreposition(tokens, index) && !isPurpose) || isListed) return true;
   const qualifiesName =
     (isSubject(before) || isAccount(before) || is(before, 'bill', 'balance', 'limit')) &&

@@ -1,6 +1,7 @@
 import { groupBy } from '@pfa/core/collections';
 
 const SOUNDS: [RegExp, string][] = [
+  [/([lm])\1/g, '$1'],
   [/ch|sh/g, 'x'],
   [/(?<![ln])h/g, ''],
   [/y/g, 'i'],
@@ -36,61 +37,85 @@ const swapsOf = (word: string) =>
     (at) => word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1),
   );
 
-/** One letter dropped, added or mistyped. An ending is left alone, since another ending is another word. */
+/** No Portuguese word ends like this, so the slip may be in the last letter. */
+const BROKEN_ENDING = /[^aeioulmrsz]$/;
+
+/** One letter dropped, added or mistyped. A sound ending is left alone, since another ending is another word. */
 function isSlip(typed: string, word: string): boolean {
   let at = 0;
-  while (typed[at] === word[at]) at += 1;
+  while (at < typed.length && typed[at] === word[at]) at += 1;
+  const isBroken = BROKEN_ENDING.test(typed);
   if (typed.length < word.length)
-    return without(word, at) === typed && (at < typed.length || word.length > 6);
+    return without(word, at) === typed && (at < typed.length || word.length > 6 || isBroken);
   if (typed.length > word.length)
-    return without(typed, at) === word && (at < word.length || (word.length > 5 && !/[iurm]$/.test(typed)));
+    return (
+      without(typed, at) === word &&
+      (at < word.length || isBroken || (word.length > 5 && !/[iurm]$/.test(typed)))
+    );
   const [wrong, right] = [typed.charAt(at), word.charAt(at)];
   const isNear = isNearKey(wrong, right) || isNearVowel(wrong, right);
-  return isNear && word.length > 5 && without(typed, at) === without(word, at);
+  return isNear && (word.length > 5 || isBroken) && without(typed, at) === without(word, at);
 }
 
-/**
- * Corrects a word to a known one. Any known word may be reached by sound or by two swapped letters; the looser
- * slips lead only to `keywords`, so that a name that nobody knows never turns into a word that would be ignored.
- */
-export function spellerOf(keywords: readonly string[], others: readonly string[]) {
-  const known = new Set([...keywords, ...others]);
+/** Every way to drop, swap or miss one letter after the first. */
+function typosOf(word: string): string[] {
+  const missed = innerPlaces(word).flatMap((at) =>
+    [...KEY_ROWS.join('')]
+      .filter((key) => isNearKey(key, word.charAt(at)))
+      .map((key) => word.slice(0, at) + key + word.slice(at + 1)),
+  );
+  return [...shorteningsOf(word), ...swapsOf(word), ...missed];
+}
+
+function indexByShortening(words: readonly string[], least: number, keyOf = (word: string) => word) {
+  const long = [...new Set(words)].filter((word) => word.length >= least);
+  const index = groupBy(
+    long.flatMap((word) => shorteningsOf(keyOf(word)).map((key) => ({ key, word }))),
+    ({ key }) => key,
+  );
+  return (typed: string) =>
+    shorteningsOf(keyOf(typed))
+      .flatMap((key) => index.get(key) ?? [])
+      .map(({ word }) => word);
+}
+
+interface KnownWords {
+  /** So frequent that any one slip leads to them, however short they are. The earlier word wins. */
+  commonest: readonly string[];
+  /** Reached by a dropped, added or mistyped letter. */
+  keywords: readonly string[];
+  /** Reached only by sound or by swapped letters, so that an unknown name seldom turns into a word that is ignored. */
+  others: readonly string[];
+}
+
+/** Gives the known word that was meant, if any. */
+export function spellerOf({
+  commonest,
+  keywords,
+  others,
+}: KnownWords): (typed: string) => string | undefined {
+  const known = new Set([...commonest, ...keywords, ...others]);
   const bySound = groupBy(known, soundOf);
-  const indexBy = (least: number, keyOf: (word: string) => string) => {
-    const words = [...new Set(keywords)].filter((word) => word.length >= least);
-    return groupBy(
-      words.flatMap((word) => shorteningsOf(keyOf(word)).map((key) => ({ key, word }))),
-      ({ key }) => key,
-    );
-  };
-  const byShortening = indexBy(5, (word) => word);
-  const byShortenedSound = indexBy(LONG_WORD, soundOf);
+  const byTypo = new Map(commonest.toReversed().flatMap((word) => typosOf(word).map((typo) => [typo, word])));
+  const nearInLetters = indexByShortening(keywords, 5);
+  const nearInSound = indexByShortening(keywords, LONG_WORD, soundOf);
 
-  function slipOf(typed: string): string | undefined {
-    if (PLAUSIBLE_SHORT_WORD.test(typed)) return undefined;
-    const keys = shorteningsOf(typed);
-    return keys.flatMap((key) => byShortening.get(key) ?? []).find(({ word }) => isSlip(typed, word))?.word;
-  }
-
-  /** A long word is seldom one sound away from another, so any one slip will do: "condominho". */
-  function byLongSound(typed: string): string | undefined {
-    const keys = typed.length >= LONG_WORD ? shorteningsOf(soundOf(typed)) : [];
-    return keys
-      .flatMap((key) => byShortenedSound.get(key) ?? [])
-      .find(({ word }) => word.at(-1) === typed.at(-1))?.word;
-  }
-
-  return (typed: string): string | undefined => {
-    if (known.has(typed) || typed.length < 3 || typed.length > 20 || /\d/.test(typed)) return typed;
+  const corrections: ((typed: string) => string | undefined)[] = [
+    (typed) => byTypo.get(typed),
+    (typed) => bySound.get(soundOf(typed))?.[0],
     // Without its cedilla, the "ç" of "março" looks like a hard "c".
-    const bySame = (bySound.get(soundOf(typed)) ??
-      bySound.get(soundOf(typed.replace(/(?<=.)ss?(?=[aou])/, 'c'))))?.[0];
-    if (bySame || typed.length < 4) return bySame;
-    const singular = typed.length > 4 ? [typed.replace(/s$/, '')] : [];
-    return (
-      [...singular, ...swapsOf(typed)].find((other) => known.has(other)) ??
-      slipOf(typed) ??
-      byLongSound(typed)
-    );
-  };
+    (typed) => bySound.get(soundOf(typed.replace(/(?<=.)ss?(?=[aou])/, 'c')))?.[0],
+    (typed) => (typed.length > 4 && known.has(typed.replace(/s$/, '')) ? typed.slice(0, -1) : undefined),
+    (typed) => (typed.length > 3 ? swapsOf(typed).find((swapped) => known.has(swapped)) : undefined),
+    (typed) =>
+      PLAUSIBLE_SHORT_WORD.test(typed) ? undefined : nearInLetters(typed).find((word) => isSlip(typed, word)),
+    // A long word is seldom one sound away from another, so any one slip will do: "condominho".
+    (typed) =>
+      typed.length >= LONG_WORD ? nearInSound(typed).find((word) => word.at(-1) === typed.at(-1)) : undefined,
+  ];
+
+  return (typed) =>
+    known.has(typed) || !/^[a-z]{3,20}$/.test(typed)
+      ? typed
+      : corrections.reduce<string | undefined>((found, correct) => found ?? correct(typed), undefined);
 }

@@ -30,7 +30,9 @@ function standardise(piece: string): string[] {
   if (/^nº$/i.test(piece)) return ['numero'];
   const folded = /^[\w$]+$/.test(piece) ? piece.toLowerCase() : foldText(piece.replace('°', 'º'));
   if (LAUGHTER.test(folded)) return [','];
-  const unstretched = folded.replace(/([a-z])\1{2,}/g, '$1');
+  const unstretched = folded
+    .replace(/(?<=[aeiou])([rs])\1{2,}(?=[aeiou])/g, '$1$1')
+    .replace(/([a-z])\1{2,}/g, '$1');
   return STANDARD.get(unstretched) ?? [unstretched];
 }
 

@@ -1,11 +1,11 @@
 /** The standard spelling, then the short, spoken and regional forms that stand for it. */
 export const ABBREVIATIONS: Record<string, string> = {
-  quanto: 'qto qnt qnto qt qanto quantu cuanto kuanto kanto quant qntu qtu quato qunto qaunto',
+  quanto: 'qto qnt qnto qt qanto quantu cuanto kuanto kanto quant qntu qtu quato quano qunto qaunto',
   quanta: 'qta qnta',
   quantos: 'qtos qntos qts',
   quantas: 'qtas qntas qnts',
   quantidade: 'qtd qtde',
-  quando: 'qdo qnd qndo qd quano',
+  quando: 'qdo qnd qndo qd',
   qual: 'ql qal cual kual',
   que: 'q ki qui ke',
   'o que': 'oq oque uq',

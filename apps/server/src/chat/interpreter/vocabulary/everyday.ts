@@ -118,4 +118,9 @@ export const LOOKALIKES = `gesto gosto gostos gostei gastrite salto salao sala s
   cesto semente pagode pegou pedra presente presentes cerveja bebida bebidas cigarro cigarros doce doces
   bolo pizza carne frango leite fralda fraldas brinquedo brinquedos besteira besteiras bobagem bobagens obra
   reforma moto casa casamento celular som chope chopp diversos diversas sal cera salgados extras correia
-  estrada cumpre compete`;
+  estrada cumpre compete mao maos mario maria mara mari maco macos maca gato conto costa gata grama grata forra foca gora laser lanche sede saida hora mesas meia meias tela teto tento tenha pista poste vazes dia nora forma morada pegar pagao branco bando doido`;
+
+/** The words that most questions are made of. */
+export const COMMONEST = `quanto qual gastei gasto gastos maio mais esse essa este abril marco junho julho uber ifood saldo fatura
+  cartao limite semana passado passada meses dias maior menos media ultimo ultimos ultima vezes quantas recebi tenho falta
+  conta lazer saude posto grana ontem hoje desde entre como minha fora final mercado poupanca vinte tres moradia transporte farmacia gasolina aluguel restaurante tirando normal pagar total banco vence vencimento dois`;

@@ -92,7 +92,7 @@ export const MONEY_CUES = {
   used: `usei, usado, usada, usando, utilizei, utilizado, utilizada, comprometido, comprometi, ocupado,
     consumi, tomado, utilizacao, uso do, ocupacao`,
   budget: `orcamento, orcamentos, orcado, orcei, teto, tetos, meta, metas, planejei, planejado,
-    planejamento, estipulei, estipulado, defini, separei, reservei, combinado, cota, budget, previ,
+    planejamento, estipulei, estipulado, defini, separei, reservei, combinado,  budget, previ,
     programei, tinha (planejado|previsto), limite que (defini|coloquei|botei|estabeleci), estabeleci,
     estabelecido, envelope, plano de gastos, (tudo|o) que [eu] (podia|devia|poderia|tinha pra), mais do que [eu] (podia|devia|deveria), (o|do|no) (previsto|programado|permitido)`,
   overrun: `estourei, estourou, estourar, estourado, estourada, estourando, estouradas, ultrapassei, extrapolei,

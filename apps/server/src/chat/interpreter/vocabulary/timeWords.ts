@@ -3,7 +3,7 @@ import { wordList } from '../text/phrases.ts';
 /** The words with which a period can start, digits aside. */
 export const PERIOD_OPENERS =
   wordList(`janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro jan fev
-    mar abr mai jun jul ago set out nov dez segunda terca quarta quinta sexta sabado domingo seg qua sex sab
+    mar abr mai jun jul ago set out nov dez segunda terca quarta quinta sexta sabado domingo seg sex sab
     dom hoje ontem anteontem amanha ante antes depois apos dia dias semana quinzena mes bimestre trimestre
     semestre ano fim final finalzinho finzinho termino resto comeco comecinho inicio principio virada meio
     meados metade primeiro primeira primeiros segundo terceiro terceira quarto ultimo ultima ultimos ultimas
