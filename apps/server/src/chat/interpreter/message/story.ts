@@ -68,6 +68,13 @@ const isHeading = (clause: Tokens) =>
 const isUnknownObject = (token: Token, index: number, clause: Tokens) =>
   is(token, 'unknown') && is(leadTo(clause, index), 'preposition', 'spend', 'story', 'filler');
 
+/** In "meu contador quer saber", he is no expense. */
+const withoutSpeakers = (clause: Token[]) =>
+  clause.filter(
+    (token, index) =>
+      !(token.subject?.kinds && is(clause[index - 1], 'mine') && is(clause[index + 1], 'story', 'spend')),
+  );
+
 function lentMatter(own: Tokens, story: Story): Token[] {
   const isBare =
     !own.some(isSlot) &&
@@ -123,7 +130,7 @@ function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
   if (naming.length > 0) return nearest(naming, isSubject);
   if (pointsBack(own) && accounts.some(isAccountName)) return [];
   // Of "um café na padaria", only the place is in the bank's rows.
-  const named = nearest(story, isSubject);
+  const named = nearest(story.map(withoutSpeakers), isSubject);
   return named.slice(
     Math.max(
       0,

@@ -93,7 +93,7 @@ export const straysIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
     const before = tokens[index - 1];
     const isImperative = (!before || is(before, 'pause')) && is(tokens[index + 1], 'determiner');
-    const isParticiple = is(before, 'expense', 'item', 'be') && ADJECTIVE.test(token.text);
+    const isParticiple = is(before, 'expense', 'item', 'be', 'total') && ADJECTIVE.test(token.text);
     const isVerb = isImperative || isParticiple || (is(before, 'howMuch') && /[ae]m$/.test(token.text));
     return (
       is(token, 'unknown') && !isVerb && (!before || isPeriod(before) || is(before, ...MAY_LEAD_TO_NOUN))

@@ -9,7 +9,7 @@ export const OTHER_CUES = {
     suspende, compre, solicite, solicita, cadastre, cadastra,
     fosse (feita|feito|realizada|realizado|providenciada|providenciado|paga|pago|efetuada|efetuado|agendada|agendado|transferido|transferida|bloqueado|cancelada|cancelado),
     (solicito|requeiro|peco|quero|desejo|autorizo) [o|a] (bloqueio|cancelamento|estorno|agendamento|resgate|desbloqueio),
-    (proceda|procedam) (ao|a|com), efetive, liquide, salde, remeta, repasse, debite, autorize, zera, zere, liquida, abate, abata, amortize, amortiza, trava, trave, congela, congele, desativa, desative, reative, reativa`,
+    (proceda|procedam) (ao|a|com), efetive, liquide, salde, remeta, repasse, debite, autorize, zera, zere, liquida, abate, abata, amortize, amortiza, trava, trave, congela, congele, desativa, desative, reative, reativa, (solicito|requeiro|peco|autorizo) [o|a|um|uma] (transferencia|pagamento|pix|deposito|saque|quitacao)`,
   /** The same acts, which are orders only after a request. */
   act: `pagar, quitar, transferir, agendar, programar, bloquear, desbloquear, cancelar, depositar, sacar,
     resgatar, aplicar, estornar, contestar, antecipar, recarregar, contratar, aumentar, liberar, renegociar,
