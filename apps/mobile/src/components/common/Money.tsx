@@ -10,8 +10,9 @@ interface Props extends ComponentProps<typeof AppText> {
   signed?: boolean;
 }
 
-/** Longer amounts don't fit a small phone in the largest type. */
+/** Longer amounts don't fit a small phone in the two largest types. */
 const LONGEST_FIGURE = 'R$ 99.999,99'.length + 1;
+const SMALLER: Partial<Record<string, Props['variant']>> = { figure: 'amount', amount: 'title' };
 
 export function Money({ cents, signed, variant = 'body', color, style, ...rest }: Props) {
   if (cents === null) {
@@ -25,7 +26,7 @@ export function Money({ cents, signed, variant = 'body', color, style, ...rest }
   const text = `${isIncoming ? '+' : ''}${formatMoney(cents)}`;
   return (
     <AppText
-      variant={variant === 'figure' && text.length > LONGEST_FIGURE ? 'amount' : variant}
+      variant={text.length > LONGEST_FIGURE ? (SMALLER[variant] ?? variant) : variant}
       weight="bold"
       color={color ?? (cents < 0 ? 'negative' : isIncoming ? 'positive' : 'text')}
       style={[styles.digits, style]}

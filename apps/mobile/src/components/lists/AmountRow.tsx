@@ -23,7 +23,7 @@ export function AmountRow({ title, subtitle, amount, leading, onPress, chevron, 
       {leading}
       <Column grow gap="none" style={styles.lines}>
         <Row wrap style={styles.top}>
-          <AppText variant="label" weight="medium" numberOfLines={2} style={styles.title}>
+          <AppText variant="label" weight="medium" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
           {amount}
