@@ -2,7 +2,7 @@ import type { Session, User } from '@pfa/core/contracts/auth';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { setBearer } from '../services/api';
 import { CACHE_KEY } from '../services/queryCache';
-import { eraseSession, loadSession, saveSession } from '../services/savedSession';
+import { eraseSession, loadSession, onSessionChangeElsewhere, saveSession } from '../services/savedSession';
 import { openUserStorage, type UserStorage } from '../services/userStorage';
 import { notify } from '../utils/notify';
 
@@ -36,6 +36,9 @@ const withStorage = (session: Session, isNewcomer = false): SignedIn => ({
   isNewcomer,
 });
 
+const adopt = (saved: Session | null, setSignedIn: SetSignedIn) =>
+  saved ? activate(withStorage(saved), setSignedIn) : setSignedIn(null);
+
 const SessionContext = createContext<{ signedIn: SignedIn | null; setSignedIn: SetSignedIn }>({
   signedIn: null,
   setSignedIn: () => {},
@@ -45,11 +48,20 @@ const SessionContext = createContext<{ signedIn: SignedIn | null; setSignedIn: S
 export function SessionProvider({ children }: PropsWithChildren) {
   const [signedIn, setSignedIn] = useState<SignedIn | null>();
 
-  useEffect(() => {
-    void loadSession().then((saved) =>
-      saved ? activate(withStorage(saved), setSignedIn) : setSignedIn(null),
-    );
-  }, []);
+  useEffect(() => void loadSession().then((saved) => adopt(saved, setSignedIn)), []);
+
+  // Signing out in one browser tab must take the figures off the others too.
+  useEffect(
+    () =>
+      onSessionChangeElsewhere(async () => {
+        const saved = await loadSession();
+        if (saved?.token === signedIn?.token) return;
+        signedIn?.storage.close();
+        setBearer(null);
+        adopt(saved, setSignedIn);
+      }),
+    [signedIn],
+  );
 
   if (signedIn === undefined) return null;
   return <SessionContext value={{ signedIn, setSignedIn }}>{children}</SessionContext>;

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { RETURN_PATH } from '../constants/identity';
 import { useSession } from '../contexts/SessionContext';
 import { API_URL, ApiError, messageOf } from '../services/api';
-import { deliverReturn, isReturnUrl } from '../services/bankReturn';
+import { deliverReturn, isReturnUrl, onReturnElsewhere } from '../services/bankReturn';
 import { notify } from '../utils/notify';
 import { refreshConsents } from './useConsents';
 
@@ -23,6 +23,9 @@ const SERVER_RETURN_URL = API_URL.replace(/\/api\/?$/, RETURN_PATH);
 /** Takes the answer that a bank's own app sends as a link, also when that link starts this app. */
 export function useReturnLinks(): void {
   const { mutate: deliver } = useDeliverReturn();
+  const client = useQueryClient();
+  // On the web the bank's window delivers it, perhaps after this page was reloaded and stopped waiting.
+  useEffect(() => onReturnElsewhere(() => void refreshConsents(client)), [client]);
   useEffect(() => {
     const take = (url: string | null) => {
       if (!url || !isReturnUrl(url, SERVER_RETURN_URL)) return;

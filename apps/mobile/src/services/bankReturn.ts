@@ -1,6 +1,7 @@
 import { APP_RETURN_URL } from '../constants/identity';
 import { ApiError } from './api';
 import { postCallback } from './consents';
+import { onChangeInOtherWindow } from './otherWindows';
 import type { UserStorage } from './userStorage';
 
 // The bank's answer can reach another browser window, or an app that the system restarted meanwhile.
@@ -9,6 +10,8 @@ const AWAITED_KEY = 'awaited-consent';
 
 export const awaitReturn = (storage: UserStorage, consentId: string) =>
   storage.setItem(AWAITED_KEY, consentId);
+
+export const onReturnElsewhere = (listener: () => void) => onChangeInOtherWindow(AWAITED_KEY, listener);
 
 export const isReturnUrl = (url: string, returnUrl: string): boolean =>
   [returnUrl, APP_RETURN_URL].includes(url.replace(/\/?([?#].*)?$/, ''));

@@ -1,4 +1,5 @@
 import type { Session } from '@pfa/core/contracts/auth';
+import { onChangeInOtherWindow } from './otherWindows';
 import { secrets } from './secrets';
 
 const KEY = 'session';
@@ -14,3 +15,4 @@ export async function loadSession(): Promise<Session | null> {
 
 export const saveSession = (session: Session) => secrets.setItem(KEY, JSON.stringify(session));
 export const eraseSession = () => secrets.removeItem(KEY);
+export const onSessionChangeElsewhere = (listener: () => void) => onChangeInOtherWindow(KEY, listener);
