@@ -1,3 +1,4 @@
+import { monthOf } from '@pfa/core/calendar';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { EmptyView, ListHeader, Screen } from '../../components/common';
@@ -31,6 +32,12 @@ export function History() {
     ? { label: 'Ver todos os meses', onPress: () => setFilters({ ...filters, month: '' }) }
     : { label: 'Limpar filtros', onPress: () => setFilters({ ...NO_FILTERS, month }) };
   const isShared = accounts?.some(({ coverage }) => coverage) ?? true;
+  const isCovered = accounts?.some(
+    ({ coverage }) => coverage && monthOf(coverage.from) <= month && month <= monthOf(coverage.to),
+  );
+  const nothing = isNarrowed
+    ? 'Não encontramos nada com esses filtros.'
+    : 'Não há movimentações neste período.';
 
   return (
     <Screen scroll={false} header={<ListHeader title="Transações" />} onRefresh={useBankSync()}>
@@ -50,7 +57,7 @@ export function History() {
               tone="neutral"
               title="Nenhuma transação"
               text={
-                isNarrowed ? 'Não encontramos nada com esses filtros.' : 'Não há movimentações neste período.'
+                month && isCovered === false ? 'Ainda não recebemos do banco os dados deste mês.' : nothing
               }
               action={month || isNarrowed ? widen : undefined}
             />
