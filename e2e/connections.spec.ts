@@ -82,3 +82,43 @@ test('a consent revoked at the bank takes its figures off the phone', async ({
   await phone.tap(/^Conexões/);
   await expect(phone.group('Banco Sol')).toContainText('Revogado');
 });
+
+test('a link finishes though the app was reloaded while the bank was open', async ({
+  phone,
+  world,
+  serve,
+}) => {
+  const ana = await world.signUp();
+  await serve(ana, SOL);
+  await phone.open(ana, '/conectar');
+  await phone.tap(/^Banco Sol/);
+  await phone.fill({ CPF: ana.cpf });
+  const opened = phone.page.context().waitForEvent('page');
+  await phone.tap('Continuar para o banco');
+  const approve = phone.button('Autorizar', await opened);
+  await approve.waitFor();
+
+  await phone.page.goto('/');
+  await expect(phone.heading('Conecte sua primeira conta')).toBeVisible();
+  await approve.click({ noWaitAfter: true });
+  await expect(phone.button(/1 conta · /)).toContainText('R$ 1.000,00');
+});
+
+test('an outage keeps the last figures, and a month with no data is not a month of zeros', async ({
+  phone,
+  world,
+  devices,
+  memberWith,
+}) => {
+  const ana = await memberWith(SOL);
+  world.bank.setDown('sol', true);
+  await devices.setNow('2026-07-01T09:00:00-03:00');
+  await phone.open(ana);
+  await phone.tap('Atualizar');
+
+  await phone.sees('Banco Sol: A instituição está indisponível');
+  await expect(phone.button(/1 conta · Atualizado 18 jun/)).toContainText('R$ 1.000,00');
+  await expect(phone.button(/^Gastos de julho/)).toContainText('Sem dados');
+  await phone.openTab('Transações');
+  await phone.sees('Ainda não recebemos do banco os dados deste mês.');
+});

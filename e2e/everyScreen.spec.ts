@@ -44,16 +44,16 @@ function misfits() {
     (getComputedStyle(element).textOverflow !== 'ellipsis' || element.textContent.includes('R$'));
   const splitsAmount = ({ childNodes }) =>
     [...childNodes].some((node) =>
-      [...(node.nodeValue ?? '').matchAll(/[\d.]+,\d\d/g)].some(({ 0: digits, index }) => {
+      [...(node.nodeValue ?? '').matchAll(/(-\u2060?R\$\s)?[\d.]+,\d\d/g)].some(({ 0: amount, index }) => {
         const range = new Range();
         range.setStart(node, index);
-        range.setEnd(node, index + digits.length);
+        range.setEnd(node, index + amount.length);
         return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
       }),
     );
   const shown = (selector) =>
-    [...document.querySelectorAll(selector)].filter((element) =>
-      element.checkVisibility({ opacityProperty: true }),
+    [...document.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
     );
   const report = (fault, elements) =>
     elements.map((element) => `${fault}: ${element.ariaLabel ?? element.textContent}`);
@@ -76,6 +76,11 @@ test('axe finds no serious violation on the account screens', async ({ phone, wo
   await walkSignedOut(phone, await world.invite(), inLightAndDark(phone.page));
   await phone.open(await memberWith(AURORA));
   await walkSettings(phone, inLightAndDark(phone.page));
+
+  await phone.heading('Tema').evaluate((heading) => (heading.style.color = '#eee'));
+  expect((await seriousViolations(phone.page)).join(), 'a planted fault is noticed').toContain(
+    'color-contrast',
+  );
 });
 
 test('every screen fits 320 points, with long names and seven digits below zero', async ({

@@ -19,6 +19,7 @@ async function saveLimit(phone, category, typed) {
   await phone.fill({ [`Limite de ${category}`]: typed });
   await phone.tap('Salvar');
   await expect(phone.group(category)).toContainText(WAITING);
+  await expect(phone.text('alterações ainda não salvas')).toHaveCount(0);
 }
 
 test('Home, transactions and the budget stay readable after a restart', async ({ phone, devices }) => {

@@ -33,8 +33,7 @@ async function photograph(browser: Browser, world: World) {
   });
   await shoot('projection');
 
-  for (const text of ['Quanto gastei com restaurantes este mês?', 'E comparado com o mês passado?'])
-    await member.post('/chat', { text });
+  await member.post('/chat', { text: 'Gastei mais com restaurantes do que no mês passado?' });
   await phone.open(member, '/chat');
   await phone.group('Próximas perguntas').waitFor();
   await page.waitForLoadState('networkidle');

@@ -1,5 +1,12 @@
 import type { Cents } from '@pfa/core/money';
-import { billItem, cardItem, cardLineItem, limitItem, type InstitutionSetup } from '@pfa/stand-in-bank';
+import {
+  accountItem,
+  billItem,
+  cardItem,
+  cardLineItem,
+  limitItem,
+  type InstitutionSetup,
+} from '@pfa/stand-in-bank';
 import { bankWithStatement, type StatementRow } from '../../apps/server/src/testing/statement.ts';
 
 // Every test happens on 18 June 2026.
@@ -7,11 +14,14 @@ import { bankWithStatement, type StatementRow } from '../../apps/server/src/test
 /** R$ 4.500,00 in two accounts, R$ 500,00 of condominium still to pay, and the card Aurora Gold. */
 export { HOUSEHOLD as AURORA } from '../../apps/server/src/testing/household.ts';
 
+function bankNamed(name: string, ...setup: Parameters<typeof bankWithStatement>): InstitutionSetup {
+  const bank = bankWithStatement(...setup);
+  const account = accountItem({ id: 'checking', brand: name });
+  return { ...bank, name, accounts: bank.accounts.map((held) => ({ ...held, account })) };
+}
+
 /** One checking account with R$ 1.000,00. */
-export const solWith = (rows: StatementRow[]): InstitutionSetup => ({
-  ...bankWithStatement('sol', 100_000, rows),
-  name: 'Banco Sol',
-});
+export const solWith = (rows: StatementRow[]) => bankNamed('Banco Sol', 'sol', 100_000, rows);
 
 /** R$ 412,30 in restaurants this month, among rows that must not count. */
 export const SOL = solWith([
@@ -48,11 +58,10 @@ const cardOwing = (
 
 /** R$ 800,00 today, with R$ 1.200,00 to come in, and R$ 129,90 and a bill of R$ 350,00 to go out. */
 export const IPE: InstitutionSetup = {
-  ...bankWithStatement('ipe', 80_000, [
+  ...bankNamed('Banco Ipê', 'ipe', 80_000, [
     ...inPastMonths(26, 'ADIANTAMENTO SALARIO VERDE LTDA', 120_000),
     ...inPastMonths(23, 'ACADEMIA CORPO LEVE', -12_990),
   ]),
-  name: 'Banco Ipê',
   cards: [cardOwing('Ipê Visa', 35_000, 'LIVRARIA CENTRAL')],
 };
 
@@ -60,12 +69,11 @@ const LONG_TEXT = 'CONSTRUTORAEINCORPORADORAVALEDOPARANAPANEMA EMPREENDIMENTOS I
 
 /** Long names, and seven digits below zero. */
 export const OVERSIZED: InstitutionSetup = {
-  ...bankWithStatement('vale', -765_432_109, [
+  ...bankNamed('Cooperativa de Crédito de Livre Admissão do Vale do Paranapanema', 'vale', -765_432_109, [
     ...inPastMonths(24, `PARCELA ${LONG_TEXT}`, -123_456_789),
     ...inPastMonths(27, 'SALARIO AGROPECUARIA SANTO ANTONIO DO LEVERGER SA', 111_111_111),
     ['2026-06-04', 'SALARIO BONUS ANUAL', 234_567_890],
     ['2026-06-18', `RESTAURANTE ${LONG_TEXT}`, -345_678_901],
   ]),
-  name: 'Cooperativa de Crédito de Livre Admissão do Vale do Paranapanema',
   cards: [cardOwing('Paranapanema Mastercard Platinum Internacional Empresarial', 198_765_432, LONG_TEXT)],
 };

@@ -16,7 +16,8 @@ export class Phone {
   group = (name: Words) => this.page.getByRole('group', { name, exact: true });
   field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
   picker = (name: string) => this.page.getByRole('combobox', { name, exact: true });
-  text = (words: Words) => this.page.getByText(words).filter({ visible: true });
+  text = (words: Words) =>
+    this.page.getByText(words).and(this.page.locator(':visible:not([aria-hidden=true] *)'));
   /** The card that has this heading and holds that text. */
   card = (heading: Words, words: Words) =>
     this.page
