@@ -19,7 +19,8 @@ export function acceptOnlyStorableJson(app: FastifyInstance): void {
     if (body === '') done(null, undefined);
     else void parseJson(request, body, done);
   });
-  app.addHook('preValidation', async ({ body, query, params }) => {
+  // After validation, which also opens the JSON that a query can hold.
+  app.addHook('preHandler', async ({ body, query, params }) => {
     if (!isStorable([body, query, params])) {
       throw new ApiError(400, 'invalid_input', 'O pedido contém caracteres ou níveis que não aceitamos');
     }
