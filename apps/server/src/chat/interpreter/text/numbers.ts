@@ -30,7 +30,7 @@ const SCALES = new Map([
   ['milhoes', 1_000_000],
 ]);
 
-export const NUMBER_WORDS = [...SPOKEN.keys(), ...SCALES.keys()];
+export const NUMBER_WORDS = [...SPOKEN.keys(), ...SCALES.keys(), 'centavos'];
 
 interface Parsed {
   cents: Cents;
