@@ -109,3 +109,14 @@ test('every screen fits 320 points, with long names and seven digits below zero'
   await phone.heading('Tema').evaluate((heading) => (heading.style.minWidth = '400px'));
   expect(await phone.page.evaluate(misfits), 'a planted overflow is noticed').toContain('sticks out: Tema');
 });
+
+test('the keyboard never enters a tab that is out of sight', async ({ phone, memberWith }) => {
+  await phone.open(await memberWith(IPE));
+  await expect(phone.button('Como calculamos')).toBeVisible();
+  await phone.openTab('Orçamento');
+  await expect(phone.heading('Crie seu orçamento')).toBeVisible();
+  for (let presses = 0; presses < 12; presses += 1) {
+    await phone.page.keyboard.press('Shift+Tab');
+    expect(await phone.page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+});
