@@ -1,5 +1,5 @@
 import { addMonthsToDay, earlierOf, saoPauloDay, type Period } from '@pfa/core/calendar';
-import type { BankBill } from '@pfa/core/ledger';
+import { COMPANY_MARK, type BankBill } from '@pfa/core/ledger';
 import { apiBase, dataCalls, type ApiFamily, type ApiHosts, type ReadKind } from './allowList.ts';
 import type { ReceiverContext } from './context.ts';
 import { fault, isFault } from './faults.ts';
@@ -38,7 +38,8 @@ export function createDataReader(context: ReceiverContext, hosts: ApiHosts, acce
 
   const counterparties = new Map([[access.cpf, 'self']]);
   const accountRow = accountRowItem((document) => {
-    const counterparty = counterparties.get(document) ?? vault.digest(document);
+    const mark = document.length > access.cpf.length ? COMPANY_MARK : '';
+    const counterparty = counterparties.get(document) ?? mark + vault.digest(document);
     counterparties.set(document, counterparty);
     return counterparty;
   });

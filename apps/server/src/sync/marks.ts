@@ -9,6 +9,8 @@ export interface SyncMarks {
   historyReadOn: Day | null;
   /** Stands until a later reading of the history is clean. */
   historyUnreadable: number;
+  /** The oldest pending row's day. Once the recent feed has passed it, only the history tells its fate. */
+  pendingSince?: Day;
   billsWithLines: string[];
 }
 

@@ -93,16 +93,27 @@ async function readFeed(reading: Reading, feed: RowFeed, essential = false): Pro
   return batch;
 }
 
-/** The seven-day feed every time. The history too: at first, after a gap, after a closing, and weekly for late rows. */
+/** A row still pending after a month is left to the weekly reading. */
+const oldestPendingDay = (batches: RowBatch[], today: Day): Day | undefined =>
+  batches
+    .flatMap(({ rows }) => rows.filter(({ status }) => status === 'pending'))
+    .map(({ occurredAt }) => occurredAt)
+    .sort()
+    .find((day) => day > addMonthsToDay(today, -1));
+
+/** The seven-day feed every time. The history too: at first, after a gap, after a closing, for an old pending row, and weekly for late rows. */
 async function readRows(reading: Reading, hasNewBill: boolean): Promise<void> {
   const { today, marks, snapshot, problems } = reading;
-  const hasGap = !marks.rowsThrough || marks.rowsThrough < addDays(today, -RECENT_DAYS);
-  if (hasNewBill) marks.historyReadOn = null;
+  const recentFrom = addDays(today, -RECENT_DAYS);
+  const hasGap = !marks.rowsThrough || marks.rowsThrough < recentFrom;
+  const hasOldPending = (marks.pendingSince ?? today) < recentFrom;
+  if (hasNewBill || (hasOldPending && marks.historyReadOn !== today)) marks.historyReadOn = null;
   const isHistoryDue = !marks.historyReadOn || marks.historyReadOn <= addDays(today, -HISTORY_EVERY_DAYS);
 
   const history = hasGap || isHistoryDue ? await readFeed(reading, 'history', hasGap) : undefined;
   if (history) Object.assign(marks, { historyReadOn: today, historyUnreadable: history.unreadable });
   const recent = await readFeed(reading, 'recent');
+  if (history || (recent && !hasOldPending)) marks.pendingSince = oldestPendingDay(snapshot.batches, today);
 
   if (history || (recent && !hasGap)) marks.rowsThrough = today;
   else if (marks.rowsThrough)

@@ -29,6 +29,9 @@ export type RowNature =
   | 'bill-payment'
   | 'other';
 
+/** Starts the `counterparty` of a CNPJ. */
+export const COMPANY_MARK = 'company:';
+
 export interface BankRow {
   /** Unique only among an account's posted rows. */
   externalId: string;
@@ -41,7 +44,7 @@ export interface BankRow {
   /** Negative is an outflow, on cards too. */
   amountCents: Cents;
   nature: RowNature;
-  /** `self` for the user's own CPF, an opaque keyed digest for anyone else's document, null when none is named. */
+  /** `self` for the user's own CPF, an opaque keyed digest for anyone else's document (see `COMPANY_MARK`), null when none is named. */
   counterparty: string | null;
   mcc: number | null;
   billExternalId: string | null;

@@ -1,4 +1,4 @@
-export type * from './bankData.ts';
+export * from './bankData.ts';
 export { paysUnlinkedCard } from './classify/billWording.ts';
 export { classifyRows, isOwnMove } from './classify/classifyRows.ts';
 export * from './coverage.ts';

@@ -1,5 +1,6 @@
+import { GIVEN_NAMES } from '../merchants/vocabulary/givenNames.ts';
 import { wordSet, wordsOf } from '../merchants/words.ts';
-import type { BankRow } from './bankData.ts';
+import { COMPANY_MARK, type BankRow } from './bankData.ts';
 
 /** Words that say what a row is, and nothing about whom it went to. */
 const BANK_WORDS =
@@ -35,6 +36,10 @@ export function isSameParty(a: Party, b: Party): boolean {
 export const namesNobody = (row: Party): boolean =>
   row.counterparty === null && nameWords(row.description).length === 0;
 
+export const namesPerson = (row: Party): boolean => GIVEN_NAMES.has(nameWords(row.description)[0] ?? '');
+
+export const isWithCompany = (row: Party): boolean => row.counterparty?.startsWith(COMPANY_MARK) ?? false;
+
 /** A test of a description. `hint` is a cheap look at the raw text, which spares folding most rows. */
 function wording(hint: RegExp, pattern: RegExp): (row: Pick<BankRow, 'description'>) => boolean {
   return ({ description }) => hint.test(description) && pattern.test(wordsOf(description).join(' '));
@@ -64,5 +69,5 @@ export const saysCashback = wording(/cash/i, /\bcash ?back\b/);
 /** A card line that moves an earlier bill's debt, without its interest, to this one. */
 export const saysOldDebt = wording(
   /saldo|rotativo|fat|atraso|parcelamento|estorno/i,
-  /^(?!.*\b(juros|encargos?|iof|multa|mora)\b).*\b(saldo (\w+ ){0,2}(anterior|atraso|financiado|remanescente|devedor)|rotativo|fatura anterior|credito de (atraso|parcelamento)|parc\w* (de |da |automatico )?fat(ura)?|estorno de pagamento)\b/,
+  /^(?!.*\b(juros|encargos?|iof|multa|mora|estac\w*|zona)\b).*\b(saldo (\w+ ){0,2}(anterior|atraso|financiado|remanescente|devedor)|rotativo|fatura anterior|credito de (atraso|parcelamento)|parc\w* (de |da |automatico )?fat(ura)?|estorno de pagamento)\b/,
 );

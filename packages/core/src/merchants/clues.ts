@@ -33,6 +33,8 @@ export function cluesIn(line: StatementLine, isTransfer: boolean): Clue[] {
   const toPerson = isTransfer && namesPerson(line);
   const clues: Clue[] = [];
   for (const hit of findTerms([...line.channel, ...line.merchant, ...line.detail])) {
+    // The "eletron" of "PAGTO ELETRON COBRANCA" sells no electronics.
+    if (hit.wordIndex < merchantStart && !hit.exact) continue;
     if (toPerson && hit.wordIndex >= merchantStart && !cannotBeSurname(hit)) continue;
     const strength = strengthOf(hit, merchantStart);
     if (strength) clues.push({ term: hit.term, strength });

@@ -21,7 +21,8 @@ const ACCOUNT_DETAILS = / - [•*x\d]{2,3}\.[•*\d./-]+ - .*agencia.*| agencia:
 const MASKED_CPF = /[•*x]{3}\.?\d{3}\.?\d{3}-?[•*x]{2}/g;
 // The thirteenth salary is not the month's salary, so its number must outlive the other numbers.
 const THIRTEENTH = /\b13o? ?(?=sal)/;
-const DATES_AND_TIMES = /\d{1,2}[/:]\d{1,4}(?:[/:]\d{2,4})?/g;
+const DATES_AND_TIMES =
+  /\d{1,2}[/:]\d{1,4}(?:[/:]\d{2,4})?|\b\d{1,2}(?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\d*\b/g;
 
 const startsWithTerm = (words: string[]) => {
   const [hit] = findTerms(words);

@@ -149,6 +149,7 @@ export function bookedItems(
       calendar.today,
     );
   });
-  const others = [...bookings].filter(({ row }) => !row.paidCardId);
+  const billed = cards.filter(({ openBill }) => openBill?.dueDate).map(({ account }) => account.id);
+  const others = [...bookings].filter(({ row }) => !billed.includes(row.paidCardId ?? ''));
   return withChoices([...bills, ...scheduledItems(others, calendar)], choices);
 }

@@ -41,17 +41,14 @@ const inThreePreviousMonths = (movements: Movement[], month: Month): Movement[] 
   return movements.filter(({ row }) => isWithin(row.postedAt, period));
 };
 
-const patternOf = (
-  { members, lastMonth, schedule, equallyGood }: Triple,
-  traits: Pick<Pattern, 'variable' | 'crowded'>,
-): Pattern => ({
+const patternOf = ({ members, lastMonth, schedule, equallyGood }: Triple, variable = false): Pattern => ({
   members,
   latest: members[2],
   lastMonth,
   schedule,
   equallyGood,
   instalment: null,
-  ...traits,
+  variable,
 });
 
 /** Among many rows, only a punctual triple whose amount is its own can't be put down to chance. */
@@ -63,7 +60,7 @@ function standsOut({ members, misses, size }: Triple, unexplained: Movement[]): 
 
 function steadyPatterns(group: Movement[], search: Search): Pattern[] {
   const recent = inThreePreviousMonths(group, search.month);
-  const everyday = group.every(isEveryday);
+  const everyday = group.some(isEveryday);
   if (everyday && recent.length > MOST.everyday) return [];
 
   const triples = clustersByAmount(group).flatMap((cluster) => pickTriples(cluster, search));
@@ -78,22 +75,20 @@ function steadyPatterns(group: Movement[], search: Search): Pattern[] {
         ({ size }) =>
           countNear(size, AMOUNT_TOLERANCE_PERCENT) <= (everyday ? MOST.ofOneSizeEveryday : MOST.ofOneSize),
       )
-      .map((triple) => patternOf(triple, { variable: false, crowded: false }));
+      .map((triple) => patternOf(triple));
   }
   const standing = triples.filter(
     (triple) => countNear(triple.size, 0) <= MOST.ofOneSize && standsOut(triple, unexplained),
   );
   if (standing.length > IN_A_CROWD.mostSeries) return [];
-  return standing.map((triple) => patternOf(triple, { variable: false, crowded: true }));
+  return standing.map((triple) => patternOf(triple));
 }
 
 /** A bill or a pay that comes every month on a steady day, with amounts too far apart to be a series. */
 function variablePatterns(group: Movement[], search: Search): Pattern[] {
   const recent = inThreePreviousMonths(group, search.month);
   if (recent.length > MOST.variable || group.length > MOST.variableGroup || group.some(isEveryday)) return [];
-  return pickTriples(group, search, true).map((triple) =>
-    patternOf(triple, { variable: true, crowded: false }),
-  );
+  return pickTriples(group, search, true).map((triple) => patternOf(triple, true));
 }
 
 /** Searches rows of similar text, then what is left by counterparty. No row is in two patterns. */

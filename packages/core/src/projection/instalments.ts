@@ -61,7 +61,10 @@ function plansOf(marks: Marked[]): Marked[][] {
 
 function isReallyAPlan(plan: Marked[]): boolean {
   if (plan.every(({ movement, number, count }) => isDate(movement.row, number, count))) return false;
-  return plan.length >= BARE_ROWS_NEEDED || plan.some(({ explicit }) => explicit);
+  return (
+    plan.length >= BARE_ROWS_NEEDED ||
+    plan.some(({ explicit, movement }) => explicit && movement.row.amountCents < 0)
+  );
 }
 
 /** The latest rows that are a month apart: instalments paid ahead say nothing of the usual day. */
@@ -74,9 +77,9 @@ function monthlyTail(members: Movement[]): Movement[] {
   return tail;
 }
 
-/** Instalments that only their text marks ("parc 02/03"), ended ones included. One row is enough: it says what is to come. */
+/** Instalments that only their text marks ("parc 02/03"), ended ones included. One outflow is enough: it says what is owed. */
 export function findInstalments(movements: Movement[], fit: FitSchedule): Pattern[] {
-  const marks = movements.filter(({ row }) => row.amountCents < 0).flatMap(markOf);
+  const marks = movements.flatMap(markOf);
   return [...groupBy(marks, ({ movement, count }) => `${count} ${movement.textKey}`).values()]
     .flatMap(plansOf)
     .filter(isReallyAPlan)
@@ -94,7 +97,6 @@ export function findInstalments(movements: Movement[], fit: FitSchedule): Patter
           schedule,
           equallyGood,
           variable: false,
-          crowded: true,
           instalment,
         },
       ];

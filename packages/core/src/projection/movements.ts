@@ -76,7 +76,8 @@ function paysUnseenBill(
 function isAccountMovement(row: LedgerRow, account: LedgerAccount, cards: CardState[]): boolean {
   if (isSweep(row)) return false;
   if (row.status === 'scheduled') return true;
-  if (row.paidCardId || row.role === 'refund' || row.role === 'other-credit') return false;
+  if (row.role === 'refund' || row.role === 'other-credit') return false;
+  if (row.paidCardId) return !cards.some((card) => card.account.id === row.paidCardId);
   return row.amountCents > 0 || !cards.some((card) => paysUnseenBill(row, account, card));
 }
 

@@ -16,7 +16,13 @@ export function otherSideFinder(
       .filter(({ role, accountId }) => role === 'own-transfer' && accounts.has(accountId))
       .map((row) => [row.id, row]),
   );
-  const pairedSide = (row: LedgerRow) => legs.get(row.pairedRowId ?? '')?.accountId ?? null;
+  // The other side of a ported salary may be the salary itself.
+  const sides = new Map(
+    rows.flatMap(({ id, accountId, role }) =>
+      (role === 'own-transfer' || role === 'income') && accounts.has(accountId) ? [[id, accountId]] : [],
+    ),
+  );
+  const pairedSide = (row: LedgerRow) => sides.get(row.pairedRowId ?? '') ?? null;
   const inOrder = [...legs.values()].sort(ascending((row) => `${row.postedAt} ${pairedSide(row)}`));
   const routes = new Map(
     inOrder.filter(({ status }) => status !== 'scheduled').map((row) => [routeOf(row), pairedSide(row)]),

@@ -7,8 +7,11 @@ const SHORTEST_STEM = 10;
 const namesNobody = (merchant: string): boolean => nameWords(merchant).length === 0;
 
 /** Who a row is with: its text, or its counterparty when the text names nobody. */
-export const partyOf = ({ merchant, counterparty }: LedgerRow): string =>
-  counterparty !== null && namesNobody(merchant) ? counterparty : merchant;
+export function partyOf({ merchant, merchantKind, counterparty }: LedgerRow): string {
+  if (counterparty !== null && namesNobody(merchant)) return counterparty;
+  // "UBER *ONE" is not one of the rides.
+  return merchantKind === 'membership' ? `+${merchant}` : merchant;
+}
 
 /** Maps each name to the shortest one that it continues, since banks cut descriptions at different lengths. */
 export function stemsOf(names: Iterable<string>): Map<string, string> {

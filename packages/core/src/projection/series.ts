@@ -13,8 +13,6 @@ export interface Pattern {
   equallyGood: Schedule[];
   /** Its amounts are too far apart for it to be expected. */
   variable: boolean;
-  /** It shares its text with many other rows, so only a close amount can be one of its own. */
-  crowded: boolean;
   /** The number of `latest` among an account's instalments. */
   instalment: { number: number; count: number } | null;
 }
@@ -33,6 +31,9 @@ export interface Series extends Pattern {
   /** What no row has settled, from this month to the end of the next. */
   open: Occurrence[];
 }
+
+/** How long before its day a row settles an occurrence. */
+export const EARLY_DAYS = 10;
 
 const MONTH_GAP = { shortest: 18, longest: 43 };
 

@@ -1,16 +1,16 @@
 import { addMonths, dayIndex, firstDayOf, monthsBetween, type Month } from '../calendar/index.ts';
 import { ascending, groupBy, minBy } from '../collections/index.ts';
+import { namesNobody, saysTransfer } from '../ledger/wording.ts';
 import { sumCents } from '../money/index.ts';
 import type { Movement } from './movements.ts';
 import type { Schedule } from './schedule.ts';
-import type { Occurrence, Pattern, Series } from './series.ts';
+import { EARLY_DAYS, type Occurrence, type Pattern, type Series } from './series.ts';
 import { isHalfToTwice, isWithinPercent } from './statistics.ts';
 import { AMOUNT_TOLERANCE_PERCENT } from './triples.ts';
 
-const EARLY_DAYS = 10;
 /** A payment booked for later than this is the next occurrence's. */
 const SCHEDULED_LATE_DAYS = 20;
-const CROWDED_PERCENT = 20;
+const ANONYMOUS_PERCENT = 20;
 const HISTORY_MONTHS = 13;
 /** In days: how much further off a row may be when it is a better match in another way. */
 const PENALTY = { nearAmount: 3, farAmount: 10, otherText: 5, otherAccount: 1 };
@@ -22,16 +22,18 @@ interface Track {
   matched: Map<Month, Movement>;
 }
 
-function fitsAmount({ latest, variable, crowded }: Pattern, { size }: Movement): boolean {
-  return (
+/** A bare "PIX ENVIADO" with no document could be to anyone, so only its amount tells whose it is. */
+function fitsAmount({ latest, variable }: Pattern): (movement: Movement) => boolean {
+  const isAnonymous = saysTransfer(latest.row) && namesNobody(latest.row);
+  return ({ size }) =>
     variable ||
-    (crowded ? isWithinPercent(size, CROWDED_PERCENT, latest.size) : isHalfToTwice(size, latest.size))
-  );
+    (isAnonymous ? isWithinPercent(size, ANONYMOUS_PERCENT, latest.size) : isHalfToTwice(size, latest.size));
 }
 
 function tracksOf(patterns: Pattern[], free: Movement[]): Track[] {
   const byText = groupBy(free, ({ textKey }) => textKey);
   const byCounterparty = groupBy(free, ({ counterpartyKey }) => counterpartyKey);
+  const bareBookings = free.filter(({ row }) => row.status === 'scheduled' && namesNobody(row));
   return patterns.map((pattern) => {
     const textKeys = new Set(pattern.members.map(({ textKey }) => textKey));
     // Everything sent to the user's own CPF shares a counterparty, whatever it is for.
@@ -40,10 +42,13 @@ function tracksOf(patterns: Pattern[], free: Movement[]): Track[] {
     const related = new Set([
       ...[...textKeys].flatMap((key) => byText.get(key) ?? []),
       ...((isNamed && byCounterparty.get(counterpartyKey)) || []),
+      ...bareBookings.filter(
+        (each) => each.row.amountCents === row.amountCents && each.row.nature === row.nature,
+      ),
     ]);
     return {
       pattern,
-      candidates: [...related].filter((each) => fitsAmount(pattern, each)),
+      candidates: [...related].filter(fitsAmount(pattern)),
       matched: new Map(),
     };
   });

@@ -1,9 +1,9 @@
-import { addMonths, monthOf, type Month } from '../calendar/index.ts';
+import { addMonths, dayIndex, monthOf, type Month } from '../calendar/index.ts';
 import { ascending, groupBy } from '../collections/index.ts';
 import { sumCents } from '../money/index.ts';
 import type { Movement } from './movements.ts';
 import type { Fit, FitSchedule } from './schedule.ts';
-import { isAboutAMonthApart } from './series.ts';
+import { EARLY_DAYS, isAboutAMonthApart } from './series.ts';
 import { isWithinPercent, median } from './statistics.ts';
 
 /** One row in each of three consecutive months, around a steady day. */
@@ -42,12 +42,17 @@ function* monthlyTriples(movements: Movement[]): Generator<Triple['members']> {
 
 /**
  * The three previous months come first. A triple that ends this month adds nothing to it, and tells what the next holds.
- * One that ends two months ago is alive only while a weekend has pushed last month's day into this one.
+ * One that ends two months ago is alive only if last month's row came very late, or a weekend has pushed its day into this month.
  */
-function priorityOf({ lastMonth, schedule }: Fit, month: Month): number {
+function priorityOf({ lastMonth, schedule, size }: Triple, month: Month, movements: Movement[]): number {
   const previous = addMonths(month, -1);
-  const pushedOver = lastMonth === addMonths(month, -2) && monthOf(schedule(previous)) === month;
-  return [lastMonth === previous, lastMonth === month, pushedOver].indexOf(true);
+  const cameLate = (each: Movement) =>
+    each.dayIndex > dayIndex(schedule(previous)) &&
+    each.dayIndex < dayIndex(schedule(month)) - EARLY_DAYS &&
+    isWithinPercent(each.size, AMOUNT_TOLERANCE_PERCENT, size);
+  const isDelayed =
+    lastMonth === addMonths(month, -2) && (monthOf(schedule(previous)) === month || movements.some(cameLate));
+  return [lastMonth === previous, lastMonth === month, isDelayed].indexOf(true);
 }
 
 function untidiness({ members, misses, size }: Triple): number {
@@ -68,7 +73,7 @@ export function pickTriples(movements: Movement[], { fit, month }: Search, anyAm
         anyAmount || members.every((each) => isWithinPercent(each.size, AMOUNT_TOLERANCE_PERCENT, size)),
     )
     .map((each): Triple => ({ ...each, ...fit(each.members.map(({ row }) => row.postedAt)) }))
-    .map((triple) => ({ triple, priority: priorityOf(triple, month), cost: untidiness(triple) }))
+    .map((triple) => ({ triple, priority: priorityOf(triple, month, movements), cost: untidiness(triple) }))
     .filter(({ triple, priority }) => priority >= 0 && isSteady(triple.misses))
     .sort((a, b) => a.priority - b.priority || a.cost - b.cost);
 

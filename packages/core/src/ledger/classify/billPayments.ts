@@ -5,7 +5,7 @@ import type { Cents } from '../../money/index.ts';
 import type { BillPayment, RowNature } from '../bankData.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
 import type { Ledger, LedgerRow } from '../types.ts';
-import { nameWords, saysBillPayment } from '../wording.ts';
+import { isWithCompany, namesPerson, nameWords, saysBillPayment } from '../wording.ts';
 import { namesIssuer, namesShop, saysCardBill, saysOnlyCardBill } from './billWording.ts';
 import { chargesSinceClosing, isCovered, owedOn } from './cardDebts.ts';
 import { inStableOrder, type Verdicts } from './verdicts.ts';
@@ -41,12 +41,14 @@ const isTellingAmount = (row: LedgerRow) => row.amountCents % 100 !== 0;
 const owedFor = (row: LedgerRow, card: Card): Cents => owedOn(card, row.postedAt, card.unshown);
 const paysWhatIsOwed: Test = (row, card) => owedFor(row, card) === -row.amountCents;
 
+const isTooRecentToShow: Test = (row, { account }) =>
+  row.postedAt >= addDays(account.coverage?.to ?? account.syncedAt.slice(0, 10), -SHOWS_WITHIN_DAYS);
+
 /** It says that it pays this card, which has had no chance to show it, or never shows payments. */
-const isAwaited: Test = (row, card) => {
-  const readAt = card.account.coverage?.to ?? card.account.syncedAt.slice(0, 10);
-  const mayBeUnshown = card.payments.length === 0 || row.postedAt >= addDays(readAt, -SHOWS_WITHIN_DAYS);
-  return mayBeUnshown && saysBillPayment(row) && saysThisCard(row, card);
-};
+const isAwaited: Test = (row, card) =>
+  (card.payments.length === 0 || isTooRecentToShow(row, card)) &&
+  saysBillPayment(row) &&
+  saysThisCard(row, card);
 
 const paysAhead: Test = (row, card) =>
   row.status === 'scheduled' ||
@@ -65,17 +67,26 @@ const BY_TEXT: Rules = {
 
 const isPlainBoleto = (row: LedgerRow) => row.nature === 'boleto' && !namesShop(row);
 
+const isToPerson = (row: LedgerRow) => (row.counterparty === null ? namesPerson(row) : !isWithCompany(row));
+const isDebitPurchase = (row: LedgerRow) => row.nature === 'card' && nameWords(row.description).length > 0;
+
 const BY_AMOUNT: Rules = {
   shown: [
     isPlainBoleto,
-    (row) =>
-      !namesShop(row) && (row.nature !== 'transfer' || row.counterparty === null || isTellingAmount(row)),
+    (row) => !namesShop(row) && (isTellingAmount(row) || !(isToPerson(row) || isDebitPurchase(row))),
+    // Shops and insurers issue cards too.
+    (row) => isTellingAmount(row) && (row.nature === 'boleto' || isWithCompany(row)),
   ],
   unshown: [
     (row, card) =>
       isPlainBoleto(row) &&
       (isTellingAmount(row) || nameWords(row.description).length === 0) &&
       paysWhatIsOwed(row, card),
+    (row, card) =>
+      isPlainBoleto(row) &&
+      goesToIssuer(row, card) &&
+      isTooRecentToShow(row, card) &&
+      owedFor(row, card) >= -row.amountCents,
   ],
 };
 
@@ -105,7 +116,7 @@ function findUnshown(rows: LedgerRow[], cards: Card[], test: Test, verdicts: Ver
   }
 }
 
-/** The outflows that could pay a card at all: by their text, or by an amount that a card knows. */
+/** The outflows that could pay a card at all: a boleto, by their text, or by an amount that a card knows. */
 function candidatesAmong(accountRows: LedgerRow[], cards: Card[]): LedgerRow[] {
   const amounts = new Set(
     cards.flatMap((card) => [
@@ -117,7 +128,11 @@ function candidatesAmong(accountRows: LedgerRow[], cards: Card[]): LedgerRow[] {
     cards.length > 0
       ? accountRows.filter((row) => row.amountCents < 0 && PAYING_NATURES.includes(row.nature))
       : [];
-  return inStableOrder(outflows.filter((row) => amounts.has(-row.amountCents) || saysBillPayment(row)));
+  return inStableOrder(
+    outflows.filter(
+      (row) => amounts.has(-row.amountCents) || row.nature === 'boleto' || saysBillPayment(row),
+    ),
+  );
 }
 
 /** Finds the outflows of checking and savings accounts that pay a linked card, in two passes. */

@@ -15,11 +15,11 @@ function billPaidOn({ closed }: CardHistory, day: Day): ClosedBill | undefined {
   return bill && day < addMonthsToDay(bill.closingDate, 1) ? bill : undefined;
 }
 
-const chargesBetween = ({ rows }: CardHistory, from: Day, to: Day): Cents =>
+const chargesBetween = (rows: LedgerRow[], from: Day, to: Day): Cents =>
   owedBy(rows.filter((row) => isCharge(row) && from <= row.postedAt && row.postedAt <= to));
 
 export const chargesSinceClosing = (card: CardHistory, day: Day): Cents =>
-  chargesBetween(card, card.closed.at(-1)?.closingDate ?? '', day);
+  chargesBetween(card.rows, card.closed.at(-1)?.closingDate ?? '', day);
 
 /** What the card's payments, and some that it does not show yet, leave of the bill that is paid on a day. */
 export function owedOn(card: CardHistory, day: Day, unshown: BillPayment[] = []): Cents {
@@ -32,5 +32,12 @@ export function owedOn(card: CardHistory, day: Day, unshown: BillPayment[] = [])
 /** Whether we hold the purchases that a payment is for. If not, the payment is their only trace. */
 export function isCovered(card: CardHistory, { status, postedAt, amountCents }: LedgerRow): boolean {
   if (status === 'scheduled' || billPaidOn(card, postedAt)?.lines.some(isCharge)) return true;
-  return chargesBetween(card, addDays(postedAt, -BILLING_DAYS), postedAt) >= -amountCents;
+  // A later bill that still asks for all its lines shows that the payment was not for them.
+  const unpaidLines = new Set(
+    card.closed
+      .filter(({ closingDate, totalCents, lines }) => closingDate > postedAt && totalCents >= owedBy(lines))
+      .flatMap(({ lines }) => lines),
+  );
+  const rows = card.rows.filter((row) => !unpaidLines.has(row));
+  return chargesBetween(rows, addDays(postedAt, -BILLING_DAYS), postedAt) >= -amountCents;
 }

@@ -30,17 +30,17 @@ function plainRoleOf(row: LedgerRow, onCard: boolean): RowRole {
 }
 
 function findOwnMoves(ledger: Ledger, cardIds: Set<string>, verdicts: Verdicts): void {
-  const open: LedgerRow[] = [];
+  const accountRows: LedgerRow[] = [];
   for (const row of ledger.rows) {
     if (row.ownTransferOverride === false) continue;
     const onCard = cardIds.has(row.accountId);
     const role = ownMoveOf(row, onCard);
     if (role) verdicts.set(row, { role });
-    else if (!onCard) open.push(row);
+    if (!onCard) accountRows.push(row);
   }
-  const billPayments = billPaymentFinder(ledger, open, verdicts);
+  const billPayments = billPaymentFinder(ledger, accountRows, verdicts);
   billPayments.findByText();
-  findOwnTransfers(open, ledger.accounts, verdicts);
+  findOwnTransfers(accountRows, ledger.accounts, verdicts);
   billPayments.findByAmountAlone();
 }
 

@@ -2,7 +2,7 @@ import { COMPANY_WORDS } from '../../merchants/vocabulary/channels.ts';
 import { GIVEN_NAMES } from '../../merchants/vocabulary/givenNames.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
 import type { LedgerAccount, LedgerRow } from '../types.ts';
-import { isSameName, nameWords, saysRefund, saysTransfer } from '../wording.ts';
+import { isSameName, isSameParty, namesPerson, nameWords, saysRefund, saysTransfer } from '../wording.ts';
 import { inStableOrder, type Verdicts } from './verdicts.ts';
 
 /** A transfer sent on Friday night may be credited on Monday, and banks date the two legs apart. */
@@ -23,12 +23,34 @@ function isSurelyOwn(row: LedgerRow): boolean {
   return row.counterparty === 'self' && ['transfer', 'deposit', 'boleto', 'other'].includes(row.nature);
 }
 
-function mayBeOwn(row: LedgerRow): boolean {
-  if (row.counterparty !== null || row.merchantKind !== null) return false;
-  return row.nature === 'transfer' || (['other', 'deposit'].includes(row.nature) && saysTransfer(row));
+const isKnown = (row: LedgerRow) => isSurelyOwn(row) || isPorted(row);
+
+const isTransfer = (row: LedgerRow) =>
+  row.nature === 'transfer' || (['other', 'deposit'].includes(row.nature) && saysTransfer(row));
+
+const mayBeOwn = (row: LedgerRow) => isKnown(row) || (row.merchantKind === null && isTransfer(row));
+
+function isLeg(row: LedgerRow, verdicts: Verdicts): boolean {
+  const verdict = verdicts.get(row);
+  if (verdict) return verdict.role === 'investment';
+  if (isKnown(row)) return true;
+  return row.counterparty === null && (row.nature === 'deposit' || isTransfer(row)) && !saysRefund(row);
 }
 
-/** Without documents, legs that name two different people are two payments of equal size. */
+/** Banks type the legs of a move to or from their own savings account as transfers, deposits or investments. */
+function savingsCheck(accounts: LedgerAccount[]): (a: LedgerRow, b: LedgerRow) => boolean {
+  const byId = new Map(accounts.map((account) => [account.id, account]));
+  const namesNoPayee = (row: LedgerRow) =>
+    !namesPerson(row) && (row.merchantKind === null || /poup/i.test(row.description));
+  return (a, b) => {
+    const [from, to] = [byId.get(a.accountId), byId.get(b.accountId)];
+    const isSavingsMove =
+      from?.institutionId === to?.institutionId && [from?.type, to?.type].includes('savings');
+    return isSavingsMove && (isSameParty(a, b) || [a, b].every(namesNoPayee));
+  };
+}
+
+/** Without documents, legs that don't name the same person are two payments of equal size. */
 function nameCheck(accounts: LedgerAccount[]): (a: LedgerRow, b: LedgerRow) => boolean {
   const ownWords = new Set(accounts.flatMap(({ institutionName }) => nameWords(institutionName)));
   const nameOf = (row: LedgerRow) => nameWords(row.description).filter((word) => !ownWords.has(word));
@@ -37,7 +59,8 @@ function nameCheck(accounts: LedgerAccount[]): (a: LedgerRow, b: LedgerRow) => b
     const namesSomeone = [...sent, ...received].some(
       (word) => GIVEN_NAMES.has(word) || COMPANY_WORDS.has(word),
     );
-    return !namesSomeone || sent.length === 0 || received.length === 0 || isSameName(sent, received);
+    if (sent.length > 0 && received.length > 0) return !namesSomeone || isSameName(sent, received);
+    return isKnown(a) || isKnown(b) || !(namesPerson(a) || namesPerson(b));
   };
 }
 
@@ -52,7 +75,7 @@ function findRepeatedSalaries(rows: LedgerRow[], verdicts: Verdicts): void {
       accepts: (paid, ported) => paid.accountId !== ported.accountId,
     },
   );
-  for (const [, ported] of pairs) verdicts.set(ported, { role: 'own-transfer' });
+  for (const [paid, ported] of pairs) verdicts.set(ported, { role: 'own-transfer', pairedRowId: paid.id });
 }
 
 /** Marks moves between the user's own accounts, among the rows of checking and savings accounts. */
@@ -61,16 +84,16 @@ export function findOwnTransfers(
   accounts: LedgerAccount[],
   verdicts: Verdicts,
 ): void {
-  const isLeg = (row: LedgerRow) => isSurelyOwn(row) || isPorted(row) || (mayBeOwn(row) && !saysRefund(row));
-  const legs = inStableOrder(accountRows.filter((row) => !verdicts.has(row) && isLeg(row)));
+  const legs = inStableOrder(accountRows.filter((row) => isLeg(row, verdicts)));
   const sent = new Set(legs.filter(({ amountCents }) => amountCents < 0));
   const received = new Set(legs.filter(({ amountCents }) => amountCents > 0));
   const namesAgree = nameCheck(accounts);
-  const isKnown = (row: LedgerRow) => isSurelyOwn(row) || isPorted(row);
 
   const surestFirst = [
     (a: LedgerRow, b: LedgerRow) => isKnown(a) && isKnown(b),
-    (a: LedgerRow, b: LedgerRow) => isPorted(a) || isPorted(b) || namesAgree(a, b),
+    (a: LedgerRow, b: LedgerRow) =>
+      mayBeOwn(a) && mayBeOwn(b) && (isPorted(a) || isPorted(b) || namesAgree(a, b)),
+    savingsCheck(accounts),
   ];
   for (const agrees of surestFirst) {
     const accepts = (a: LedgerRow, b: LedgerRow) =>

@@ -5,7 +5,7 @@ import { ascending, groupBy } from '../../collections/index.ts';
 import type { Cents } from '../../money/index.ts';
 import { onceBy } from '../onceBy.ts';
 import type { LedgerRow } from '../types.ts';
-import { isSameName, nameWords } from '../wording.ts';
+import { isSameName, isWithCompany, nameWords } from '../wording.ts';
 import { inStableOrder } from './verdicts.ts';
 
 /** One thing bought: a single row, or the instalments charged so far. */
@@ -44,9 +44,11 @@ function purchasesOf(rows: LedgerRow[]): Purchase[] {
 
 /** A friend's "PIX reembolso Uber" names a shop, but is not from it. */
 function isFromSeller(credit: LedgerRow, bought: LedgerRow, sharesName: boolean): boolean {
-  if (credit.counterparty === null) return sharesName;
-  if (bought.counterparty !== null) return bought.counterparty === credit.counterparty;
-  return sharesName && (credit.nature !== 'transfer' || bought.nature === 'transfer');
+  if (credit.counterparty !== null && bought.counterparty !== null)
+    return bought.counterparty === credit.counterparty;
+  return (
+    sharesName && (credit.nature !== 'transfer' || bought.nature === 'transfer' || isWithCompany(credit))
+  );
 }
 
 /** Finds the purchases that a credit may be about, newest first, building them only for the merchants that have a credit. */

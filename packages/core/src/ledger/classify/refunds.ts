@@ -16,6 +16,10 @@ const isWhole = (purchase: Purchase, credit: LedgerRow) =>
 
 const isPart = (purchase: Purchase, credit: LedgerRow) => leftOf(purchase) > credit.amountCents;
 
+/** A foreign purchase comes back at another day's rate. */
+const isNearWhole = (purchase: Purchase, credit: LedgerRow) =>
+  credit.amountCents >= leftOf(purchase) && credit.amountCents * 10 <= leftOf(purchase) * 11;
+
 interface RefundRule {
   applies?: (credit: LedgerRow) => boolean;
   among: keyof ReturnType<typeof purchaseIndex>;
@@ -29,6 +33,7 @@ const RULES: RefundRule[] = [
   { among: 'fromSameSeller', withinDays: 365, fits: isWhole },
   { among: 'fromSameSeller', withinDays: 120, fits: isWhole, anyAccount: true },
   { among: 'fromSameSeller', withinDays: 120, fits: isPart, applies: isRefund },
+  { among: 'fromSameSeller', withinDays: 120, fits: isNearWhole, applies: isRefund },
   {
     among: 'ofEqualAmount',
     withinDays: 60,

@@ -1,5 +1,14 @@
-import { addDays, daysBetween, isWithin, type Day } from '../../calendar/index.ts';
+import {
+  addDays,
+  daysBetween,
+  earlierOf,
+  firstDayOf,
+  isWithin,
+  monthOf,
+  type Day,
+} from '../../calendar/index.ts';
 import { groupBy } from '../../collections/index.ts';
+import { isHalfToTwice } from '../../projection/statistics.ts';
 import type { BankRow, RowBatch } from '../bankData.ts';
 import { nearestFirst, pairOff, type PairingRule } from '../pairing.ts';
 import { isSameParty, namesNobody } from '../wording.ts';
@@ -7,6 +16,8 @@ import { bankKey, mergeBatches, withKnownBill } from './mergeBatches.ts';
 
 /** How long a pending row may take to post, and a booked payment to be made. */
 const SETTLING_DAYS = 7;
+/** A hotel's hold may stand for a month, and a booked payment that failed is made by hand. */
+const LATE_GAPS = nearestFirst(3, 31);
 /** A payment booked for a Saturday before Carnaval is made on Wednesday. */
 const EXECUTION_GAPS = nearestFirst(0, 4);
 
@@ -73,14 +84,14 @@ function pairByBankId<Stored extends BankRow>(
 
 /** How a row that the bank rewrote is recognised, surest first. */
 function rewritings(isGone: (row: BankRow) => boolean): Rule[] {
-  const gaps = nearestFirst(3, SETTLING_DAYS);
+  const usualGaps = nearestFirst(3, SETTLING_DAYS);
   const maySettleAs = (old: BankRow, row: BankRow) =>
     isGone(old) ||
     (old.status !== 'posted' && row.status !== 'scheduled' && old.occurredAt <= row.occurredAt);
   const isNearAmount = (old: BankRow, row: BankRow) =>
     Math.abs(old.amountCents - row.amountCents) * 2 <= Math.abs(old.amountCents);
   const bySign = (row: BankRow) => `${Math.sign(row.amountCents)} ${row.instalmentNumber}`;
-  const rule = (keyOf: Rule['keyOf'], accepts: NonNullable<Rule['accepts']>): Rule => ({
+  const rule = (keyOf: Rule['keyOf'], accepts: NonNullable<Rule['accepts']>, gaps = usualGaps): Rule => ({
     keyOf,
     dayOf,
     gaps,
@@ -90,16 +101,20 @@ function rewritings(isGone: (row: BankRow) => boolean): Rule[] {
     { keyOf: byAmount, dayOf, gaps: [0], accepts: isSameParty },
     rule(byAmount, isSameParty),
     rule(byAmount, (old, row) => mayBeSameParty(old, row) && old.nature === row.nature),
-    rule(bySign, (old, row) => old.status === 'pending' && isNearAmount(old, row) && isSameParty(old, row)),
+    rule(
+      bySign,
+      (old, row) => old.status === 'pending' && isNearAmount(old, row) && isSameParty(old, row),
+      LATE_GAPS,
+    ),
     rule(bySign, (old, row) => old.status === 'pending' && isGone(old) && isSameParty(old, row)),
   ];
 }
 
-/** Booked payments that will not happen any more: made already, or long past their day. */
+/** Booked payments that will not happen any more: made already, or left behind in an earlier month. */
 function spentBookings(rows: BankRow[], today: Day): Set<BankRow> {
   const booked = rows.filter(isBookedPayment);
   if (booked.length === 0) return new Set();
-  const oldestKept = addDays(today, -SETTLING_DAYS);
+  const oldestKept = earlierOf(addDays(today, -SETTLING_DAYS), firstDayOf(monthOf(today)));
   const made = new Set(rows.filter((row) => row.status !== 'scheduled' && row.occurredAt >= oldestKept));
   const waiting = new Set(booked.filter((row) => row.occurredAt >= oldestKept));
   for (const accepts of [
@@ -107,6 +122,15 @@ function spentBookings(rows: BankRow[], today: Day): Set<BankRow> {
     (a: BankRow, b: BankRow) => mayBeSameParty(a, b) && a.nature === b.nature,
   ])
     pairOff(waiting, made, { keyOf: byAmount, dayOf, gaps: EXECUTION_GAPS, accepts });
+  pairOff(waiting, made, {
+    keyOf: (row) => Math.sign(row.amountCents),
+    dayOf,
+    gaps: LATE_GAPS,
+    accepts: (a, b) =>
+      a.occurredAt < today &&
+      isHalfToTwice(Math.abs(b.amountCents), Math.abs(a.amountCents)) &&
+      isSameParty(a, b),
+  });
   return new Set(booked.filter((row) => !waiting.has(row)));
 }
 

@@ -42,7 +42,7 @@ export const SHOPPING_BRANDS: KindTable = {
     AWS|amazon web services|amazon aws, DigitalOcean, Heroku, Vercel, Cloudflare, GoDaddy, Hostinger,
     HostGator, Locaweb, Wix, Registro.br, Midjourney, Perplexity, Grammarly, Scribd, ~Cursor, Overleaf,
     Truecaller`,
-  membership: `Meli Mais, Uber One, Clube iFood|ifood club, Rappi Prime, Clube Smiles, Clube Livelo, UOL,
+  membership: `Meli Mais, Uber One, Clube iFood|ifood club|ifood clube, Rappi Prime, Clube Smiles, Clube Livelo, UOL,
     Folha de S.Paulo|folha de sao paulo, Estadão, O Globo, Editora Abril, Valor Econômico, Patreon,
     Apoia.se, Substack, OnlyFans, TAG Livros`,
   cinema:
