@@ -100,7 +100,13 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     crossOriginOpenerPolicy: { policy: 'unsafe-none' },
     strictTransportSecurity: isHttps,
   });
-  await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
+  // A reply that small takes less time to compress than to hand to another thread.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    syncThreshold: 131_072,
+    globalDecompression: false,
+  });
   await registerRateLimits(app, services);
   await app.register(swagger, {
     openapi: {

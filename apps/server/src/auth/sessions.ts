@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '@pfa/core/contracts/auth';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { publicUser, type UserRow } from '../account/users.ts';
 import type { Db } from '../db/engine.ts';
+import { prepared } from '../db/prepared.ts';
 import { sessions } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { signedOut } from '../http/apiError.ts';
@@ -31,18 +32,22 @@ export async function confirmSession({ tx }: UserScope, tokenHash: string): Prom
   if ((await tx.$count(sessions, eq(sessions.tokenHash, tokenHash))) === 0) throw signedOut();
 }
 
-/** The id of the user whose bearer token the request carries. */
-export async function requireSession({ unscoped, now }: Services, request: FastifyRequest): Promise<string> {
-  const isThisSession = eq(sessions.tokenHash, tokenHashOf(request));
-  const [session] = await unscoped
+const selectSession = prepared((tx) =>
+  tx
     .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
     .from(sessions)
-    .where(and(isThisSession, gt(sessions.expiresAt, now())));
-  if (!session) throw signedOut();
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+/** The id of the user whose bearer token the request carries. */
+export async function requireSession({ unscoped, now }: Services, request: FastifyRequest): Promise<string> {
+  const tokenHash = tokenHashOf(request);
+  const [session] = await selectSession({ tx: unscoped }, { tokenHash });
+  if (!session || session.expiresAt <= now()) throw signedOut();
 
   const renewed = after(now(), IDLE_MS);
   if (renewed > after(session.expiresAt, DAY_MS)) {
-    await unscoped.update(sessions).set({ expiresAt: renewed }).where(isThisSession);
+    await unscoped.update(sessions).set({ expiresAt: renewed }).where(eq(sessions.tokenHash, tokenHash));
   }
   return session.userId;
 }

@@ -1,9 +1,9 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from '../log.ts';
 import { migrationsFolder } from '../paths.ts';
 import type { Engine } from './engine.ts';
+import { handlesOn } from './handles.ts';
 import { inTurn, localLocks } from './locks.ts';
 import { refusal } from './refusal.ts';
 
@@ -23,36 +23,6 @@ function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   return pool;
-}
-
-/** Drizzle's own transactions keep their connection for good when BEGIN fails, so restarts would drain the pool. */
-function transactionsOn(pool: pg.Pool): Pick<Engine, 'transaction'> & { db: NodePgDatabase } {
-  const handleOn = (client: pg.Pool | pg.PoolClient) => drizzle(client, { casing: 'snake_case' });
-  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
-  async function onConnection<T>(work: (handle: NodePgDatabase, client: pg.PoolClient) => Promise<T>) {
-    const client = await pool.connect();
-    const handle = handles.get(client) ?? handleOn(client);
-    handles.set(client, handle);
-    return work(handle, client).finally(() => client.release());
-  }
-
-  const db = handleOn(pool);
-  db.transaction = (work, config) => onConnection((handle) => handle.transaction(work, config));
-  return {
-    db,
-    transaction: (opening, work) =>
-      onConnection(async (handle, client) => {
-        try {
-          await client.query(`begin; ${opening}`);
-          const result = await work(handle);
-          await client.query('commit');
-          return result;
-        } catch (error) {
-          await client.query('rollback');
-          throw error;
-        }
-      }),
-  };
 }
 
 /**
@@ -78,7 +48,10 @@ function advisoryLocks(session: pg.Pool): Engine['tryExclusive'] {
 export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
   const pool = openPool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 }, log);
   const lockSession = openPool({ connectionString, max: 1, idleTimeoutMillis: 0 }, log);
-  const { db, transaction } = transactionsOn(pool);
+  const { db, transaction } = handlesOn(async (work) => {
+    const client = await pool.connect();
+    return work(client).finally(() => client.release());
+  });
   const tryExclusive = advisoryLocks(lockSession);
 
   await pool.query('select 1').catch(refusal('Cannot use the database at DATABASE_URL'));

@@ -10,7 +10,7 @@ interface Statement<Result> {
 
 let count = 0;
 
-/** For a query that most requests make: building and planning it costs more than running it, so a connection does that once. */
+/** For a query that most requests make: building it costs more than running it, so a connection does that once. */
 export function prepared<Result>(build: (tx: Db) => { prepare(name: string): Statement<Result> }) {
   const name = `statement_${(count += 1)}`;
   const statements = new WeakMap<Db, Statement<Result>>();

@@ -1,6 +1,7 @@
 import rateLimit, { type FastifyRateLimitStore, type RateLimitOptions } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { prepared } from '../db/prepared.ts';
 import { rateLimits } from '../db/schema/index.ts';
 import type { Services } from '../services.ts';
 import { tooManyRequests } from './apiError.ts';
@@ -30,13 +31,11 @@ export function perTarget(
   };
 }
 
-async function countHit({ unscoped, vault, now }: Services, key: string, windowMs: number) {
-  const moment = now();
-  const resetsAt = new Date(moment.getTime() + windowMs);
-  const hasReset = sql`${rateLimits.resetsAt} <= ${moment}`;
-  const [row = { hits: 1, resetsAt }] = await unscoped
+const addHit = prepared((tx) => {
+  const hasReset = sql`${rateLimits.resetsAt} <= ${sql.placeholder('moment')}`;
+  return tx
     .insert(rateLimits)
-    .values({ key: vault.digest(key), hits: 1, resetsAt })
+    .values({ key: sql.placeholder('key'), hits: 1, resetsAt: sql.placeholder('resetsAt') })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
@@ -45,6 +44,15 @@ async function countHit({ unscoped, vault, now }: Services, key: string, windowM
       },
     })
     .returning();
+});
+
+async function countHit({ unscoped, vault, now }: Services, key: string, windowMs: number) {
+  const moment = now();
+  const resetsAt = new Date(moment.getTime() + windowMs);
+  const [row = { hits: 1, resetsAt }] = await addHit(
+    { tx: unscoped },
+    { key: vault.digest(key), moment, resetsAt },
+  );
   return { current: row.hits, ttl: row.resetsAt.getTime() - moment.getTime() };
 }
 

@@ -2,7 +2,7 @@ import type { Transaction } from '@pfa/core/contracts/transactions';
 import { sql } from 'drizzle-orm';
 import { accounts, transactions } from '../db/schema/ledger.ts';
 
-/** A row as the app shows it, for a query that joins its account. */
+/** A row as the app shows it. A join for the account's name would tempt the planner to sort every row. */
 export const transactionColumns = {
   id: transactions.id,
   postedAt: transactions.postedAt,
@@ -11,7 +11,7 @@ export const transactionColumns = {
   categoryId: transactions.categoryId,
   categorySource: transactions.categorySource,
   accountId: transactions.accountId,
-  accountName: accounts.name,
+  accountName: sql<string>`(select name from ${accounts} where accounts.id = account_id)`,
   pending: sql<boolean>`${transactions.status} = 'pending'`,
   role: transactions.role,
   instalment: sql<

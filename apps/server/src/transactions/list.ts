@@ -7,7 +7,7 @@ import { parseTypedMoney, sumCents } from '@pfa/core/money';
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { billAdjustments } from '../cards/adjustments.ts';
-import { accounts, descriptions, transactions } from '../db/schema/ledger.ts';
+import { descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
 import { measureOf, selectionWhere, sumsOf } from '../ledger/spending.ts';
@@ -91,7 +91,6 @@ export async function listTransactions(scope: UserScope, query: Query): Promise<
       ...(selection && { countedCents: sql`${countedIn(selection)}`.mapWith(Number) }),
     })
     .from(transactions)
-    .innerJoin(accounts, eq(accounts.id, transactions.accountId))
     .where(
       and(
         selectionWhere(scope, selection ?? { measure: 'amount' }),
