@@ -42,7 +42,7 @@ function billNote({ status, totalCents, remainingCents }: Bill): string {
     : 'Fatura fechada';
 }
 
-function billItem({ card, bill, dueDate }: OwedBill, day: Day, today: Day): Item {
+function billItem({ card, bill, dueDate }: OwedBill, day: Day, { today, isHoliday }: Calendar): Item {
   return {
     key: `bill-${card.id}-${dueDate}`,
     kind: 'bill',
@@ -53,7 +53,8 @@ function billItem({ card, bill, dueDate }: OwedBill, day: Day, today: Day): Item
     accountId: card.id,
     accountName: accountLabel(card),
     day,
-    late: day < today,
+    // A bill due when banks are closed may be paid on the next business day.
+    late: businessDayOnOrAfter(day, isHoliday) < today,
     cents: -bill.remainingCents,
     selection: bill.id ? { measure: 'amount', billId: bill.id } : null,
     actions: bill.status === 'closed' ? ['paid'] : [],
@@ -146,7 +147,7 @@ export function bookedItems(
     return billItem(
       owed,
       early && owed.dueDate > lastDayOf(month) ? payment.row.postedAt : owed.dueDate,
-      calendar.today,
+      calendar,
     );
   });
   const billed = cards.filter(({ openBill }) => openBill?.dueDate).map(({ account }) => account.id);
