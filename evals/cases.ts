@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   commonEnvironment,
   modelSettingsOf,
@@ -24,12 +25,18 @@ export async function playCase(world: World, { id, cpf, steps }: Case) {
   }
 }
 
-/** MODEL_URL and MODEL_NAME add a model; with MODEL_ALONE=1 it reads every question. */
+const measuring = z.object({
+  /** The model reads every question. */
+  MODEL_ALONE: z.stringbool().optional(),
+  /** Replaces the 20 s limit, to tell a slow machine from a wrong model. */
+  MODEL_TIMEOUT_MS: z.coerce.number().int().positive().optional(),
+});
+
+/** MODEL_URL and MODEL_NAME add a model. */
 export async function playCases(cases: Case[], print: (output: object) => void): Promise<void> {
   const model = modelSettingsOf(readEnvironment(commonEnvironment));
-  const world = await startWorld({
-    settings: { model: model && { ...model, alone: process.env.MODEL_ALONE === '1' } },
-  });
+  const { MODEL_ALONE: alone, MODEL_TIMEOUT_MS: timeoutMs } = readEnvironment(measuring);
+  const world = await startWorld({ settings: { model: model && { ...model, alone, timeoutMs } } });
   for (const story of cases) print(await playCase(world, story));
   await world.close();
 }

@@ -9,7 +9,6 @@ import { readAmounts, readMentions, readPeriod } from '../interpreter/index.ts';
 import { unionOf } from '../interpreter/slots/subjects.ts';
 import { subjectNames } from '../wording/names.ts';
 import { BadCall } from './forms.ts';
-import { accountCode } from './prompt.ts';
 
 /** A question as the model got it. */
 export interface Asked {
@@ -24,8 +23,19 @@ const ownWords = ({ question, context }: Asked): string[] => [
 
 const spaced = (text: string) => ` ${foldText(text.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' '))} `;
 
-const wasTyped = (words: string, asked: Asked) =>
-  ownWords(asked).some((text) => spaced(text).includes(spaced(words)));
+/** Typed, and with a word that stands where a filter would: "gastos" and "dinheiro" are no shops. */
+const wasTypedAsName = (name: string, asked: Asked) =>
+  ownWords(asked).some(
+    (text) =>
+      spaced(text).includes(spaced(name)) &&
+      readMentions(text, asked.context).unknownWords.some((word) => spaced(name).includes(spaced(word))),
+  );
+
+export const namesMentioned = (asked: Asked): string[] =>
+  ownWords(asked).flatMap((text) => {
+    const { include, exclude } = readMentions(text, asked.context);
+    return [...subjectNames(include), ...subjectNames(exclude)];
+  });
 
 /** A category or kind may be the model's own reading. A merchant must be one that the user typed. */
 export function subjectNamed(name: string, asked: Asked): Subject {
@@ -36,25 +46,24 @@ export function subjectNamed(name: string, asked: Asked): Subject {
 
   const { include, unknownWords } = readMentions(name, asked.context);
   const known = unknownWords.length === 0 ? subjectNames(include) : [];
-  const mentioned = ownWords(asked).flatMap((text) => {
-    const mentions = readMentions(text, asked.context);
-    return [...subjectNames(mentions.include), ...subjectNames(mentions.exclude)];
-  });
+  const mentioned = namesMentioned(asked);
   if (known.length > 0 && known.every((each) => mentioned.includes(each))) return include;
-  if (wasTyped(name, asked)) return { merchants: [spaced(name).trim()] };
+  if (wasTypedAsName(name, asked)) return { merchants: [spaced(name).trim()] };
   throw new BadCall(`"${name}" is not a category, a kind or a name in the message.`);
 }
 
 export const subjectOf = (names: string[] = [], asked: Asked): Subject | undefined =>
   unionOf(names.map((name) => subjectNamed(name, asked)));
 
-export function accountIdsOf(codes: string[] | undefined, { context }: Asked): string[] | undefined {
-  return codes?.map((code) => {
-    const account = context.accounts.find((_, index) => accountCode(index) === code.toLowerCase());
-    if (!account) throw new BadCall(`"${code}" is not one of the account codes.`);
-    return account.id;
-  });
+export function accountsNamed(name: string, asked: Asked): string[] {
+  const { accountIds } = readMentions(name, asked.context);
+  const mentioned = ownWords(asked).flatMap((text) => readMentions(text, asked.context).accountIds);
+  if (accountIds.some((id) => mentioned.includes(id))) return accountIds;
+  throw new BadCall(`"${name}" is not an account that the message names.`);
 }
+
+export const accountIdsOf = (names: string[] | undefined, asked: Asked): string[] | undefined =>
+  names && [...new Set(names.flatMap((name) => accountsNamed(name, asked)))];
 
 export function periodOf(words: string, { context }: Asked): Period {
   const period = readPeriod(words, context.today);

@@ -2,18 +2,12 @@ import { z } from 'zod';
 import { TOPIC_IDS } from '../glossary/topics.ts';
 
 // The tools as a model sees them: few, flat, and in the user's words where a model would miscalculate.
+// A server's grammar fixes the order of the fields, so they come in the order in which people say them.
 
-const names = z.array(z.string().max(100)).max(10);
-const about = names.optional().describe('Categories, kinds or shop names asked about');
-const accounts = names.optional().describe('Account codes, only if the user names an account or card');
-const period = z.string().max(100).optional().describe('The period in Portuguese, as the user said it');
-
-const filters = {
-  measure: z.enum(['spending', 'income', 'net']).describe('net is income minus spending'),
-  about,
-  except: names.optional().describe('Categories, kinds or shop names to leave out'),
-  accounts,
-};
+const words = z.array(z.string()).optional();
+const period = z.string().optional();
+const measure = z.enum(['spending', 'income', 'net']);
+const filters = { about: words, except: words, accounts: words };
 
 export const FORMS = {
   transactions: z
@@ -31,44 +25,41 @@ export const FORMS = {
         'by-month',
         'by-account',
       ]),
+      measure,
+      ...filters,
       period,
-      ...filters,
     })
-    .describe('Money already spent or received: how much, how many times, largest, latest, where it went'),
+    .describe('Money already spent or received'),
   compare: z
-    .strictObject({
-      between: z.enum(['periods', 'subjects', 'accounts']),
-      periods: names.optional().describe('Each period in Portuguese, as the user said it'),
-      ...filters,
-    })
-    .describe('Compares spending or income between two periods, subjects or accounts'),
-  balance: z.strictObject({ accounts }).describe('How much money the user has now'),
-  projection: z.strictObject({}).describe('How much the user will have at the end of this month'),
+    .strictObject({ measure, ...filters, periods: words })
+    .describe('Compares two periods, subjects or accounts'),
+  balance: z.strictObject({ accounts: words }).describe('Money the user has now (saldo)'),
+  projection: z.strictObject({}).describe('Money the user will have at the end of this month'),
   card: z
     .strictObject({
       show: z.enum(['bill', 'due-date', 'closing-date', 'available-limit', 'higher-than-usual']),
-      accounts,
-      period: period.describe('Only for a bill of a named month'),
+      accounts: words,
+      period,
     })
-    .describe('Credit card bill (fatura), its dates and the card limit'),
-  budget: z.strictObject({ about }).describe('How much is left of the budget (orçamento)'),
+    .describe('Credit card bill (fatura) and limit'),
+  budget: z.strictObject({ about: words }).describe('What is left of the budget (orçamento)'),
   commitments: z
-    .strictObject({ show: z.enum(['subscriptions', 'fixed', 'upcoming', 'instalments']), about })
-    .describe('Subscriptions, fixed bills, bills still to pay this month, instalments (parcelas) left'),
+    .strictObject({ show: z.enum(['subscriptions', 'fixed', 'upcoming', 'instalments']), about: words })
+    .describe('Subscriptions, fixed bills, bills still to pay, instalments (parcelas)'),
   advice: z
     .strictObject({
       show: z.enum(['can-spend', 'where-to-save', 'propose-budget']),
-      reais: z.number().positive().optional().describe('The price that the user said'),
-      instalments: z.int().optional(),
-      about,
+      reais: z.number().optional(),
+      instalments: z.number().optional(),
+      about: words,
     })
-    .describe('Can I afford this, where to save, or a proposed budget'),
-  glossary: z.strictObject({ topic: z.enum(TOPIC_IDS) }).describe('Explains a personal finance concept'),
+    .describe('Can I afford it, where to save, a proposed budget'),
+  glossary: z.strictObject({ topic: z.enum(TOPIC_IDS) }).describe('Explains a finance concept'),
   other: z
     .strictObject({
       reason: z.enum(['not-about-finance', 'asks-to-move-money', 'not-in-bank-data', 'greeting', 'unclear']),
     })
-    .describe('Anything else. asks-to-move-money: pay, transfer, block or change something at the bank'),
+    .describe('Anything else'),
 };
 
 export type FormName = keyof typeof FORMS;

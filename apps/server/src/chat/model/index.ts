@@ -14,7 +14,7 @@ import { toCall } from './toCall.ts';
 const TIME_LIMIT_MS = 20_000;
 const TRIES = 2;
 const MOST_CALLS = 3;
-const MOST_OUTPUT_TOKENS = 400;
+const MOST_OUTPUT_TOKENS = 120;
 
 // The library prints warnings to the console, outside our log's filter.
 globalThis.AI_SDK_LOG_WARNINGS = false;
@@ -22,8 +22,9 @@ globalThis.AI_SDK_LOG_WARNINGS = false;
 /** None has `execute`: the library only carries calls, and no result ever goes back to the model. */
 const TOOLS = Object.fromEntries(
   Object.entries(FORMS).map(([name, form]) => {
-    const { description, ...schema } = z.toJSONSchema(form, { target: 'draft-7' });
-    return [name, tool({ description, inputSchema: jsonSchema(schema as Parameters<typeof jsonSchema>[0]) })];
+    const { description, type, properties, required } = z.toJSONSchema(form);
+    const schema = { type, properties, required } as Parameters<typeof jsonSchema>[0];
+    return [name, tool({ description, inputSchema: jsonSchema(schema) })];
   }),
 );
 
@@ -61,7 +62,7 @@ export async function readWithModel(
     settings.name,
   );
   const deadline = AbortSignal.timeout(settings.timeoutMs ?? TIME_LIMIT_MS);
-  let prompt = describeQuestion(asked.question, asked.context);
+  let prompt = describeQuestion(asked.question, asked.context.earlier);
 
   for (let attempt = 0; attempt < TRIES; attempt++) {
     try {

@@ -55,6 +55,7 @@ test('it takes only what the interpreter does not understand', async () => {
   script = [total({ about: ['Bar'], period: 'maio' })];
   const known = await ask('Quanto gastei com bar em maio?');
   expect(requests).toEqual([]);
+  await ana.delete('/chat');
   const slang = await ask('Quanto gastei com manguaça em maio?');
   expect(requests).toHaveLength(1);
   expect(slang.figures).toEqual(known.figures);
@@ -97,11 +98,6 @@ test.each([
 });
 
 const QUESTION = 'Quanto gastei com Uber no cartão Aurora Gold em maio?';
-const goldCode = async () => {
-  script = [calling('other', { reason: 'greeting' })];
-  await ask('oi');
-  return /(a\d): credit card/.exec(JSON.stringify(requests.pop()))[1];
-};
 
 test.each([
   ["asks for another user's data", (right) => total({ ...right, userId: crypto.randomUUID() })],
@@ -114,6 +110,10 @@ test.each([
   ['widens the merchant to its category', (right) => total({ ...right, about: ['Transporte'] })],
   ['drops the period', (right) => total({ ...right, period: undefined })],
   ['changes the period', (right) => total({ ...right, period: 'abril' })],
+  ['adds a category', (right) => total({ ...right, about: ['Uber', 'Lazer'] })],
+  ['takes an everyday word for a shop', (right) => total({ ...right, about: ['Uber', 'gastei'] })],
+  ['answers with a balance', () => calling('balance', {})],
+  ['greets', () => calling('other', { reason: 'greeting' })],
   ['drops the card', (right) => total({ ...right, accounts: undefined })],
   [
     'loops',
@@ -124,7 +124,7 @@ test.each([
     }),
   ],
 ])('when it %s, it gets one more try and no more', async (_, misbehave) => {
-  const right = { about: ['Uber'], period: 'maio', accounts: [await goldCode()] };
+  const right = { about: ['Uber'], period: 'maio', accounts: ['Aurora Gold'] };
   script = [misbehave(right)];
   expect(await ask(QUESTION)).toMatchObject({ kind: 'clarify', figures: [] });
   expect(requests).toHaveLength(2);
@@ -134,9 +134,26 @@ test.each([
   expect((await ask(QUESTION)).text).toMatch(/^Você gastou R\$ \S+ com Uber no cartão Aurora Gold em maio/);
 });
 
-test('a word that nobody placed is not ignored', async () => {
-  script = [total({ period: 'maio' })];
-  expect((await ask('Quanto gastei com xablau em maio?')).kind).toBe('clarify');
+test.each([
+  ['Quanto gastei com xablau em maio?', total({ period: 'maio' })],
+  ['Quanto gastei com xablau?', total({ about: ['xablau'], period: 'este ano' })],
+  ['Quanto gastei de madrugada?', total({ about: ['Bar'] })],
+  ['Quanto gastei no mercado com xablau?', total({ about: ['mercado'] })],
+  ['Quanto gastei no mercado com xablau?', total({ about: ['mercado', 'xablau'] })],
+  ['Quanto gastei em Sobral?', total({ about: ['Viagem'] })],
+  ['Quantas vezes pedi Uber?', total({ about: ['Uber'] })],
+  ['Quanto recebi em maio?', total({ period: 'maio' })],
+  ['A farmácia entrega em casa?', total({ about: ['farmácia'] })],
+  ['Qual era o meu saldo em março?', calling('balance', {})],
+  ['Qual é o limite do cartão?', calling('card', { show: 'bill' })],
+])('a call that answers another question than "%s" is refused', async (question, call) => {
+  script = [call];
+  expect(await ask(question)).toMatchObject({ kind: 'clarify', figures: [] });
+});
+
+test('a name of several words is one merchant', async () => {
+  script = [total({ about: ['Bar do Zeca'] })];
+  expect((await ask('Quanto gastei no Bar do Zeca?')).text).toContain('com Bar do Zeca');
 });
 
 test('when it hangs the user is told to try again, and the retry stores one exchange', async () => {

@@ -3,7 +3,15 @@ import { MERCHANT_KINDS } from '@pfa/core/merchants';
 import type { z } from 'zod';
 import { toolCall, type Filter, type ToolCall } from '../calls.ts';
 import { readAmounts } from '../interpreter/index.ts';
-import { accountIdsOf, periodOf, saidCents, subjectNamed, subjectOf, type Asked } from './arguments.ts';
+import {
+  accountIdsOf,
+  accountsNamed,
+  periodOf,
+  saidCents,
+  subjectNamed,
+  subjectOf,
+  type Asked,
+} from './arguments.ts';
 import { BadCall, FORMS, type Form, type FormName } from './forms.ts';
 
 const LISTED_ROWS = 10;
@@ -45,15 +53,16 @@ function transactions(form: Form<'transactions'>, asked: Asked): ToolCall {
   return calls[form.show];
 }
 
+/** The sides are the periods, or else the subjects, or else the accounts: the first of which there are two. */
 function compare(form: Form<'compare'>, asked: Asked): ToolCall {
-  const { between, periods = [], about = [] } = form;
+  const { periods = [], about = [], accounts = [] } = form;
   const shared = filterOf(form, periods[0], asked);
-  const sides = {
-    periods: periods.map((words) => ({ ...shared, period: periodOf(words, asked) })),
-    subjects: about.map((name) => ({ ...shared, include: subjectNamed(name, asked) })),
-    accounts: (shared.accountIds ?? []).map((id) => ({ ...shared, accountIds: [id] })),
-  }[between];
-  if (sides.length < 2) throw new BadCall(`Give at least two ${between} to compare.`);
+  const sides = [
+    periods.map((words) => ({ ...shared, period: periodOf(words, asked) })),
+    about.map((name) => ({ ...shared, include: subjectNamed(name, asked) })),
+    accounts.map((name) => ({ ...shared, accountIds: accountsNamed(name, asked) })),
+  ].find(({ length }) => length > 1);
+  if (!sides) throw new BadCall('Give two periods, subjects or accounts to compare.');
   return { tool: 'compare', measure: form.measure, sides };
 }
 
