@@ -6,7 +6,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 
-// Rows travel as JSON, thousands to a statement: binding or parsing each field costs several times more.
+// Rows travel thousands to a statement: binding or decoding each field costs several times more.
 
 export interface StoredRow extends LedgerRow {
   categorySource: 'auto' | 'rule' | 'user';
@@ -26,8 +26,9 @@ const nameOf = (column: PgColumn) =>
 export const isSameRow = (a: StoredRow, b: StoredRow): boolean =>
   a === b || ROW_FIELDS.every((field) => a[field] === b[field]);
 
-export const isAnyOf = (column: PgColumn, ids: string[]): SQL =>
-  sql`${column} = any(${`{${ids.join()}}`}::uuid[])`;
+/** One parameter, however many values there are. */
+export const isAnyOf = (column: PgColumn | SQL, values: string[]): SQL =>
+  sql`${column} = any(${sql.param([...new Set(values)])})`;
 
 async function inBatches<Item>(items: Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
   for (let start = 0; start < items.length; start += BATCH_ROWS) {
@@ -66,19 +67,18 @@ export async function writeRows(
   added: StoredRow[],
   changed: StoredRow[],
 ): Promise<void> {
-  const columns = Object.entries({ ...rowColumns, searchText: transactions.searchText });
-  const names = list(columns.map(([, column]) => nameOf(column)));
-  const values = list(columns.map(([field]) => sql`sent.${sql.identifier(field)}`));
-  const shape = list(
-    columns.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`),
-  );
-
   const searchTextFor = onceBy(String, searchTextOf);
+  const columns = [
+    ...ROW_FIELDS.map((field) => ({ column: rowColumns[field], valueOf: (row: StoredRow) => row[field] })),
+    { column: transactions.searchText, valueOf: (row: StoredRow) => searchTextFor(row.description) },
+  ];
+  const names = list(columns.map(({ column }) => nameOf(column)));
+  const values = list(columns.map(({ column }) => sql`sent.${nameOf(column)}`));
   function sent(batch: StoredRow[]): SQL {
-    const json = JSON.stringify(
-      batch.map((row) => Object.assign({ searchText: searchTextFor(row.description) }, row)),
+    const arrays = columns.map(
+      ({ column, valueOf }) => sql`${sql.param(batch.map(valueOf))}::${sql.raw(column.getSQLType())}[]`,
     );
-    return sql`json_to_recordset(${json}::text::json) as sent(${shape})`;
+    return sql`unnest(${list(arrays)}) as sent(${names})`;
   }
 
   await inBatches(added, (batch) =>
@@ -86,11 +86,12 @@ export async function writeRows(
       sql`insert into ${transactions} (user_id, ${names}) select ${userId}::uuid, ${values} from ${sent(batch)}`,
     ),
   );
-  await inBatches(changed, (batch) =>
-    tx.execute(sql`update ${transactions} set (${names}) = (${values}) from ${sent(batch)}
-      where ${transactions.id} = sent.id and ${isAnyOf(
-        transactions.id,
-        batch.map(({ id }) => id),
-      )}`),
-  );
+  await inBatches(changed, (batch) => {
+    const isInBatch = isAnyOf(
+      transactions.id,
+      batch.map(({ id }) => id),
+    );
+    return tx.execute(sql`update ${transactions} set (${names}) = (${values}) from ${sent(batch)}
+      where ${transactions.id} = sent.id and ${isInBatch}`);
+  });
 }

@@ -1,16 +1,17 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { dailyTotals, descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
+import { isAnyOf } from './rowStore.ts';
 
 // Two tables summarise the rows, so that a sum or a search reads few of them. Whatever writes rows refreshes both.
-
-/** One parameter, however many values there are. */
-const anyOf = (values: string[]) => sql`any(${sql.param([...new Set(values)])})`;
 
 type Described = { description: string };
 
 export const isDescribedAs = (some: Described[]): SQL =>
-  sql`description = ${anyOf(some.map(({ description }) => description))}`;
+  isAnyOf(
+    sql`description`,
+    some.map(({ description }) => description),
+  );
 
 /** Takes the rows that were added, changed or removed, both as they were and as they are. */
 export async function refreshSummaries(
@@ -19,7 +20,8 @@ export async function refreshSummaries(
 ): Promise<void> {
   if (touched.length === 0) return;
 
-  const onDays = sql`user_id = ${userId} and posted_at = ${anyOf(touched.map(({ postedAt }) => postedAt))}`;
+  const days = touched.map(({ postedAt }) => postedAt);
+  const onDays = sql`user_id = ${userId} and ${isAnyOf(sql`posted_at`, days)}`;
   await tx.execute(sql`delete from ${dailyTotals} where ${onDays}`);
   // Rows that are added together share their signs, so a total is zero only for a measure that each of them lacks.
   await tx.execute(sql`

@@ -7,13 +7,13 @@ import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { hasActiveConsent } from '../ledger/load.ts';
 import { rebuildLedger, refileRows } from '../ledger/rebuild.ts';
-import { transactionColumns } from './columns.ts';
+import { transactionJson } from './columns.ts';
 import { addRule, countSimilar } from './rules.ts';
 
 const selectRow = prepared((tx) =>
   tx
     .select({
-      ...transactionColumns,
+      shown: transactionJson(),
       institutionName: accounts.institutionName,
       editable: hasActiveConsent,
       merchant: transactions.merchant,
@@ -27,7 +27,8 @@ const selectRow = prepared((tx) =>
 async function findRow(scope: UserScope, rowId: string) {
   const [row] = await selectRow(scope, { rowId });
   if (!row) throw notFound();
-  return row;
+  const { shown, ...more } = row;
+  return { ...shown, ...more };
 }
 
 export async function readTransaction(scope: UserScope, rowId: string): Promise<TransactionDetail> {

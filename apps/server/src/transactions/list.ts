@@ -12,7 +12,7 @@ import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
 import { measureOf, selectionWhere, sumsOf } from '../ledger/spending.ts';
 import { isDescribedAs } from '../ledger/summaries.ts';
-import { transactionColumns } from './columns.ts';
+import { transactionJson } from './columns.ts';
 
 type Query = z.output<typeof transactionQuery>;
 
@@ -85,21 +85,18 @@ async function summaryOf(
 export async function listTransactions(scope: UserScope, query: Query): Promise<TransactionPage> {
   const { selection, cursor } = query;
   const filters = await filtersOf(scope, query);
-  const rows = await scope.tx
-    .select({
-      ...transactionColumns,
-      ...(selection && { countedCents: sql`${countedIn(selection)}`.mapWith(Number) }),
-    })
+  const isListed = and(
+    selectionWhere(scope, selection ?? { measure: 'amount' }),
+    filters,
+    cursor ? olderThan(cursor) : undefined,
+  );
+  const found = await scope.tx
+    .select({ row: transactionJson(selection && countedIn(selection)) })
     .from(transactions)
-    .where(
-      and(
-        selectionWhere(scope, selection ?? { measure: 'amount' }),
-        filters,
-        cursor ? olderThan(cursor) : undefined,
-      ),
-    )
+    .where(isListed)
     .orderBy(desc(transactions.postedAt), desc(transactions.id))
     .limit(PAGE_ROWS + 1);
+  const rows = found.map(({ row }) => row);
   const last = rows.length > PAGE_ROWS ? rows[PAGE_ROWS - 1] : undefined;
   return {
     transactions: rows.slice(0, PAGE_ROWS),
