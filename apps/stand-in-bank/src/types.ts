@@ -30,8 +30,8 @@ export type ResourceStatus =
 type Fault =
   /** Consents list these too: from their creation, or only once they are authorised. */
   | { kind: 'extra-permissions'; permissions: string[]; onlyOnceAuthorised?: boolean }
-  /** User tokens list these too: from the link on, or only when refreshed. */
-  | { kind: 'extra-scopes'; scopes: string[]; onlyOnRefresh?: boolean }
+  /** User tokens list these too: from the link on, or only when refreshed. Or the client's tokens do. */
+  | { kind: 'extra-scopes'; scopes: string[]; onlyOnRefresh?: boolean; onClientTokens?: boolean }
   | { kind: 'resource-status'; resourceId: string; status: ResourceStatus }
   /** 202 has no body, as when resources are not ready; other statuses have an official error body. */
   | { kind: 'status'; status: number; code?: string }

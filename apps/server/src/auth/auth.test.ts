@@ -81,6 +81,10 @@ describe('invites', () => {
     expect((await member.call('DELETE', `/invites/${made[1].id}`)).status).toBe(409);
     advance(1);
     expect((await signUp(made[2].code, 'late@example.test')).status).toBe(403);
+    for (const code of [made[0].code, made[2].code, 'ABCDEFGH']) {
+      const { body } = await post('/invites/check', { code });
+      expect(body.error.message).toBe('Convite inválido ou expirado');
+    }
     await member.post('/invites');
     const { invites } = await member.get('/invites');
     expect(

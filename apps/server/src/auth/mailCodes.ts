@@ -1,11 +1,11 @@
 import { cleanCode } from '@pfa/core/inputs';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { currentUser } from '../account/users.ts';
+import { randomCode } from '../codes.ts';
 import { mailCodes } from '../db/schema/index.ts';
 import type { Job } from '../jobs/queue.ts';
 import type { Services } from '../services.ts';
 import { after, HOUR_MS } from '../time.ts';
-import { randomCode } from './codes.ts';
 
 type Purpose = (typeof mailCodes.$inferSelect)['purpose'];
 

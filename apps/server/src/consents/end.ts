@@ -2,9 +2,10 @@ import { eq, inArray } from 'drizzle-orm';
 import { bankReads, consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { rebuildLedger, releaseConsent } from '../ledger/index.ts';
+import { BankError } from '../open-finance/index.ts';
 import type { Services } from '../services.ts';
 import { queueRevocations, tellBanks } from './revocationQueue.ts';
-import { findConsent, requireConsent, type StoredConsent } from './stored.ts';
+import { findConsent, isActive, isLive, isPending, requireConsent, type StoredConsent } from './stored.ts';
 
 export interface Ending {
   status: 'failed' | 'expired' | 'revoked';
@@ -14,9 +15,6 @@ export interface Ending {
 export const failure = (endReason: string): Ending => ({ status: 'failed', endReason });
 export const EXPIRY: Ending = { status: 'expired', endReason: null };
 export const ABANDONED = failure('A autorização não foi concluída na instituição');
-
-export const isPending = ({ status }: StoredConsent) => status === 'pending';
-export const isActive = ({ status }: StoredConsent) => status === 'active';
 
 /** Any ending drops the secrets. Only expiry keeps the data. */
 async function applyEnding(scope: UserScope, consent: StoredConsent, ending: Ending): Promise<void> {
@@ -68,7 +66,7 @@ export async function endConsent(
 export async function revokeConsent(services: Services, userId: string, consentId: string): Promise<void> {
   const before = await services.write(userId, async (scope) => {
     const consent = await requireConsent(scope, consentId);
-    if (isActive(consent) || isPending(consent)) await queueRevocations(scope, [consent]);
+    if (isLive(consent)) await queueRevocations(scope, [consent]);
     return consent;
   });
   await tellBanks(services, [consentId]);
@@ -111,6 +109,13 @@ export async function revokeAllConsents(
 export function abandonLink(services: Services, userId: string, consentId: string): Promise<void> {
   const isAtTheBank = (consent: StoredConsent) => isPending(consent) && consent.handOffSealed !== null;
   return endConsent(services, { id: consentId, userId }, ABANDONED, isAtTheBank);
+}
+
+/** A bank's fault ends the link, with its cause. A fault of ours is thrown on. */
+export async function failLink(services: Services, consent: StoredConsent, error: unknown): Promise<void> {
+  if (!(error instanceof BankError)) throw error;
+  services.log.warn({ consentId: consent.id, fault: error.code }, 'link failed');
+  await endConsent(services, consent, failure(error.message), isPending);
 }
 
 export function failFirstSync(services: Services, userId: string, consentId: string, message: string) {

@@ -1,43 +1,19 @@
 import { accountItem, balanceItem } from '@pfa/stand-in-bank';
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { accounts, bankReads, consents, queuedRevocations } from '../db/schema/index.ts';
 import { eventually } from '../testing/client.ts';
+import { START, startScene } from '../testing/scene.ts';
 import { bankWithStatement } from '../testing/statement.ts';
-import { startWorld } from '../testing/world.ts';
 import { consentSweepJob, revocationSweepJob } from './jobs.ts';
 
-const START = '2026-06-18T15:00:00-03:00';
-const ALL = ['accounts', 'cards', 'transactions'];
 const SOL = bankWithStatement('sol', 70_000, [
   ['2026-06-16', 'LOJA 123', -4000],
   ['2026-06-17', 'PADARIA', -1250],
 ]);
 
-let world;
-let revokedAtBank;
-beforeAll(async () => {
-  world = await startWorld({ now: START, demo: true });
-  world.bank.observe(({ method, url, status }) => {
-    if (method === 'DELETE' && status === 204) revokedAtBank.push(url.pathname.split('/').at(-1));
-  });
-});
-afterAll(() => world.close());
-afterEach(() => world.setNow(START));
+const { world, revokedAtBank, customer, start, giveBack, statusesOf, rowsOf, run } = await startScene(SOL);
 
-async function customer(setup = SOL) {
-  revokedAtBank = [];
-  const member = await world.signUp();
-  world.bank.serve(member.cpf, setup);
-  return member;
-}
-
-const start = (member, fields = {}) =>
-  member.post('/consents', { institutionId: 'sol', scopes: ALL, cpf: member.cpf, ...fields });
-const giveBack = (member, id, fragment) => member.call('POST', `/consents/${id}/callback`, { fragment });
-const rowsOf = (member, table) => world.services.read(member.user.id, ({ tx }) => tx.select().from(table));
-const statusesOf = async (member) => (await member.consents()).map(({ status }) => status);
-const run = (job) => job.run(world.services, {});
 const queuedFor = (id) =>
   world.services.unscoped.select().from(queuedRevocations).where(eq(queuedRevocations.consentId, id));
 const untilOneIsLeft = (member) =>

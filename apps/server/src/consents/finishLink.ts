@@ -4,12 +4,10 @@ import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
 import { nothingOffered } from '../open-finance/consentsApi.ts';
 import { fault } from '../open-finance/faults.ts';
-import { BankError } from '../open-finance/index.ts';
 import { permissionsFor, refuseExtras, scopesGrantedBy } from '../open-finance/permissions.ts';
 import type { Services } from '../services.ts';
-import { requestFirstSync } from '../sync/index.ts';
 import type { Vault } from '../vault.ts';
-import { endConsent, failure, isPending } from './end.ts';
+import { failLink } from './end.ts';
 import { openHandOff, sealRefreshToken, storedCpf, type HandOffSecrets } from './secrets.ts';
 import { requireConsent, withStatus, type StoredConsent } from './stored.ts';
 
@@ -79,16 +77,11 @@ async function activate(services: Services, back: Return): Promise<void> {
     const isOver = inArray(consents.status, ['failed', 'revoked']);
     await tx.delete(consents).where(and(eq(consents.institutionId, institutionId), isOver));
   });
-  await requestFirstSync(services, userId, id);
 }
 
 export async function finishLink(services: Services, userId: string, consentId: string, returned: string) {
   const back = await services.write(userId, (scope) =>
     claimReturn(scope, services.vault, consentId, returned),
   );
-  await activate(services, back).catch((error: unknown) => {
-    if (!(error instanceof BankError)) throw error;
-    services.log.warn({ consentId, fault: error.code }, 'link failed');
-    return endConsent(services, back.consent, failure(error.message), isPending);
-  });
+  await activate(services, back).catch((error: unknown) => failLink(services, back.consent, error));
 }

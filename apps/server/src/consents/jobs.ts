@@ -6,6 +6,7 @@ import { after, DAY_MS, HOUR_MS } from '../time.ts';
 import { ABANDONED, endHere, EXPIRY } from './end.ts';
 import { attemptRevocation } from './revocationQueue.ts';
 import { CONSENT_DAYS } from './startLink.ts';
+import type { StoredConsent } from './stored.ts';
 
 const REVOCATIONS_AT_ONCE = 20;
 const REVOCATIONS_PER_SWEEP = 1000;
@@ -14,7 +15,7 @@ const REVOCATIONS_PER_SWEEP = 1000;
 export const consentSweepJob: Job = {
   name: 'consent-sweep',
   cron: '* * * * *',
-  async run({ unscoped, write, now }) {
+  async run({ unscoped, write, log, now }) {
     const overdue = await unscoped
       .select({ id: consents.id, userId: consents.userId, status: consents.status })
       .from(consents)
@@ -26,7 +27,11 @@ export const consentSweepJob: Job = {
       );
     for (const { id, userId, status } of overdue) {
       const ending = status === 'pending' ? ABANDONED : EXPIRY;
-      await write(userId, (scope) => endHere(scope, id, ending, (consent) => consent.status === status));
+      const isUnchanged = (consent: StoredConsent) => consent.status === status;
+      // One that cannot be ended must not keep the others active.
+      await write(userId, (scope) => endHere(scope, id, ending, isUnchanged)).catch((err: unknown) =>
+        log.error({ err, consentId: id }, 'consent could not be ended'),
+      );
     }
   },
 };

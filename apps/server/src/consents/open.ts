@@ -5,9 +5,9 @@ import type { BankConsent } from '../open-finance/parsers/consents.ts';
 import { oauthScopesFor, permissionsFor, refuseExtras } from '../open-finance/permissions.ts';
 import { logRead } from '../read-only/readLog.ts';
 import type { Services } from '../services.ts';
-import { endConsent, EXPIRY, failure, isActive, type Ending } from './end.ts';
+import { endConsent, EXPIRY, failure, type Ending } from './end.ts';
 import { openRefreshToken, storedCpf } from './secrets.ts';
-import { findConsent, withStatus, type StoredConsent } from './stored.ts';
+import { findConsent, isActive, withStatus, type StoredConsent } from './stored.ts';
 
 const REVOKED_AT_BANK: Ending = { status: 'revoked', endReason: 'A autorização foi revogada na instituição' };
 const ENDED_BY_BANK: Ending = { status: 'expired', endReason: 'A instituição encerrou a autorização' };

@@ -4,9 +4,8 @@ import { consentAccounts, consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { moveReads } from '../read-only/readLog.ts';
 import type { Services } from '../services.ts';
-import { isActive, isPending } from './end.ts';
 import { queueRevocations, tellBanks } from './revocationQueue.ts';
-import { findConsent, type StoredConsent } from './stored.ts';
+import { findConsent, isActive, isLive, type StoredConsent } from './stored.ts';
 
 async function replacedBy(scope: UserScope, consentId: string): Promise<StoredConsent[]> {
   const { tx } = scope;
@@ -41,10 +40,7 @@ export async function retireReplacedConsents(
     const replaced = await replacedBy(scope, consentId);
     const ids = replaced.map(({ id }) => id);
     if (ids.length === 0) return ids;
-    await queueRevocations(
-      scope,
-      replaced.filter((old) => isActive(old) || isPending(old)),
-    );
+    await queueRevocations(scope, replaced.filter(isLive));
     await moveReads(scope, ids, consentId);
     await scope.tx.delete(consents).where(inArray(consents.id, ids));
     return ids;

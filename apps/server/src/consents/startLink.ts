@@ -5,7 +5,6 @@ import { consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { ApiError } from '../http/apiError.ts';
 import { nothingOffered } from '../open-finance/consentsApi.ts';
-import { BankError } from '../open-finance/index.ts';
 import {
   oauthScopesFor,
   permissionsFor,
@@ -15,10 +14,17 @@ import {
 import type { Services } from '../services.ts';
 import { after, DAY_MS } from '../time.ts';
 import type { Vault } from '../vault.ts';
-import { abandonLink, endConsent, failure, isPending } from './end.ts';
+import { abandonLink, failLink } from './end.ts';
 import { queueRevocations, tellBanks } from './revocationQueue.ts';
 import { sealHandOff, storeCpf, storedCpf } from './secrets.ts';
-import { requireConsent, showConsent, withStatus, type StoredConsent } from './stored.ts';
+import {
+  isPending,
+  locksCpf,
+  requireConsent,
+  showConsent,
+  withStatus,
+  type StoredConsent,
+} from './stored.ts';
 
 /** Banks allow up to a year. */
 export const CONSENT_DAYS = 364;
@@ -51,8 +57,7 @@ async function addPending(scope: UserScope, vault: Vault, request: LinkRequest) 
     const message = `Você já tem ${LIMITS.consents} conexões. Revogue alguma para continuar`;
     throw new ApiError(409, 'consent_limit', message);
   }
-  const isLocked = earlier.some(({ grantedAt }) => grantedAt);
-  const cpf = await settleCpf(scope, vault, request.cpf, isLocked);
+  const cpf = await settleCpf(scope, vault, request.cpf, earlier.some(locksCpf));
 
   const failedAttempts = and(eq(consents.status, 'failed'), isNull(consents.grantedAt));
   await tx.delete(consents).where(and(eq(consents.institutionId, institutionId), failedAttempts));
@@ -112,9 +117,7 @@ export async function startLink(
     addPending(scope, services.vault, request),
   );
   const redirectUrl = await handOver(services, consent, cpf, returnUrl).catch(async (error: unknown) => {
-    if (!(error instanceof BankError)) throw error;
-    services.log.warn({ consentId: consent.id, fault: error.code }, 'link failed');
-    await endConsent(services, consent, failure(error.message), isPending);
+    await failLink(services, consent, error);
     return null;
   });
   return {

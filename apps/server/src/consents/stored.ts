@@ -9,6 +9,14 @@ export type StoredConsent = typeof consents.$inferSelect;
 
 const WARNING_DAYS = 15;
 
+export const isPending = ({ status }: StoredConsent) => status === 'pending';
+export const isActive = ({ status }: StoredConsent) => status === 'active';
+/** The bank may still honour it. */
+export const isLive = (consent: StoredConsent) => isPending(consent) || isActive(consent);
+
+/** The CPF can be corrected until a bank has accepted it. */
+export const locksCpf = ({ grantedAt }: StoredConsent | Consent) => grantedAt !== null;
+
 export const withStatus = (consentId: string, status: StoredConsent['status']) =>
   and(eq(consents.id, consentId), eq(consents.status, status));
 

@@ -1,7 +1,7 @@
 import type { Invite } from '@pfa/core/contracts/invites';
 import { cleanCode, LIMITS } from '@pfa/core/inputs';
 import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
-import { randomCode } from '../auth/codes.ts';
+import { randomCode } from '../codes.ts';
 import type { Db } from '../db/engine.ts';
 import { invites, users } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';

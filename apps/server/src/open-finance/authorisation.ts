@@ -13,7 +13,7 @@ export interface HandOff {
   codeVerifier: string;
 }
 
-/** Every token is checked against the scopes that were asked for. */
+/** Every token but the one for revoking is checked against the scopes that were asked for. */
 export interface Authorisation {
   begin(scopes: string[], redirectUri: string): Promise<{ url: string; handOff: HandOff }>;
   /** Verifies what the bank sent back and gives the refresh token. */
@@ -21,12 +21,13 @@ export interface Authorisation {
   accessToken(refreshToken: string, askedScopes: string[]): Promise<string>;
   /** For the consents API. It is ours, and opens no user's data. */
   clientToken(): Promise<string>;
+  /** The same, whatever its scopes: a bank that grants too much is the one that we most need to leave. */
+  revokingToken(): Promise<string>;
 }
 
 function asBankError(error: unknown): BankError {
   if (error instanceof BankError) return error;
   if (error instanceof Error && error.cause instanceof BankError) return error.cause;
-  if (error instanceof oidc.WWWAuthenticateChallengeError) return fault('unauthorised');
   if (error instanceof oidc.ResponseBodyError) {
     return fault(['invalid_grant', 'invalid_client'].includes(error.error) ? 'unauthorised' : 'refused');
   }
@@ -60,6 +61,8 @@ export function createAuthorisation(client: oidc.Configuration, context: Receive
     return oidc.buildAuthorizationUrlWithPAR(client, signed.searchParams);
   }
 
+  const clientGrant = () => oidc.clientCredentialsGrant(client, { scope: CONSENTS_SCOPE });
+
   return {
     async begin(scopes, redirectUri) {
       const handOff = {
@@ -84,9 +87,7 @@ export function createAuthorisation(client: oidc.Configuration, context: Receive
     async accessToken(refreshToken, askedScopes) {
       return (await tokensWithin(askedScopes, oidc.refreshTokenGrant(client, refreshToken))).access_token;
     },
-    async clientToken() {
-      const grant = oidc.clientCredentialsGrant(client, { scope: CONSENTS_SCOPE });
-      return (await tokensWithin([CONSENTS_SCOPE], grant)).access_token;
-    },
+    clientToken: async () => (await tokensWithin([CONSENTS_SCOPE], clientGrant())).access_token,
+    revokingToken: async () => (await clientGrant().catch(fail)).access_token,
   };
 }

@@ -21,9 +21,11 @@ export async function connectBank(context: ReceiverContext, participant: Partici
   const consentsBase = apiBase(hosts, 'consents');
   if (!consentsBase) throw fault('not-offered');
   const authorisation = createAuthorisation(await oauthClientAt(context, participant), context);
-  const send = authorised(context.gateway.passage(consentCalls(hosts)), authorisation.clientToken);
+  const passage = context.gateway.passage(consentCalls(hosts));
+  const send = authorised(passage, authorisation.clientToken);
+  const sendRevocation = authorised(passage, authorisation.revokingToken);
   return {
-    consents: createConsentsApi(consentsBase, send),
+    consents: createConsentsApi(consentsBase, send, sendRevocation),
     authorisation,
     reader: (access) => createDataReader(context, hosts, access),
   };

@@ -12,7 +12,7 @@ export interface ConsentsApi {
 export const nothingOffered = () =>
   fault('not-offered', 'A instituição não oferece os dados que você escolheu. Tente com outra opção');
 
-export function createConsentsApi(base: string, send: Send): ConsentsApi {
+export function createConsentsApi(base: string, send: Send, sendRevocation: Send): ConsentsApi {
   return {
     async create(cpf, permissions, expiresAt) {
       const data = {
@@ -31,7 +31,7 @@ export function createConsentsApi(base: string, send: Send): ConsentsApi {
       return parseConsent(jsonOf(await send({ method: 'GET', url: `${base}/consents/${consentId}` })));
     },
     async revoke(consentId) {
-      const { status } = await send({ method: 'DELETE', url: `${base}/consents/${consentId}` });
+      const { status } = await sendRevocation({ method: 'DELETE', url: `${base}/consents/${consentId}` });
       if (![200, 204, 404, 422].includes(status)) throw faultOfStatus(status);
     },
   };

@@ -7,11 +7,13 @@ import { jsonOf, type Gateway } from './gateway.ts';
 import { parseParticipants, type Participant } from './parsers/participants.ts';
 
 const MAX_BYTES = 96 * 2 ** 20;
+/** The real list is tens of megabytes, so ids that are not in it must not fetch it again and again. */
+const REST_AFTER_MISS_MS = 5 * MINUTE_MS;
 
 export interface Directory {
   /** By name. While the directory is down, the last list that it gave. */
   list(): Promise<Participant[]>;
-  /** Asks the directory again before saying that there is no such bank. */
+  /** Asks the directory again before saying that there is no such bank, unless it has just asked in vain. */
   find(id: string): Promise<Participant | undefined>;
   reload(): Promise<Participant[]>;
 }
@@ -20,6 +22,7 @@ export function createDirectory(url: string, gateway: Gateway, log: Logger, now:
   const send = gateway.passage(allow('GET', url));
   let cached: { participants: Participant[]; staleAt: number } | undefined;
   let loading: Promise<Participant[]> | undefined;
+  let restsUntil = 0;
 
   async function load() {
     try {
@@ -42,7 +45,11 @@ export function createDirectory(url: string, gateway: Gateway, log: Logger, now:
     reload,
     async find(id) {
       const isIt = (participant: Participant) => participant.id === id;
-      return fresh()?.find(isIt) ?? (await reload()).find(isIt);
+      const listed = fresh();
+      if (listed && (listed.some(isIt) || now().getTime() < restsUntil)) return listed.find(isIt);
+      const found = (await reload()).find(isIt);
+      if (!found) restsUntil = now().getTime() + REST_AFTER_MISS_MS;
+      return found;
     },
   };
 }

@@ -36,7 +36,8 @@ async function discover({ gateway, settings }: ReceiverContext, url: string) {
 function fetchThrough(send: Send): oidc.CustomFetch {
   return async (url, { method, headers, body }) => {
     const { status, text, contentType } = await send({ method, url, headers, body: body?.toString() });
-    if (![200, 201, 400, 401].includes(status)) throw faultOfStatus(status);
+    // Only a 400 needs its body read, for the OAuth error in it.
+    if (![200, 201, 400].includes(status)) throw faultOfStatus(status);
     return new Response(text, { status, headers: { 'content-type': contentType } });
   };
 }
@@ -64,6 +65,8 @@ export async function oauthClientAt(
   );
   oidc.useCodeIdTokenResponseType(client);
   oidc.enableDetachedSignatureResponseChecks(client);
+  // Without this, the token endpoint's id_token is trusted for having come over TLS.
+  oidc.enableNonRepudiationChecks(client);
   oidc.enableDecryptingResponses(client, ['A256GCM'], credentials.encryption);
   // This reaches the consent page alone: the gateway makes no plain http call.
   if (settings.allowPlainHttpConsentPage) oidc.allowInsecureRequests(client);

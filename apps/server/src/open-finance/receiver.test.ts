@@ -5,6 +5,7 @@ import { createLogger } from '../log.ts';
 import { availablePort } from '../ports.ts';
 import { StartupError } from '../startupError.ts';
 import { openTestEngine } from '../testing/engine.ts';
+import { after, MINUTE_MS } from '../time.ts';
 import { createVault } from '../vault.ts';
 import { createReceiver } from './index.ts';
 import { oauthScopesFor, permissionsFor } from './permissions.ts';
@@ -28,14 +29,14 @@ beforeAll(async () => {
 afterEach(() => Promise.all(undo.splice(0).map((stop) => stop())));
 afterAll(() => Promise.all([bank.close(), engine.close()]));
 
-async function receiverWith(changes = {}) {
+async function receiverWith(changes = {}, clock = now) {
   const settings = {
     ...bank.credentials,
     redirectUris: [REDIRECT_URIS[0]],
     allowPlainHttpConsentPage: true,
     ...changes,
   };
-  const receiver = await createReceiver({ settings, engine, vault, log, now });
+  const receiver = await createReceiver({ settings, engine, vault, log, now: clock });
   undo.push(receiver.close);
   return receiver;
 }
@@ -83,6 +84,23 @@ describe('at start', () => {
     const receiver = await receiverWith({ directoryTokenUrl: `https://127.0.0.1:${port}/token` });
     await expect(receiver.bank('unchecked')).rejects.toMatchObject({ code: 'unavailable' });
   });
+});
+
+test('the directory is asked again for a new bank, but not for every id that it lacks', async () => {
+  let moment = now();
+  let downloads = 0;
+  undo.push(bank.observe(({ url }) => url.href === bank.credentials.participantsUrl && downloads++));
+  const { directory } = await receiverWith({}, () => moment);
+  await directory.list();
+  serve('new');
+  expect(await directory.find('new')).toMatchObject({ id: 'new' });
+  for (const id of ['x', 'y', 'z']) expect(await directory.find(id)).toBeUndefined();
+  expect(await directory.find('new')).toMatchObject({ id: 'new' });
+  expect(downloads).toBe(3);
+
+  serve('newer');
+  moment = after(moment, 5 * MINUTE_MS);
+  expect(await directory.find('newer')).toMatchObject({ id: 'newer' });
 });
 
 describe('registration', () => {
@@ -159,6 +177,13 @@ describe('reading', () => {
     bank.misbehave('faulty', { kind: 'status', status: 401, times: 1 });
     undo.push(bank.misbehave('faulty', { kind: 'unreadable-row' }));
     expect(await read()).toMatchObject({ items: [{}], unreadable: ['transactionAmount.amount'] });
+  });
+
+  test('a 401 from the token endpoint is a refusal of our credentials, whatever its body', async () => {
+    serve('strict');
+    const { authorisation } = await (await receiverWith()).bank('strict');
+    undo.push(bank.misbehave('strict', { kind: 'status', status: 401, path: /\/token$/ }));
+    await expect(authorisation.clientToken()).rejects.toMatchObject({ code: 'unauthorised' });
   });
 
   test('a bank that never answers is given up on', async () => {

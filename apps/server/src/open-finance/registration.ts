@@ -87,13 +87,8 @@ async function register(
 /** Our client id at a bank. Only one process registers; the others wait for its row. */
 export async function clientIdAt(context: ReceiverContext, institutionId: string, endpoint: string) {
   const { engine, settings, gateway } = context;
-  const find = async () =>
-    (
-      await engine.db
-        .select()
-        .from(bankRegistrations)
-        .where(eq(bankRegistrations.institutionId, institutionId))
-    )[0];
+  const isAtThisBank = eq(bankRegistrations.institutionId, institutionId);
+  const find = async () => (await engine.db.select().from(bankRegistrations).where(isAtThisBank))[0];
   const isCurrent = (row: Registration) =>
     settings.redirectUris.every((uri) => row.redirectUris.includes(uri));
 

@@ -3,43 +3,21 @@ import { startStandInBank, WRITING_ENDPOINTS } from '@pfa/stand-in-bank';
 import { eq, sql } from 'drizzle-orm';
 import { decodeJwt } from 'jose';
 import { Agent, request } from 'undici';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildApp } from '../app.ts';
 import { readLogSweepJob } from '../consents/jobs.ts';
 import { accounts, bankReads } from '../db/schema/index.ts';
 import { createReceiver } from '../open-finance/index.ts';
 import { CLIENT_SCOPES, PERMISSION_LABELS } from '../open-finance/permissions.ts';
 import { StartupError } from '../startupError.ts';
+import { START, startScene } from '../testing/scene.ts';
 import { bankWithStatement } from '../testing/statement.ts';
-import { startWorld } from '../testing/world.ts';
 import reviewed from './reviewed.json';
 
-const START = '2026-06-18T15:00:00-03:00';
+const { world, customer, rowsOf, record } = await startScene(
+  bankWithStatement('sol', 70_000, [['2026-06-17', 'PADARIA', -1250]]),
+);
 
-let world;
-let undo = [];
-beforeAll(async () => void (world = await startWorld({ now: START, demo: true })));
-afterAll(() => world.close());
-afterEach(() => {
-  undo.forEach((stop) => stop());
-  undo = [];
-  world.setNow(START);
-  expect(world.bank.takeTripwireHits()).toEqual([]);
-});
-
-function record() {
-  const exchanges = [];
-  undo.push(world.bank.observe((exchange) => exchanges.push(exchange)));
-  return exchanges;
-}
-
-async function customer() {
-  const member = await world.signUp();
-  world.bank.serve(member.cpf, bankWithStatement('sol', 70_000, [['2026-06-17', 'PADARIA', -1250]]));
-  return member;
-}
-
-const rowsOf = (member, table) => world.services.read(member.user.id, ({ tx }) => tx.select().from(table));
 const unreviewed = (found, list) => found.filter((item) => !list.includes(item));
 
 /** Taken from the router itself, so a route that is hidden from the OpenAPI document is found too. */

@@ -1,42 +1,19 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { request } from 'undici';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { accounts, bankReads, consents } from '../db/schema/index.ts';
 import { eventually } from '../testing/client.ts';
+import { startScene } from '../testing/scene.ts';
 import { bankWithStatement } from '../testing/statement.ts';
-import { startWorld } from '../testing/world.ts';
 
-const START = '2026-06-18T15:00:00-03:00';
 const OVER_GRANTED = /mais acesso do que pedimos/;
 const OFF_THE_LIST = /fora da nossa lista/;
 
-let world;
-let undo = [];
-beforeAll(async () => void (world = await startWorld({ now: START, demo: true })));
-afterAll(() => world.close());
-afterEach(() => {
-  undo.forEach((stop) => stop());
-  undo = [];
-  world.setNow(START);
-  expect(world.bank.takeTripwireHits()).toEqual([]);
-});
+const { world, customer, rowsOf, misbehave, record } = await startScene(
+  bankWithStatement('sol', 70_000, [['2026-06-17', 'PADARIA', -1250]]),
+);
 
-const misbehave = (behaviour) => undo.push(world.bank.misbehave('sol', behaviour));
-
-function record() {
-  const exchanges = [];
-  undo.push(world.bank.observe((exchange) => exchanges.push(exchange)));
-  return exchanges;
-}
-
-async function customer() {
-  const member = await world.signUp();
-  world.bank.serve(member.cpf, bankWithStatement('sol', 70_000, [['2026-06-17', 'PADARIA', -1250]]));
-  return member;
-}
-
-const rowsOf = (member, table) => world.services.read(member.user.id, ({ tx }) => tx.select().from(table));
 const revocationsIn = (exchanges) =>
   exchanges.filter(({ method, status }) => method === 'DELETE' && status === 204);
 
@@ -92,6 +69,21 @@ describe('a bank that grants more than we asked', () => {
     const member = await customer();
     await member.link('sol');
     misbehave(behaviour);
+    const exchanges = record();
+    await world.sync(member);
+    expect(await member.consents()).toMatchObject([
+      { status: 'revoked', endReason: expect.stringMatching(OVER_GRANTED) },
+    ]);
+    await eventually('the revocation', async () => revocationsIn(exchanges).length === 1);
+    await expectNothingStored(member);
+  });
+
+  test('on our own token too is still told of the revocation', async () => {
+    const member = await customer();
+    await member.link('sol');
+    misbehave({ kind: 'extra-scopes', scopes: ['payments'], onClientTokens: true });
+    // A new directory list drops the tokens that were fetched before.
+    await world.services.receiver.directory.reload();
     const exchanges = record();
     await world.sync(member);
     expect(await member.consents()).toMatchObject([

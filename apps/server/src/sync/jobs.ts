@@ -1,6 +1,7 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { consents } from '../db/schema/index.ts';
 import type { Job } from '../jobs/queue.ts';
+import type { Services } from '../services.ts';
 import type { SyncKind } from './callCaps.ts';
 import { syncIfDue } from './syncConsent.ts';
 
@@ -13,6 +14,9 @@ export const promptSyncJob: Job<{ consentId: string; kind: SyncKind }> = {
   run: (services, { consentId, kind }) => syncIfDue(services, consentId, kind),
 };
 
+export const requestFirstSync = ({ jobs }: Services, consentId: string): Promise<void> =>
+  jobs.send(promptSyncJob, { consentId, kind: 'daily' });
+
 const dailySyncJob: Job<{ consentId: string }> = {
   name: 'sync-daily',
   concurrency: 4,
@@ -20,7 +24,7 @@ const dailySyncJob: Job<{ consentId: string }> = {
 };
 
 /** Finds whatever is owed, so it also catches up after downtime or a crash. */
-export const syncSweepJob: Job = {
+const syncSweepJob: Job = {
   name: 'sync-sweep',
   cron: '* * * * *',
   async run({ unscoped, jobs, now }) {

@@ -1,7 +1,13 @@
 import { saoPauloDay } from '@pfa/core/calendar';
 import { countOf } from '@pfa/core/text';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { failFirstSync, openConsent, retireReplacedConsents } from '../consents/index.ts';
+import {
+  failFirstSync,
+  openConsent,
+  retireReplacedConsents,
+  withStatus,
+  type StoredConsent,
+} from '../consents/index.ts';
 import { accounts, consents, syncMarks } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { storeSnapshots } from '../ledger/index.ts';
@@ -12,9 +18,7 @@ import { callMeter } from './callMeter.ts';
 import { readBank, type BankReading, type KnownAccount } from './readBank.ts';
 import { nextDailySync, nextRetry } from './schedule.ts';
 
-type Consent = typeof consents.$inferSelect;
-
-const isActive = (consentId: string) => and(eq(consents.id, consentId), eq(consents.status, 'active'));
+const isActive = (consentId: string) => withStatus(consentId, 'active');
 
 const knownAccounts = ({ tx, userId }: UserScope, institutionId: string): Promise<KnownAccount[]> =>
   tx
@@ -27,7 +31,7 @@ const knownAccounts = ({ tx, userId }: UserScope, institutionId: string): Promis
     .where(and(eq(accounts.userId, userId), eq(accounts.institutionId, institutionId)));
 
 /** Stores nothing if the consent ended while the bank was being read. */
-async function land(scope: UserScope, consent: Consent, reading: BankReading): Promise<void> {
+async function land(scope: UserScope, consent: StoredConsent, reading: BankReading): Promise<void> {
   const { tx, userId, now } = scope;
   const lastSyncError =
     reading.unlisted > 0
@@ -59,7 +63,7 @@ const ROWS_THAT_SHIFT_PLANS = 2000;
 const rowsIn = ({ accounts }: BankReading) =>
   accounts.flatMap(({ snapshot }) => snapshot.batches).reduce((count, { rows }) => count + rows.length, 0);
 
-async function attempt(services: Services, consent: Consent, kind: SyncKind): Promise<void> {
+async function attempt(services: Services, consent: StoredConsent, kind: SyncKind): Promise<void> {
   const { id, userId, institutionId } = consent;
   const reader = await openConsent(services, userId, id);
   if (!reader) return;
@@ -73,7 +77,7 @@ async function attempt(services: Services, consent: Consent, kind: SyncKind): Pr
 
 async function recordFault(
   services: Services,
-  { id, userId, lastSyncAt }: Consent,
+  { id, userId, lastSyncAt }: StoredConsent,
   fault: BankError,
 ): Promise<void> {
   // These two may mean that the consent has ended, which opening it again finds out and applies.

@@ -9,8 +9,10 @@ const ACCOUNT_NAMES: Record<string, string> = {
 };
 
 const STYLE = `
-:root { color-scheme: light dark; --ink: #1b2430; --soft: #525e6c; --line: #d5dae1; --paper: #fff; --ground: #f3f5f7; --brand: #0b6158; --on-brand: #fff; }
-@media (prefers-color-scheme: dark) { :root { --ink: #eef1f4; --soft: #aab4c0; --line: #39424e; --paper: #1c222a; --ground: #12161b; --brand: #6fd6c8; --on-brand: #06302b; } }
+:root { color-scheme: light dark; --ink: #1b2430; --soft: #525e6c; --line: #d5dae1;
+  --paper: #fff; --ground: #f3f5f7; --brand: #0b6158; --on-brand: #fff; }
+@media (prefers-color-scheme: dark) { :root { --ink: #eef1f4; --soft: #aab4c0; --line: #39424e;
+  --paper: #1c222a; --ground: #12161b; --brand: #6fd6c8; --on-brand: #06302b; } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
 .demo { margin: 0; padding: 8px 16px; background: #ffe9a8; color: #4a3700; font-size: 14px; text-align: center; }
@@ -26,7 +28,8 @@ label { display: flex; gap: 12px; align-items: center; min-height: 46px; }
 label + label { border-top: 1px solid var(--line); }
 input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: var(--brand); }
 .note { margin: 14px 0 6px; font-size: 14px; }
-button { width: 100%; min-height: 48px; margin-top: 10px; border: 1px solid var(--brand); border-radius: 10px; background: none; color: var(--brand); font: inherit; font-weight: 700; cursor: pointer; }
+button { width: 100%; min-height: 48px; margin-top: 10px; border: 1px solid var(--brand); border-radius: 10px;
+  background: none; color: var(--brand); font: inherit; font-weight: 700; cursor: pointer; }
 button[value=approve] { background: var(--brand); color: var(--on-brand); }
 button:active { opacity: .75; }
 [role=alert] { margin-top: 8px; color: var(--ink); font-weight: 700; }`;
@@ -76,4 +79,6 @@ export const expiredPage = (code: string): string =>
   );
 
 export const logo = (name: string): string =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64"><circle cx="32" cy="32" r="32" fill="#0b4f48"/><text x="32" y="43" fill="#fff" font-size="32" font-family="sans-serif" text-anchor="middle">${escape(name.charAt(0))}</text></svg>`;
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">
+<circle cx="32" cy="32" r="32" fill="#0b4f48"/>
+<text x="32" y="43" fill="#fff" font-size="32" font-family="sans-serif" text-anchor="middle">${escape(name.charAt(0))}</text></svg>`;

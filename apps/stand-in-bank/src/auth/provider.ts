@@ -24,11 +24,12 @@ function adjustReply(bank: Bank, institutionId: string, ctx: Partial<KoaContextW
     // Browsers don't trust the stand-in's certificate authority.
     body.authorization_endpoint = `${bank.origins.pages}${pathOf(institutionId)}/auth`;
   }
-  if (ctx.oidc?.route === 'token' && body.refresh_token) {
-    const isRefresh = ctx.oidc.params?.grant_type === 'refresh_token';
+  if (ctx.oidc?.route === 'token' && body.access_token) {
+    const grant = ctx.oidc.params?.grant_type;
     const extra = bank.behaviours
       .ofKind(institutionId, 'extra-scopes')
-      .filter((it) => isRefresh || !it.onlyOnRefresh);
+      .filter((it) => Boolean(it.onClientTokens) === (grant === 'client_credentials'))
+      .filter((it) => grant === 'refresh_token' || !it.onlyOnRefresh);
     body.scope = [body.scope, ...extra.flatMap((it) => it.scopes)].join(' ');
   }
 }

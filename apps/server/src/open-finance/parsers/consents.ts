@@ -15,7 +15,7 @@ export interface BankConsent {
 /** Old consents say "no end date" with this year. */
 const NO_END_YEAR = 2300;
 
-const rejection = codeAs<BankConsent['state']>(
+const rejectionCode = codeAs<BankConsent['state']>(
   {
     CUSTOMER_MANUALLY_REJECTED: 'declined',
     CUSTOMER_MANUALLY_REVOKED: 'revoked',
@@ -30,7 +30,7 @@ const consent = z.object({
     status: z.enum(['AWAITING_AUTHORISATION', 'AUTHORISED', 'REJECTED']),
     permissions: z.array(z.string()),
     expirationDateTime: instant.refine((at) => at.getTime() >= 0).nullish(),
-    rejection: z.object({ reason: z.object({ code: rejection }).nullish() }).nullish(),
+    rejection: z.object({ reason: z.object({ code: rejectionCode }).nullish() }).nullish(),
   }),
 });
 
