@@ -6,7 +6,7 @@ import { findInstalments } from './instalments.ts';
 import type { Movement } from './movements.ts';
 import type { Pattern } from './series.ts';
 import { settle, type Settled } from './settle.ts';
-import { isWithinPercent } from './statistics.ts';
+import { isWithinPercent } from '../statistics/index.ts';
 import {
   AMOUNT_TOLERANCE_PERCENT,
   clustersByAmount,

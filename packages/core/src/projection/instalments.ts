@@ -4,7 +4,7 @@ import type { LedgerRow } from '../ledger/index.ts';
 import type { Movement } from './movements.ts';
 import type { FitSchedule } from './schedule.ts';
 import { isAboutAMonthApart, type Pattern } from './series.ts';
-import { isHalfToTwice } from './statistics.ts';
+import { isHalfToTwice } from '../statistics/index.ts';
 
 interface Marked {
   movement: Movement;

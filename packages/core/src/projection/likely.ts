@@ -1,7 +1,7 @@
 import type { Likely } from '../contracts/projection.ts';
 import { sumCents, type Cents } from '../money/index.ts';
 import type { PastMonth } from './pastMonths.ts';
-import { median } from './statistics.ts';
+import { median } from '../statistics/index.ts';
 
 const FEWEST_MONTHS = 3;
 /** How much a month's ending balance weighs against the next month's. */

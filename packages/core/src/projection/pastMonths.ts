@@ -18,7 +18,7 @@ import { groupBy, minBy } from '../collections/index.ts';
 import type { CardState, LedgerAccount, LedgerRow } from '../ledger/index.ts';
 import { sumCents, type Cents } from '../money/index.ts';
 import { isCounted, type CountedAccount, type Movement } from './movements.ts';
-import { median } from './statistics.ts';
+import { median } from '../statistics/index.ts';
 
 /** What an earlier month says about the rest of this one. */
 export interface PastMonth {

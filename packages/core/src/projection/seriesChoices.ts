@@ -4,7 +4,7 @@ import type { Movement } from './movements.ts';
 import { digestOf, partyOf } from './parties.ts';
 import { daysApartInMonth } from './schedule.ts';
 import type { Occurrence, Series } from './series.ts';
-import { isWithinPercent } from './statistics.ts';
+import { isWithinPercent } from '../statistics/index.ts';
 import { AMOUNT_TOLERANCE_PERCENT } from './triples.ts';
 import type { Choice, ChoiceTarget } from './types.ts';
 

@@ -9,7 +9,7 @@ import type { Item, Items } from './items.ts';
 import { accountLabel } from './movements.ts';
 import type { Occurrence } from './series.ts';
 import type { ChosenSeries } from './seriesChoices.ts';
-import { median } from './statistics.ts';
+import { median } from '../statistics/index.ts';
 import type { Calendar, RecurringItem } from './types.ts';
 
 const choiceOf = ({ choices }: ChosenSeries, kind: ChoiceKind) =>

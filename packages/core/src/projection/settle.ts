@@ -5,7 +5,7 @@ import { sumCents } from '../money/index.ts';
 import type { Movement } from './movements.ts';
 import type { Schedule } from './schedule.ts';
 import { EARLY_DAYS, type Occurrence, type Pattern, type Series } from './series.ts';
-import { isHalfToTwice, isWithinPercent } from './statistics.ts';
+import { isHalfToTwice, isWithinPercent } from '../statistics/index.ts';
 import { AMOUNT_TOLERANCE_PERCENT } from './triples.ts';
 
 /** A payment booked for later than this is the next occurrence's. */

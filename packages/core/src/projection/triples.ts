@@ -4,7 +4,7 @@ import { sumCents } from '../money/index.ts';
 import type { Movement } from './movements.ts';
 import type { Fit, FitSchedule } from './schedule.ts';
 import { EARLY_DAYS, isAboutAMonthApart } from './series.ts';
-import { isWithinPercent, median } from './statistics.ts';
+import { isWithinPercent, median } from '../statistics/index.ts';
 
 /** One row in each of three consecutive months, around a steady day. */
 export interface Triple extends Fit {

@@ -8,7 +8,7 @@ import {
   type Day,
 } from '../../calendar/index.ts';
 import { groupBy } from '../../collections/index.ts';
-import { isHalfToTwice } from '../../projection/statistics.ts';
+import { isHalfToTwice } from '../../statistics/index.ts';
 import type { BankRow, RowBatch } from '../bankData.ts';
 import { nearestFirst, pairOff, type PairingRule } from '../pairing.ts';
 import { isSameParty, namesNobody } from '../wording.ts';
