@@ -17,18 +17,7 @@ async function seriousViolations(page) {
     );
 }
 
-const inLightAndDark = (page) => async (stop) => {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForFunction((isDark) => {
-      const [red] = getComputedStyle(
-        document.querySelector('[role=main]').parentElement,
-      ).backgroundColor.match(/\d+/);
-      return red < 128 === isDark;
-    }, colorScheme === 'dark');
-    await settled.poll(() => seriousViolations(page), `${stop}, ${colorScheme}`).toEqual([]);
-  }
-};
+const withAxe = (page) => (stop) => settled.poll(() => seriousViolations(page), stop).toEqual([]);
 
 /** Runs in the page: words and controls that leave their card or the screen, and amounts that are cut or split. */
 function misfits() {
@@ -65,23 +54,28 @@ function misfits() {
   ];
 }
 
-test('axe finds no serious violation on the money screens', async ({ phone, memberWith }) => {
-  const ana = await memberWith(AURORA, IPE);
-  await setJuneLimits(ana, { restaurantes: 30_000, alimentacao: 90_000 });
-  await phone.open(ana);
-  await walkMoney(phone, inLightAndDark(phone.page));
-});
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no serious violation on any screen, ${colorScheme}`, async ({
+    phone,
+    world,
+    memberWith,
+  }) => {
+    const ana = await memberWith(AURORA, IPE);
+    await setJuneLimits(ana, { restaurantes: 30_000, alimentacao: 90_000 });
+    await phone.page.emulateMedia({ colorScheme });
+    await walkSignedOut(phone, await world.invite(), withAxe(phone.page));
+    await phone.open(ana);
+    await walkMoney(phone, withAxe(phone.page));
+    await walkSettings(phone, withAxe(phone.page));
 
-test('axe finds no serious violation on the account screens', async ({ phone, world, memberWith }) => {
-  await walkSignedOut(phone, await world.invite(), inLightAndDark(phone.page));
-  await phone.open(await memberWith(AURORA));
-  await walkSettings(phone, inLightAndDark(phone.page));
-
-  await phone.heading('Tema').evaluate((heading) => (heading.style.color = '#eee'));
-  expect((await seriousViolations(phone.page)).join(), 'a planted fault is noticed').toContain(
-    'color-contrast',
-  );
-});
+    // Seen only if the page really is in this scheme.
+    const faint = colorScheme === 'dark' ? '#333' : '#eee';
+    await phone.heading('Tema').evaluate((heading, color) => (heading.style.color = color), faint);
+    expect((await seriousViolations(phone.page)).join(), 'a planted fault is noticed').toContain(
+      'color-contrast',
+    );
+  });
+}
 
 test('every screen fits 320 points, with long names and seven digits below zero', async ({
   phone,
