@@ -1,5 +1,6 @@
 import { saoPauloDay } from '@pfa/core/calendar';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { bankWithStatement } from '../testing/statement.ts';
 import { startWorld } from '../testing/world.ts';
 import { after, HOUR_MS, MINUTE_MS } from '../time.ts';
@@ -51,6 +52,27 @@ test('a sync that fails after the balance was read stores nothing, and the next 
   advance(24 * HOUR_MS);
   await world.settle(member);
   expect(await member.get('/home')).toMatchObject({ balanceCents: 30000, spentCents: 21000, notices: [] });
+});
+
+test("a fault of ours is said and tried twice, and then waits instead of using up the bank's caps", async () => {
+  const { member, consent } = await linkedMember();
+  const alterMarks = (change) => world.services.unscoped.execute(sql.raw(`alter table sync_marks ${change}`));
+  await alterMarks('add constraint broken check (false) not valid');
+  onTestFinished(() => alterMarks('drop constraint broken'));
+  serve(member, 30000, [BREAD, FUEL]);
+  advance(24 * HOUR_MS);
+
+  const sweep = () => syncIfDue(world.services, consent.id, 'daily');
+  await expect(sweep()).rejects.toThrow();
+  await expect(sweep()).rejects.toThrow();
+  const calls = world.bank.callCounts('sol', member.cpf);
+  await sweep();
+  expect(world.bank.callCounts('sol', member.cpf)).toEqual(calls);
+  expect(await member.get('/home')).toMatchObject({
+    balanceCents: 50000,
+    syncing: false,
+    notices: [{ text: expect.stringContaining('do nosso lado') }],
+  });
 });
 
 test('a row that cannot be read is said, and no stored row is lost for it', async () => {

@@ -75,24 +75,40 @@ async function attempt(services: Services, consent: StoredConsent, kind: SyncKin
   if (!consent.lastSyncAt && rowsIn(reading) >= ROWS_THAT_SHIFT_PLANS) await services.engine.maintain();
 }
 
-async function recordFault(
+/** Says why, and waits before the next try. A first sync has no next try: its link fails. */
+async function putOff(
   services: Services,
   { id, userId, lastSyncAt }: StoredConsent,
-  fault: BankError,
+  cause: string,
 ): Promise<void> {
-  // These two may mean that the consent has ended, which opening it again finds out and applies.
-  if (['unauthorised', 'over-granted'].includes(fault.code))
-    await openConsent(services, userId, id).catch(() => null);
-  if (!lastSyncAt) return failFirstSync(services, userId, id, fault.message);
+  if (!lastSyncAt) return failFirstSync(services, userId, id, cause);
   await services.write(userId, ({ tx, now }) =>
     tx
       .update(consents)
-      .set({ lastSyncError: fault.message, syncDueAt: nextRetry(id, lastSyncAt, now) })
+      .set({ lastSyncError: cause, syncDueAt: nextRetry(id, lastSyncAt, now) })
       .where(isActive(id)),
   );
 }
 
-/** Syncs a consent whose sync is owed, unless another process is doing so. A fault of ours leaves it owed. */
+async function recordBankFault(services: Services, consent: StoredConsent, fault: BankError): Promise<void> {
+  services.log.warn({ consentId: consent.id, fault: fault.code }, 'sync failed');
+  // These two may mean that the consent has ended, which opening it again finds out and applies.
+  if (['unauthorised', 'over-granted'].includes(fault.code))
+    await openConsent(services, consent.userId, consent.id).catch(() => null);
+  await putOff(services, consent, fault.message);
+}
+
+const OUR_FAULT = 'Não conseguimos guardar os dados por uma falha do nosso lado';
+
+/** It may be a hiccup, so the sync stays owed once. Tried at every sweep, it would use up the bank's monthly caps. */
+async function recordOurFault(services: Services, consent: StoredConsent): Promise<void> {
+  if (consent.lastSyncError === OUR_FAULT) return putOff(services, consent, OUR_FAULT);
+  await services.write(consent.userId, ({ tx }) =>
+    tx.update(consents).set({ lastSyncError: OUR_FAULT }).where(isActive(consent.id)),
+  );
+}
+
+/** Syncs a consent whose sync is owed, unless another process is doing so. */
 export async function syncIfDue(services: Services, consentId: string, kind: SyncKind): Promise<void> {
   await services.engine.tryExclusive(`sync ${consentId}`, async () => {
     const [consent] = await services.unscoped
@@ -103,9 +119,10 @@ export async function syncIfDue(services: Services, consentId: string, kind: Syn
     try {
       await attempt(services, consent, kind);
     } catch (error) {
-      if (!(error instanceof BankError)) throw error;
-      services.log.warn({ consentId, fault: error.code }, 'sync failed');
-      return recordFault(services, consent, error);
+      if (error instanceof BankError) return recordBankFault(services, consent, error);
+      // The database itself may be what failed.
+      await recordOurFault(services, consent).catch(() => {});
+      throw error;
     }
     await retireReplacedConsents(services, consent.userId, consentId);
   });
