@@ -1,3 +1,5 @@
+// ESLint loads this file with jiti, which knip brings.
+import type { Linter } from 'eslint';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -18,7 +20,7 @@ const INDIRECT_ACCESS = [
   ":not(MemberExpression[computed=false]) > Identifier[name='globalThis']",
 ];
 
-const noNetworkGlobals = {
+const noNetworkGlobals: Linter.RulesRecord = {
   'no-restricted-globals': [
     'error',
     {
@@ -35,7 +37,9 @@ const noNetworkGlobals = {
   ],
 };
 
-const forbid = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
+const forbid = (...patterns: object[]): Linter.RulesRecord => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+});
 const networkModules = { regex: NETWORK_MODULES, allowTypeImports: true, message: NETWORK_MESSAGE };
 const remoteKeys = { regex: '^jose', importNames: ['createRemoteJWKSet'], message: NETWORK_MESSAGE };
 const bankProtocol = {
@@ -48,7 +52,7 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.dist-*', '**/.expo', '.data', 'test-results', 'apps/mobile/{ios,android}']),
   { files: ['apps/mobile/**'], extends: [expo] },
   {
-    files: ['**/*.{ts,tsx,mjs}'],
+    files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommended],
     rules: {
       eqeqeq: 'error',
