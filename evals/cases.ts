@@ -13,7 +13,7 @@ export interface Case {
   steps: Step[];
 }
 
-export async function playCase(world: World, { id, cpf, steps }: Case) {
+async function playCase(world: World, { id, cpf, steps }: Case) {
   const seen: object[] = [];
   try {
     world.bank.reset();
