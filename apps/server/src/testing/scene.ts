@@ -32,6 +32,8 @@ export async function startScene(usual: InstitutionSetup) {
       revokedAtBank.length = 0;
       const member = await world.signUp();
       world.bank.serve(member.cpf, setup);
+      // The server does not look for new banks soon after a test has asked for an unknown one.
+      await world.services.receiver.directory.reload();
       return member;
     },
     start: (member: Member, fields = {}) =>
