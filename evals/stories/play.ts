@@ -2,7 +2,7 @@ import { addDays, monthOf, type Day } from '@pfa/core/calendar';
 import type { CategoryId } from '@pfa/core/categories';
 import type { ConsentScope } from '@pfa/core/contracts/consents';
 import type { Home } from '@pfa/core/contracts/home';
-import { accountItem, balanceItem, cardItem, rowItem } from '@pfa/stand-in-bank';
+import { accountItem, balanceItem, cardItem, rowItem, type Holdings } from '@pfa/stand-in-bank';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { Member } from '../../apps/server/src/testing/member.ts';
 import { startWorld, type World } from '../../apps/server/src/testing/world.ts';
@@ -73,7 +73,7 @@ function bankStep(bank: string, stage: Stage): Step {
     institution: bank,
     name: `Banco ${bank}`,
     cardsVersion,
-    ...(JSON.parse(holdings) as object),
+    ...(JSON.parse(holdings) as Holdings),
   };
 }
 
