@@ -59,8 +59,12 @@ export const toolCall = z.discriminatedUnion('tool', [
   }),
   tool('bill-vs-usual', { accountIds }),
   tool('budget', { categories: z.array(categoryId).min(1).max(20).optional(), month: month.optional() }),
-  /** `upcoming` is what is still to be paid this month, and `income` what is still to come in. */
-  tool('recurring', { show: z.enum(['subscriptions', 'fixed', 'upcoming', 'income']), include }),
+  /** `upcoming` is what is still to be paid this month, or in `period`, and `income` what is still to come in. */
+  tool('recurring', {
+    show: z.enum(['subscriptions', 'fixed', 'upcoming', 'income']),
+    include,
+    period: period.optional(),
+  }),
   tool('instalments', { include, accountIds }),
   /** `cents` is the whole price. Without it: how much can I still spend? */
   tool('can-spend', {
@@ -74,7 +78,7 @@ export const toolCall = z.discriminatedUnion('tool', [
   tool('talk', { about: z.enum(['greeting', 'help', 'thanks', 'privacy']) }),
   /** `words` are the user's own, as typed. */
   tool('clarify', {
-    reason: z.enum(['unknown-words', 'period', 'account', 'amount', 'subject', 'unclear']),
+    reason: z.enum(['unknown-words', 'no-such-filter', 'period', 'account', 'amount', 'subject', 'unclear']),
     words: z.array(z.string().max(100)).max(10).optional(),
   }),
   tool('not-in-data', {

@@ -1,4 +1,4 @@
-import { billItem, cardItem, cardLineItem, limitItem } from '@pfa/stand-in-bank';
+import { accountItem, balanceItem, billItem, cardItem, cardLineItem, limitItem } from '@pfa/stand-in-bank';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { HOUSEHOLD } from '../testing/household.ts';
 import { bankWithStatement } from '../testing/statement.ts';
@@ -83,8 +83,8 @@ describe('wording', () => {
       'R$ 412,30 a mais com Restaurantes',
     );
     expect(await textOf({ tool: 'total', measure: 'net', period: may })).toContain('no vermelho: -R$ 400,00');
-    expect((await run({ tool: 'budget', categories: ['restaurantes'] })).text).toMatch(/^Você estourou/);
-    expect((await run({ tool: 'budget', categories: ['transporte'] })).text).toMatch(/^Restam/);
+    expect((await run({ tool: 'budget', categories: ['restaurantes'] })).text).toMatch(/^Estourou em/);
+    expect((await run({ tool: 'budget', categories: ['transporte'] })).text).toMatch(/^Ainda restam/);
     expect((await run({ tool: 'can-spend', cents: 1000 })).text).toMatch(/^Pelas minhas contas, cabe/);
     expect((await run({ tool: 'can-spend', cents: 900_000 })).text).toMatch(/^Melhor não/);
     expect((await run({ tool: 'can-spend', cents: 900_000, instalments: 10 })).text).toMatch(
@@ -109,6 +109,37 @@ describe('wording', () => {
     );
   });
 
+  test('what is to come keeps to the days that were asked', async () => {
+    expect((await ask(ana, 'O que vence amanhã?')).text).toMatch(/^Não vejo mais nada previsto .* amanhã/);
+    expect((await ask(ana, 'Quanto já tá comprometido pra julho?')).text).toMatch(/^Há R\$ .* em julho:/);
+    expect((await ask(ana, 'O que vence em outubro?')).kind).toBe('no-data');
+  });
+
+  test("this month's zero comes with the latest row when no period was named", async () => {
+    expect((await ask(bia, 'Quanto gastei de gasolina?')).text).toMatch(
+      /R\$ 0,00\. O último foi de R\$ 300,00, em 25 de maio/,
+    );
+  });
+
+  test("an earlier day's balance is that of Home's chart", async () => {
+    expect((await ask(bia, 'Qual era meu saldo no dia 10?')).text).toContain('10 de junho era de R$ 713,30');
+  });
+
+  test('advice heeds an overdrawn account that savings hide', async () => {
+    const [checking] = bankWithStatement('aurora', -20_000, [['2026-06-10', 'POSTO SHELL', -5000]]).accounts;
+    const savings = {
+      account: accountItem({ id: 'p', type: 'savings', number: '2' }),
+      balance: balanceItem(900_000),
+      transactions: [],
+    };
+    const member = await memberOf({ ...HOUSEHOLD, accounts: [checking, savings] });
+    for (const question of ['Posso gastar 300?', 'Posso gastar 300 em 3x?', 'Com quanto fecho o mês?']) {
+      const { text } = await ask(member, question);
+      expect(text).toContain('uma das suas contas fica negativa hoje');
+      expect(text).not.toContain('Pelas minhas contas, cabe');
+    }
+  });
+
   test("neither a bank's text nor the user's can pass for an amount", async () => {
     expect(await textOf(spending('find', { order: 'smallest' }))).not.toMatch(/R\$ 99/);
     expect(
@@ -118,7 +149,7 @@ describe('wording', () => {
 
   test('zero, an unknown name and a time before the history are three answers', async () => {
     const about = (name) => run(spending('total', { include: { merchants: [name] } }), bia);
-    expect(await about('Shell')).toMatchObject({ kind: 'answer', figures: [{ cents: 0 }] });
+    expect(await about('Shell')).toMatchObject({ kind: 'answer', figures: [{ cents: 0 }, {}] });
     expect(await about('Uber')).toMatchObject({
       kind: 'answer',
       text: expect.stringContaining('Não encontrei “Uber”'),

@@ -11,7 +11,7 @@ export interface Ask extends Slots {
   today: string;
   linked: readonly AccountChoice[];
   /** Whether it has any of these cues. */
-  has(...cues: Cue[]): boolean;
+  has: (...cues: Cue[]) => boolean;
 }
 
 export type Calls = ToolCall | ToolCall[];

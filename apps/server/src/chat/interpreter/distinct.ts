@@ -1,5 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 /** Plain data without gaps and without repeats, compared by value. Keys whose value is undefined go too. */
 export const distinct = <T>(items: readonly (T | undefined)[]): T[] =>
   [...new Set(items.flatMap((item) => (item === undefined ? [] : JSON.stringify(item))))].map(
     (json) => JSON.parse(json) as T,
   );
+
+/** Whatever the order of the keys: a stored call comes back from the database reordered. */
+export const isSame = <T>(first: T, second: T): boolean =>
+  isDeepStrictEqual(distinct([first]), distinct([second]));

@@ -5,7 +5,7 @@ import type { QuestionContext, Reading } from '../calls.ts';
 import { accountGroups, askOf, clarify, periodsOf } from './ask.ts';
 import { distinct } from './distinct.ts';
 import { canSpend } from './intents/advice.ts';
-import { givesOrder } from './intents/orders.ts';
+import { givesOrder, resemblesOrder } from './intents/orders.ts';
 import { questionsIn, type Question } from './message/questions.ts';
 import { spelledWords } from './message/spelledWords.ts';
 import { tokenise } from './message/tokenise.ts';
@@ -16,6 +16,7 @@ import { holds, isPeriod } from './token.ts';
 
 /** A follow-up reaches over one reply without a figure, and "os dois" needs two with one. */
 const TURNS_RECALLED = 2;
+const READ_ONLY: Reading = { calls: [{ tool: 'read-only' }], understood: true };
 
 /** In "quanto gastei e quanto recebi em maio?" the period serves both. */
 function withSharedPeriod(question: Question, index: number, all: Question[]): Question {
@@ -40,7 +41,7 @@ function combined(readings: Reading[]): Reading {
 /** Chooses the tool calls that answer a message. It never computes or words a figure. */
 export function interpret(message: string, context: QuestionContext): Reading {
   const tokens = tokenise(message, context);
-  if (givesOrder(tokens)) return { calls: [{ tool: 'read-only' }], understood: true };
+  if (givesOrder(tokens)) return READ_ONLY;
   const called = context.earlier.slice(-TURNS_RECALLED).flatMap((turn) => turn.calls);
   const readings = questionsIn(tokens)
     .map(withSharedPeriod)
@@ -50,6 +51,7 @@ export function interpret(message: string, context: QuestionContext): Reading {
       return reading;
     });
   if (readings.some(({ understood }) => understood)) return combined(readings);
+  if (resemblesOrder(tokens)) return READ_ONLY;
   // "Vi um sofá de 2 mil e queria comprar. Que tal?" asks in no one clause.
   const purchase = canSpend(askOf(tokens, context));
   return combined(

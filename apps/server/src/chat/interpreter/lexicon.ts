@@ -18,7 +18,7 @@ import { EXPLAINED_WORDS, TOPIC_WORDS } from './vocabulary/topics.ts';
 const CUES = { ...GRAMMAR_CUES, ...MONEY_CUES, ...OTHER_CUES, idiom: IDIOMS };
 
 type Mark = keyof typeof MARKS;
-export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown' | 'unknownVerb';
+export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown' | 'unknownVerb' | 'iActed';
 
 /** One thing that a phrase can mean. */
 export interface Sense {
@@ -48,7 +48,8 @@ const marksByText = groupBy(marked, ({ text }) => text);
 export const marksOf = (text: string): Mark[] => marksByText.get(text)?.map(({ mark }) => mark) ?? [];
 
 const keywords: string[] = [...PERIOD_OPENERS, ...OTHER_TIME_WORDS, ...NUMBER_WORDS];
-const otherWords: string[] = wordList(LOOKALIKES);
+const otherWords: string[] = [];
+const literalWords: string[] = wordList(LOOKALIKES);
 
 function learn(book: PhraseBook<Sense>, phrases: readonly string[], sense: Sense, spelling: string[]): void {
   for (const words of phrases.map(wordsOfPhrase)) {
@@ -100,20 +101,25 @@ for (const [accountWord, table] of entriesOf(subjects.ACCOUNT_WORDS))
 for (const [bank, table] of entriesOf(subjects.BANKS)) learn(LEXICON, phrasesOf(table), { bank }, keywords);
 for (const { name, kind, aliases, ambiguousAliases } of BRANDS) {
   const sense = { subject: { merchants: [name] }, within: MERCHANT_KINDS[kind].categoryId };
-  learn(DOUBTFUL_NAMES, ambiguousAliases, sense, otherWords);
+  learn(DOUBTFUL_NAMES, ambiguousAliases, sense, literalWords);
   for (const alias of aliases.filter(survivesStandardising)) {
     learn(
       startsWithCue(alias) ? DOUBTFUL_NAMES : LEXICON,
       [alias],
       sense,
-      alias.length > 5 ? keywords : otherWords,
+      alias.length > 5 ? keywords : literalWords,
     );
   }
 }
 for (const table of [...Object.values(TOPIC_WORDS), ...Object.values(EXPLAINED_WORDS)])
   keywords.push(...phrasesOf(table).flatMap(wordsOfPhrase));
 
-export const correctSpelling = spellerOf({ commonest: wordList(COMMONEST), keywords, others: otherWords });
+export const correctSpelling = spellerOf({
+  commonest: wordList(COMMONEST),
+  keywords,
+  others: otherWords,
+  literal: literalWords,
+});
 
 const ONLY_NAMES: (Cue | undefined)[] = ['person', 'offTopic', 'itemised'];
 

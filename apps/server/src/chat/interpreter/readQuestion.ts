@@ -1,4 +1,4 @@
-import type { QuestionContext, Reading } from '../calls.ts';
+import type { QuestionContext, Reading, ToolCall } from '../calls.ts';
 import {
   askOf,
   clarify,
@@ -11,6 +11,8 @@ import {
   type Intent,
 } from './ask.ts';
 import { ABOUT_MONEY } from './cueGroups.ts';
+import { isSame } from './distinct.ts';
+import { areWarranted, isAboutSomethingElse } from './evidence.ts';
 import { budget, canSpend, whereToSave } from './intents/advice.ts';
 import { balance, projection } from './intents/balance.ts';
 import { bill, instalments, limit } from './intents/cards.ts';
@@ -18,17 +20,17 @@ import { glossary, notInData, offTopic, smallTalk } from './intents/outside.ts';
 import { recurring } from './intents/recurring.ts';
 import { transactions } from './intents/transactions/index.ts';
 import type { Question } from './message/questions.ts';
-import { pointsBack, withStory } from './message/story.ts';
+import { isElliptical, pointsBack, withStory } from './message/story.ts';
 import { followUp, withUnit } from './thread/followUp.ts';
 import type { Recalled } from './thread/recall.ts';
 import { holds } from './token.ts';
 import { vet } from './vetting.ts';
 
+/** Questions that need none of the user's figures. */
+const OUTSIDE: Intent[] = [glossary, offTopic, notInData];
+
 /** From the most particular to the most general: the first that takes a question reads it. */
 const INTENTS: Intent[] = [
-  glossary,
-  offTopic,
-  notInData,
   budget,
   canSpend,
   whereToSave,
@@ -41,22 +43,20 @@ const INTENTS: Intent[] = [
   transactions,
 ];
 
-function notUnderstood(ask: Ask): Reading {
-  const mayBeAboutMoney =
-    ask.has(...ABOUT_MONEY) || hasSubject(ask) || hasAccount(ask) || !ask.has('unknown', 'story');
-  return { calls: [mayBeAboutMoney ? clarify('unclear') : { tool: 'refusal' }], understood: false };
-}
+const guess = (call: ToolCall): Reading => ({ calls: [call], understood: false });
 
 function readingOf(ask: Ask): Reading {
-  const found = firstReading(INTENTS, ask);
-  if (!found) return notUnderstood(ask);
-  const readings = [found].flat().map((call) => vet(ask, call));
-  return (
-    readings.find(({ understood }) => !understood) ?? {
-      calls: readings.flatMap(({ calls }) => calls),
-      understood: true,
-    }
-  );
+  const outside = firstReading(OUTSIDE, ask);
+  if (outside) return { calls: [outside].flat(), understood: true };
+  if (isAboutSomethingElse(ask)) return guess({ tool: 'refusal' });
+  const calls = [firstReading(INTENTS, ask) ?? []].flat();
+  if (calls.length === 0) {
+    const isOnlyTalk =
+      ask.has('story', 'times') && !ask.has(...ABOUT_MONEY) && !hasSubject(ask) && !hasAccount(ask);
+    return guess(isOnlyTalk ? { tool: 'refusal' } : clarify('unclear'));
+  }
+  const doubted = calls.map((call) => vet(ask, call)).find(({ understood }) => !understood);
+  return doubted ?? (areWarranted(calls, ask) ? { calls, understood: true } : guess(clarify('unclear')));
 }
 
 function upToToday(ask: Ask): Ask {
@@ -75,7 +75,7 @@ export function readQuestion(
   earlier: Recalled | undefined,
   context: QuestionContext,
 ): Reading {
-  const { tokens, borrows, isLost } = withStory(question);
+  const { tokens, borrows, isLost, dropsExclusion } = withStory(question);
   const own = askOf(
     earlier || holds(tokens, 'average') ? withUnit(tokens, earlier?.periods[0], context.today) : tokens,
     context,
@@ -84,8 +84,13 @@ export function readQuestion(
   if (talk) return { calls: [talk].flat(), understood: true };
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
+  // A follow-up that changes nothing had a word that was missed: "e fora essa?".
+  const repeats = reading.calls.every((call) => isSame(call, earlier?.call));
+  if (repeats && ask !== own && isElliptical(tokens) && own.has('and', 'other', 'without'))
+    return guess(clarify('unclear'));
   const dangles = ask === own && ((isLost && !hasSubject(ask) && !hasAccount(ask)) || pointsAtNothing(ask));
-  return dangles && reading.calls.some((call) => 'measure' in call)
-    ? { calls: [clarify('subject')], understood: false }
+  const isTooWide = dropsExclusion && ask.excluded.length === 0 && !hasSubject(ask);
+  return (dangles || isTooWide) && reading.calls.some((call) => 'measure' in call)
+    ? guess(clarify('subject'))
     : reading;
 }

@@ -3,7 +3,7 @@ import type { Reading, ToolCall, ToolName } from '../calls.ts';
 import { clarify, hasSubject, namesBank, type Ask } from './ask.ts';
 import { ASKS_FIGURE, FLOWS } from './cueGroups.ts';
 import { rowCountIn } from './slots/amounts.ts';
-import { followsPreposition, is, isAccount, type Token } from './token.ts';
+import { followsPreposition, is, isAccount, isNumber, type Token } from './token.ts';
 
 /** These give one figure of one account or category, which an ignored word would make another's. */
 const PRECISE_TOOLS: ToolName[] = ['balance', 'bill', 'bill-vs-usual', 'budget', 'instalments', 'recurring'];
@@ -37,7 +37,10 @@ function doubtsOfFigure(ask: Ask, call: ToolCall): Token[] {
   const isByDefault =
     call.tool === 'bill' && call.about === 'amount' && !ask.has(...ASKS_FIGURE, 'total', 'how', 'tell');
   const unread = isByDefault ? ask.tokens.filter((token) => is(token, 'unknown')) : [];
-  return [...ask.strangers.filter(mayFilter), ...unread, ...ask.unusable];
+  const sums = ask.has(...ASKS_FIGURE)
+    ? []
+    : ask.tokens.filter((token, at) => isNumber(token) && is(ask.tokens[at + 1], 'currency'));
+  return [...ask.strangers.filter(mayFilter), ...unread, ...sums, ...ask.unusable];
 }
 
 /** A lone name that nobody knows is looked up as a merchant, so that the reply can say that it never appears. */
@@ -52,8 +55,12 @@ function lookedUp(ask: Ask, call: ToolCall, [name, ...others]: Token[]): ToolCal
 /** Lets a call through only when no word that might be a filter is left over. */
 export function vet(ask: Ask, call: ToolCall): Reading {
   const isPrecise = PRECISE_TOOLS.includes(call.tool);
-  if (isPrecise && ask.excluded.length > 0) return { calls: [clarify('unclear')], understood: false };
+  // "Até quando pago sem juros?" leaves nothing out.
+  const isOfDate = call.tool === 'bill' && call.about === 'due-date';
+  if (isPrecise && !isOfDate && ask.excluded.length > 0)
+    return { calls: [clarify('unclear')], understood: false };
   const doubts = 'measure' in call ? doubtsOfTransactions(ask) : isPrecise ? doubtsOfFigure(ask, call) : [];
   if (doubts.length === 0) return { calls: [call], understood: call.tool !== 'clarify' };
-  return { calls: [lookedUp(ask, call, doubts) ?? clarify('unknown-words', doubts)], understood: false };
+  const reason = doubts.every((token) => is(token, 'unsupported')) ? 'no-such-filter' : 'unknown-words';
+  return { calls: [lookedUp(ask, call, doubts) ?? clarify(reason, doubts)], understood: false };
 }

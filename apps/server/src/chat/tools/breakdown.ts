@@ -15,6 +15,7 @@ import {
   sumFigure,
   type Slice,
 } from '../facts/slice.ts';
+import { anotherMonth } from '../wording/followUps.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { accountName, merchantName } from '../wording/names.ts';
 import { dayWords, monthWords, oneDay } from '../wording/periods.ts';
@@ -121,6 +122,6 @@ export const breakdown: Tool<'breakdown'> = async (call, facts) => {
   return {
     said: { text, figures: [...figures, ...others.slice(named.length)] },
     caveats,
-    followUps: ['E no mês passado?', 'Onde posso economizar?'],
+    followUps: [anotherMonth(slice, facts.today), 'Onde posso economizar?'],
   };
 };

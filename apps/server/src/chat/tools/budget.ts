@@ -38,8 +38,8 @@ function headline(standing: Standing, where: string, period: Period): Said {
   const spent = { label: `${name}, gasto`, cents: spentCents, period, selection, bar: true };
   const limit = { label: `${name}, limite`, cents: limitCents, period, bar: true };
   const percent = percentOf(spentCents, limitCents);
-  const verdict = over ? say`Você estourou em ${figure} o orçamento` : say`Restam ${figure} do orçamento`;
-  return say`${verdict} ${where}: gastou ${spent} de um limite de ${limit}${percent !== null && ` (${percent}%)`}.`;
+  const verdict = over ? say`Estourou em ${figure} o orçamento` : say`Ainda restam ${figure} do orçamento`;
+  return say`${verdict} ${where}: você gastou ${spent} de um limite de ${limit}${percent !== null && ` (${percent}%)`}.`;
 }
 
 export const budget: Tool<'budget'> = async ({ categories, month: askedMonth }, facts) => {

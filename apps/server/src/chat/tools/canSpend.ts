@@ -13,7 +13,8 @@ import { NoData, type Tool } from './tool.ts';
 
 function freeToSpend({ freeToSpend: free }: Projection, today: Day): Said {
   const period = { from: today, to: free.until };
-  const until = `até ${dayWords(free.until, today)}${free.nextIncome ? ', véspera da próxima entrada' : ''}`;
+  const isLastDay = free.until === today;
+  const until = `${isLastDay ? 'hoje' : `até ${dayWords(free.until, today)}`}${free.nextIncome ? ', véspera da próxima entrada' : ''}`;
   if (free.totalCents < 0) {
     return say`Melhor segurar: faltam ${{ label: 'Falta para as contas', cents: -free.totalCents, period }} para as contas que vencem ${until}.`;
   }
@@ -21,7 +22,10 @@ function freeToSpend({ freeToSpend: free }: Projection, today: Day): Said {
     { label: 'Livre para gastar', cents: free.totalCents, period },
     { label: 'Livre por dia', cents: free.perDayCents, period },
   ];
-  return say`Você tem ${total} livres ${until}, já descontadas as contas previstas. Dá ${daily} por dia.`;
+  return sentences(
+    say`Você tem ${total} livres ${until}, já descontadas as contas previstas.`,
+    !isLastDay && say`Dá ${daily} por dia.`,
+  );
 }
 
 /** The card that was named; for instalments with none named, the one with the most room. */
@@ -43,6 +47,7 @@ function verdictOn(effect: PurchaseEffect, before: Projection, { recurring }: Ou
   if (effect.thisMonthCents > Math.max(0, before.freeToSpend.totalCents)) {
     return 'Só cabe mexendo nas reservas ou no próximo pagamento: passa do que está livre na conta.';
   }
+  if (before.warning?.kind === 'account-below-zero') return 'Melhor esperar: já falta dinheiro em uma conta.';
   const income = sumCents(recurring, ({ kind, cents }) => (kind === 'income' ? cents : 0));
   const unpaid = sumCents(effect.payments, ({ cents }) => cents) - effect.thisMonthCents;
   if (unpaid > 0 && monthEnd + income + effect.nextMonthCents < 0)

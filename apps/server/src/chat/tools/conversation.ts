@@ -19,10 +19,12 @@ const TALK: Record<CallOf<'talk'>['about'], string> = {
 export const talk: Tool<'talk'> = ({ about }) => ({ said: say`${TALK[about]}`, followUps: STARTERS });
 
 export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) => {
+  const quoted = joinList(words.slice(0, 3).map((word) => `“${word}”`));
   const unknown =
-    words.length > 0 && `Não entendi ${joinList(words.slice(0, 3).map((word) => `“${word}”`))}. `;
+    quoted && `${reason === 'no-such-filter' ? 'Não sei filtrar por' : 'Não entendi'} ${quoted}. `;
   const request = {
     'unknown-words': 'Se for uma loja, escreva como aparece no extrato; se não, tente dizer de outro jeito.',
+    'no-such-filter': 'Posso separar por período, categoria, loja, conta ou cartão.',
     period: 'De qual período você fala? Pode ser “este mês”, “em maio” ou “de 10 a 20 de abril”.',
     account: `De qual conta ou cartão você fala? Eu vejo ${joinList(accounts.map(accountName))}.`,
     amount: 'Qual é o valor? Pergunte, por exemplo, “posso gastar 300?”.',

@@ -4,6 +4,7 @@ import type { CallOf } from '../calls.ts';
 import type { Facts } from '../facts/index.ts';
 import { findRows, totalOf } from '../facts/rows.ts';
 import { caveatsOf, describe, heldPeriod, phrase, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
+import { anotherMonth } from '../wording/followUps.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { inAccount, merchantName } from '../wording/names.ts';
 import { onDay, oneDay } from '../wording/periods.ts';
@@ -26,7 +27,7 @@ function rowName({ merchant, instalmentNumber, instalmentCount }: Row): string {
   );
 }
 
-const rowFigure = (row: Row, { measure }: Slice): Figure => ({
+export const rowFigure = (row: Row, { measure }: Slice): Figure => ({
   label: rowName(row),
   cents: row.cents,
   period: oneDay(row.postedAt),
@@ -75,6 +76,6 @@ export const find: Tool<'find'> = async (call, facts) => {
   return {
     said: say`Seu ${which} foi de ${rowFigure(row, slice)}: ${rowName(row)}, ${whenAndWhere}.`,
     caveats,
-    followUps: anyTime ? ['E o total este mês?'] : ['E o total?', 'E no mês passado?'],
+    followUps: anyTime ? ['E o total este mês?'] : ['E o total?', anotherMonth(slice, facts.today)],
   };
 };

@@ -14,7 +14,14 @@ export async function knownProjection(facts: Facts): Promise<Projection> {
   throw new NoData(sentences('Não consigo estimar sem o saldo de uma conta conectada.', ...reasons));
 }
 
+/** Savings can keep the total positive while a checking account is overdrawn. */
+const overdraft = ({ warning }: Projection, today: Day): string[] =>
+  warning?.kind === 'account-below-zero'
+    ? [`Atenção: pelo que está previsto, uma das suas contas fica negativa ${onDay(warning.day, today)}.`]
+    : [];
+
 export const projectionCaveats = (projection: Projection, facts: Facts): string[] => [
+  ...overdraft(projection, facts.today),
   ...presentCaveats(facts, facts.accounts),
   ...projection.caveats,
 ];
@@ -42,7 +49,7 @@ function withDayToDay({ likely, monthEnd }: Projection): Said {
 }
 
 function monthEndOutlook(projection: Projection, today: Day): Said {
-  const { cents, monthEnd, lowest, warning } = projection;
+  const { cents, monthEnd, lowest } = projection;
   const headline = { label: 'Saldo estimado no fim do mês', cents, period: oneDay(monthEnd) };
   const dip = { label: 'Saldo mais baixo previsto', cents: lowest.cents, period: oneDay(lowest.day) };
   return paragraphs(
@@ -53,8 +60,6 @@ function monthEndOutlook(projection: Projection, today: Day): Said {
     sentences(
       withDayToDay(projection),
       lowest.cents < cents && say`O ponto mais baixo deve ser ${onDay(lowest.day, today)}: ${dip}.`,
-      warning?.kind === 'account-below-zero' &&
-        `Atenção: uma das suas contas deve estar negativa ${onDay(warning.day, today)}.`,
     ),
   );
 }

@@ -12,7 +12,6 @@ import { merchantName, withSubject } from '../wording/names.ts';
 import { oneDay } from '../wording/periods.ts';
 import { lines, say, shortList } from '../wording/say.ts';
 import { breakdown } from './breakdown.ts';
-
 import type { Answer, Tool } from './tool.ts';
 import { upcoming } from './upcoming.ts';
 
@@ -69,7 +68,7 @@ async function everyMonth(
   };
 }
 
-export const recurring: Tool<'recurring'> = ({ show, include }, facts) =>
-  show === 'upcoming' || show === 'income'
-    ? upcoming(show === 'income', include, facts)
-    : everyMonth(show === 'subscriptions', include, facts);
+export const recurring: Tool<'recurring'> = (call, facts) =>
+  call.show === 'upcoming' || call.show === 'income'
+    ? upcoming(call, facts)
+    : everyMonth(call.show === 'subscriptions', call.include, facts);

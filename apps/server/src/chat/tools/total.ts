@@ -1,11 +1,13 @@
 import { countOf } from '@pfa/core/text';
 import type { CallOf } from '../calls.ts';
 import type { Facts } from '../facts/index.ts';
-import { totalOf } from '../facts/rows.ts';
-import { caveatsOf, describe, nothingIn, sliceOf, sumFigure } from '../facts/slice.ts';
+import { findRows, totalOf } from '../facts/rows.ts';
+import { caveatsOf, describe, heldPeriod, nothingIn, sliceOf, sumFigure } from '../facts/slice.ts';
 import { followUpsOn } from '../wording/followUps.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
-import { capitalised, say, sentences } from '../wording/say.ts';
+import { onDay } from '../wording/periods.ts';
+import { capitalised, say, sentences, type Said } from '../wording/say.ts';
+import { rowFigure } from './find.ts';
 import type { Answer, Tool } from './tool.ts';
 
 async function netResult(call: CallOf<'total'>, facts: Facts): Promise<Answer> {
@@ -31,6 +33,14 @@ async function netResult(call: CallOf<'total'>, facts: Facts): Promise<Answer> {
   };
 }
 
+/** "Quanto o Bruno me mandou?" named no period, so this month's zero alone would mislead. */
+async function latestBefore(call: CallOf<'total'>, facts: Facts): Promise<Said | null> {
+  if (call.period || !call.include) return null;
+  const ever = sliceOf(facts, call.measure, { ...call, period: heldPeriod(facts, call.accountIds) });
+  const [row] = await findRows(facts, ever.selection, 'latest', 1);
+  return row ? say`O último foi de ${rowFigure(row, ever)}, ${onDay(row.postedAt, facts.today)}.` : null;
+}
+
 export const total: Tool<'total'> = async (call, facts) => {
   if (call.measure === 'net') return netResult(call, facts);
   const slice = sliceOf(facts, call.measure, call);
@@ -40,7 +50,7 @@ export const total: Tool<'total'> = async (call, facts) => {
   return {
     said:
       count === 0
-        ? nothingIn(slice)
+        ? sentences(nothingIn(slice), await latestBefore(call, facts))
         : capitalised(
             say`${verb} ${figure} ${describe(slice)}, em ${countOf(count, 'transação', 'transações')}.`,
           ),

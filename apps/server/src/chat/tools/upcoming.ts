@@ -1,15 +1,24 @@
-import { formatDay, monthName } from '@pfa/core/calendar';
+import {
+  formatDay,
+  isWithin,
+  lastDayOf,
+  laterOf,
+  monthName,
+  type Day,
+  type Period,
+} from '@pfa/core/calendar';
 import { ascending } from '@pfa/core/collections';
-import type { ProjectionLine } from '@pfa/core/contracts/projection';
+import type { Projection, ProjectionLine } from '@pfa/core/contracts/projection';
 import type { Subject } from '@pfa/core/contracts/selection';
 import { sumCents } from '@pfa/core/money';
+import type { CallOf } from '../calls.ts';
 import type { Facts } from '../facts/index.ts';
 import { keepAbout, scheduledRows } from '../facts/rows.ts';
 import { withSubject } from '../wording/names.ts';
-import { onDay, oneDay } from '../wording/periods.ts';
+import { dayWords, during, onDay, oneDay } from '../wording/periods.ts';
 import { lines, say, shortList, type Said } from '../wording/say.ts';
 import { knownProjection, projectionCaveats } from './projection.ts';
-import type { Answer } from './tool.ts';
+import { NoData, type Answer } from './tool.ts';
 
 async function linesAbout(include: Subject | undefined, candidates: ProjectionLine[], facts: Facts) {
   const booked = include ? await scheduledRows(facts) : [];
@@ -37,16 +46,27 @@ async function nextOccurrences(
   });
 }
 
-/** What is still to come in, or to be paid, by the end of this month. */
-export async function upcoming(
-  incoming: boolean,
-  include: Subject | undefined,
-  facts: Facts,
-): Promise<Answer> {
+/** The days ahead that were asked about. Next month's payments are known, but not its income. */
+function daysAhead({ show, period }: CallOf<'recurring'>, projection: Projection, today: Day): Period {
+  if (!period) return { from: today, to: projection.monthEnd };
+  const horizon = show === 'income' ? projection.monthEnd : lastDayOf(projection.nextMonth.month);
+  if (period.to < today || period.to > horizon) {
+    throw new NoData(`Só sei o que está previsto de hoje até ${dayWords(horizon, today)}.`);
+  }
+  return { from: laterOf(period.from, today), to: period.to };
+}
+
+/** What is still to come in, or to be paid, by the end of this month unless told. */
+export async function upcoming(call: CallOf<'recurring'>, facts: Facts): Promise<Answer> {
   const { today } = facts;
+  const { include } = call;
+  const incoming = call.show === 'income';
   const projection = await knownProjection(facts);
-  const { missedIncome, monthEnd } = projection;
-  const candidates = [...projection.lines, ...missedIncome].filter(({ cents }) => cents > 0 === incoming);
+  const { missedIncome } = projection;
+  const period = daysAhead(call, projection, today);
+  const candidates = [...projection.lines, ...missedIncome, ...projection.nextMonth.lines].filter(
+    ({ cents, day }) => cents > 0 === incoming && isWithin(laterOf(day, today), period),
+  );
   const matching = await linesAbout(include, candidates, facts);
   const expected = matching.filter((line) => !missedIncome.includes(line));
   const items = matching.map((line) => {
@@ -56,7 +76,8 @@ export async function upcoming(
       : line.late && ' (em atraso)';
     return say`${line.label}, ${formatDay(line.day, today)}: ${figure}${state}`;
   });
-  const what = `${incoming ? 'entrar na' : 'sair da'} conta${withSubject(include)} até o fim de ${monthName(today)}`;
+  const when = call.period ? during(period, today) : `até o fim de ${monthName(today)}`;
+  const what = `${incoming ? 'entrar na' : 'sair da'} conta${withSubject(include)} ${when}`;
   const rest = {
     caveats: projectionCaveats(projection, facts),
     followUps: ['Quanto vou ter no fim do mês?'],
@@ -73,7 +94,7 @@ export async function upcoming(
   const sum = {
     label: incoming ? 'A receber' : 'A pagar',
     cents: sumCents(expected, ({ cents }) => Math.abs(cents)),
-    period: { from: today, to: monthEnd },
+    period,
   };
   return { said: lines(say`Há ${sum} para ${what}:`, shortList(items)), ...rest };
 }

@@ -76,13 +76,9 @@ export const canSpend: Intent = (ask) => {
 export const whereToSave: Intent = (ask) => {
   const overspends = ask.has('where', 'what') && ask.has('tooMuch');
   const comparesPast = ask.has('than', 'compare') && hasPeriod(ask) && !ask.has('how', 'where', 'what');
-  // "Uma dica de filme" and "economizar tempo" name no money.
-  const isOfSomethingElse =
-    ask.strangers.length + ask.strays.length > 0 || (hasSubject(ask) && !ask.has('save'));
+  // "Uma dica de restaurante" names no money.
   const isOfMoney =
-    ask.has(...SPENDING, 'money', 'currency', 'toSpend', 'budget') ||
-    !isOfSomethingElse ||
-    (ask.has('save') && ask.has('where', 'what'));
+    !hasSubject(ask) || ask.has('save', ...SPENDING, 'money', 'currency', 'toSpend', 'budget');
   if (!(ask.has('save', 'advice') || overspends) || comparesPast || !isOfMoney) return undefined;
   return { tool: 'where-to-save', include: unionOf(ask.subjects.filter((subject) => !isSalary(subject))) };
 };

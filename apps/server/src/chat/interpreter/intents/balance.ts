@@ -1,4 +1,5 @@
-import { lastDayOf, monthOf } from '@pfa/core/calendar';
+import { lastDayOf, monthOf, monthsBetween } from '@pfa/core/calendar';
+import type { ToolCall } from '../../calls.ts';
 import {
   clarify,
   hasAccount,
@@ -12,8 +13,11 @@ import {
 } from '../ask.ts';
 import { SHAPES, SPENDING } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
+import { isAnyAccount } from '../slots/accounts.ts';
 import { isSalary } from '../slots/subjects.ts';
 
+/** A month further ahead than this was more likely meant as the one that has passed. */
+const MONTHS_AHEAD = 6;
 const WHAT_IS_LEFT: Cue[] = ['balance', 'leftOver', 'red', 'willRemain'];
 
 /** "No fim do mês", "sobra algo dia 30?", "quanto tenho amanhã?". */
@@ -21,12 +25,13 @@ function pointsAhead(ask: Ask): boolean {
   const [when] = ask.periods;
   if (!when?.ahead || when.ahead.to <= ask.today) return Boolean(when?.isEnd && when.ahead?.to === ask.today);
   const isThisMonth = monthOf(when.ahead.to) === monthOf(ask.today);
-  if (isThisMonth && (when.isEnd || (!when.unit && ask.has('lasts')))) return true;
+  const isDeadline = ask.has('lasts') || (when.isUntil && !ask.has('income', 'due', 'upcoming', 'toReceive'));
+  if (isThisMonth && (when.isEnd || (!when.unit && isDeadline))) return true;
   return periodsOf(ask).some(({ from }) => from > ask.today) && ask.has('have', 'balance', 'money');
 }
 
 function looksAhead(ask: Ask): boolean {
-  if (ask.has('forecast')) return true;
+  if (ask.has('forecast')) return !(ask.has('leftOver') && ask.has('past'));
   if (
     ask.has('perMonth', 'average') ||
     (ask.has('closed', 'past') && !(ask.has('future') && ask.has(...WHAT_IS_LEFT, 'have')))
@@ -48,7 +53,8 @@ export const projection: Intent = (ask) => {
   if (ask.accounts.some(({ ids, word }) => ids ?? word === 'savings') && !ask.has('bill'))
     return clarify('unclear');
   const day = ask.periods[0]?.ahead?.to ?? ask.today;
-  if (day < ask.today) return clarify('period');
+  if (day < ask.today || (isAboutPast(ask) && monthsBetween(monthOf(ask.today), monthOf(day)) > MONTHS_AHEAD))
+    return clarify('period');
   return {
     tool: 'projection',
     day: day === ask.today || day === lastDayOf(monthOf(ask.today)) ? undefined : day,
@@ -58,6 +64,7 @@ export const projection: Intent = (ask) => {
 /** "Quanto tenho?", "como tá minha conta?" and "tô no vermelho?" don't say "saldo". */
 function impliesBalance(ask: Ask): boolean {
   if (hasSubject(ask) || ask.has(...SPENDING, 'income', ...SHAPES)) return false;
+  if (ask.has('leftOver') && isAboutPast(ask)) return false;
   const isThere = ask.has('have') || (ask.has('remaining') && !ask.has('story', 'unknown'));
   if (isThere && (ask.has('howMuch', 'total', 'money', 'what') || hasAccount(ask))) return true;
   if (periodsOf(ask).some(({ from }) => from !== ask.today)) return false;
@@ -67,19 +74,29 @@ function impliesBalance(ask: Ask): boolean {
       !ask.has('be', 'item', 'when', 'where', 'what', 'unknown', 'story')
     );
   return (
-    (ask.has('red') && ask.has('be')) || (ask.has('money') && ask.has('how', 'howMuch') && !ask.has('past'))
+    (ask.has('red') && ask.has('be')) ||
+    (ask.has('money') && (ask.has('howMuch') || (ask.has('how') && ask.has('be'))) && !ask.has('past'))
   );
+}
+
+/** Home's chart has this month's earlier days, for all the accounts together. */
+function pastBalance(ask: Ask): ToolCall {
+  const [period, ...others] = periodsOf(ask);
+  const isCharted = period?.from === period?.to && others.length === 0 && ask.accounts.every(isAnyAccount);
+  return period && isCharted && monthOf(period.to) === monthOf(ask.today)
+    ? { tool: 'projection', day: period.to }
+    : { tool: 'not-in-data', about: 'other' };
 }
 
 export const balance: Intent = (ask) => {
   if (ask.has('overview')) return [{ tool: 'balance' }, { tool: 'projection' }];
   const isResult = ask.has('net', 'closed') || (ask.has('income') && ask.has(...SPENDING));
   if (ask.has('iHad') && ask.has('howMuch') && hasAccount(ask) && !ask.has(...SPENDING, 'income'))
-    return { tool: 'not-in-data', about: 'other' };
+    return pastBalance(ask);
   if (isResult || !(ask.has('balance') || impliesBalance(ask))) return undefined;
-  // "O saldo de maio" is May's result. The balance of a past day isn't kept.
+  // "O saldo de maio" is May's result.
   const isOfMonth = ask.periods[0]?.unit === 'month' && ask.has('of') && !hasAccount(ask);
-  if (isAboutPast(ask)) return isOfMonth ? undefined : { tool: 'not-in-data', about: 'other' };
+  if (isAboutPast(ask)) return isOfMonth ? undefined : pastBalance(ask);
   return hasSubject(ask)
     ? clarify('subject')
     : withAccounts(ask, 'cash', (accountIds) => ({ tool: 'balance', accountIds }));

@@ -48,8 +48,11 @@ export const limit: Intent = (ask) =>
 function impliesBill(ask: Ask): boolean {
   if (hasSubject(ask) || !(namesCard(ask) || namesBank(ask))) return false;
   if (ask.has('due', 'wasDue', 'closing', 'owe') || (ask.has('when') && ask.has('iPay'))) return true;
+  if (ask.has('usual') && ask.has('high') && !ask.has(...SPENDING)) return true;
   const wantsRow = ask.has('largest') && ask.has('which', 'what', 'howMuch');
-  if (!namesCard(ask) || wantsRow || ask.has(...SPENDING, 'item', 'howMany', 'share')) return false;
+  const isOfDays = ask.periods.some(({ unit }) => unit !== 'month') && isAboutPast(ask);
+  if (!namesCard(ask) || wantsRow || isOfDays || ask.has(...SPENDING, 'item', 'howMany', 'share', 'each'))
+    return false;
   const cardIsSubject = !followsPreposition(ask.tokens, ask.tokens.findIndex(isAccount));
   return ask.has('comes') || (cardIsSubject && ask.has('be', 'high', 'usual'));
 }
@@ -57,7 +60,9 @@ function impliesBill(ask: Ask): boolean {
 /** "A fatura de julho" is the one due in the nearest July. "Deste mês" is just the current bill. */
 function dueMonthOf(ask: Ask): Month | undefined {
   const [when] = ask.periods;
-  if (when?.unit !== 'month' || !when.period || !when.ahead) return undefined;
+  const isDueDay =
+    ask.has('due', 'wasDue') && when?.period?.from === when?.period?.to && !when?.inMonth && isAboutPast(ask);
+  if ((when?.unit !== 'month' && !isDueDay) || !when?.period || !when.ahead) return undefined;
   if (ask.has('thisMonth') && !ask.has('wasDue', 'iPaid')) return undefined;
   const ahead = monthOf(when.ahead.from);
   return monthsBetween(monthOf(ask.today), ahead) <= MONTHS_AHEAD ? ahead : monthOf(when.period.from);
@@ -85,7 +90,9 @@ function billCall(ask: Ask, accountIds: string[] | undefined): ToolCall {
   const asksForRows =
     ask.has('share', 'list', 'howMany', 'byCategory') || (ask.has('largest') && ask.has('item', 'expense'));
   if (asksForRows || ask.periods.length > 1) return clarify('unclear');
-  if (!dueMonth && (isAboutPast(ask) || ask.periods[0]?.unit === 'year')) return clarify('period');
+  const recallsDueDay = ask.has('due') && ask.periods[0]?.inMonth;
+  if (!dueMonth && !recallsDueDay && (isAboutPast(ask) || ask.periods[0]?.unit === 'year'))
+    return clarify('period');
   return {
     tool: 'bill',
     about: partOfBill(ask),

@@ -1,5 +1,15 @@
-import { ASKS_FIGURE, COURTESIES, INTERROGATIVES, SPENDING } from '../cueGroups.ts';
-import { firstBeyond, holds, is, isAccount, isNumber, isPeriod, type Token, type Tokens } from '../token.ts';
+import { ASKS_FIGURE, COURTESIES, INTERROGATIVES, SHAPES, SPENDING } from '../cueGroups.ts';
+import {
+  firstBeyond,
+  holds,
+  is,
+  isAccount,
+  isNumber,
+  isPeriod,
+  isSubject,
+  type Token,
+  type Tokens,
+} from '../token.ts';
 
 const REACH = 6;
 
@@ -20,7 +30,8 @@ function surroundings(tokens: Tokens, index: number): { before: Tokens; after: T
 
 /** "Paga a fatura" and "pode pagar a fatura?" are addressed to the app; "quanto a gente paga" is not. */
 function isAddressed(verb: Token, before: Tokens, after: Tokens): boolean {
-  if (holds(before.slice(-4), ...INTERROGATIVES)) return false;
+  const isNoun = is(before.at(-1), 'article') && before.length > 1 && !verb.text.endsWith('r');
+  if (isNoun || holds(before.slice(-4), ...INTERROGATIVES)) return false;
   const lead = before.slice(before.findLastIndex((token) => !isLeadIn(token)) + 1);
   if (holds(lead, 'request') || after.some(({ text }) => text === 'pra mim' || text === 'por mim'))
     return true;
@@ -38,9 +49,22 @@ function movesMoney(verb: Token, after: Tokens): boolean {
   );
   if (is(object, 'payment')) return true;
   if (is(verb, 'create') || holds(after, 'budget', ...SPENDING)) return false;
+  if (is(object, 'unknown') && !holds(after, 'currency', 'money')) return false;
   const hasTarget = holds(after, 'to', 'at') || after.some(isAccount);
   return (
     (after.some(isMoney) && hasTarget) || (is(object, 'limit', 'due') && !/^(mand|pass|envi)/.test(verb.text))
+  );
+}
+
+/** "Você consegue guardar 300?": whatever the app is asked to do with money, other than to look at it. */
+function asksAppToAct(verb: Token, index: number, tokens: Tokens): boolean {
+  const lead = tokens.slice(Math.max(0, index - 2), index);
+  const isAskedOfApp = holds(lead, 'you') && holds(lead, 'request') && /^\w+[aei]r$/.test(verb.text);
+  if (!isAskedOfApp || !is(verb, 'save', 'finish', 'buy', 'unknownVerb')) return false;
+  const { after } = surroundings(tokens, index);
+  return (
+    !holds(after, ...SPENDING, ...INTERROGATIVES) &&
+    after.some((token) => isMoney(token) || isAccount(token) || is(token, 'bill', 'limit'))
   );
 }
 
@@ -57,6 +81,7 @@ function isOrderAt(verb: Token, index: number, tokens: Tokens): boolean {
 
 /** Whether the message tells the app to move money or change something at the bank, rather than asking about it. */
 export function givesOrder(tokens: Tokens): boolean {
+  if (tokens.some(asksAppToAct)) return true;
   const at = tokens.findIndex(isOrderAt);
   if (at < 0) return false;
   if (is(tokens[at], 'order') && !is(tokens[at - 1], 'than')) return true;
@@ -65,4 +90,23 @@ export function givesOrder(tokens: Tokens): boolean {
   const hintsAtQuestion =
     is(tokens[at - 1], 'request') && holds(rest, 'forecast', 'balance', 'save', 'advice');
   return !holds(rest, ...ASKS_FIGURE, 'can', 'when') && !hintsAtQuestion;
+}
+
+/** An order whose verb is unknown or missing: "arreda 300 pra poupança", "pix 50 maria". */
+export function resemblesOrder(tokens: Tokens): boolean {
+  const last = tokens.slice(tokens.slice(0, -1).findLastIndex(endsSentence) + 1);
+  const isQuestion = last.at(-1)?.text === '?' && !holds(last, 'you', 'request');
+  if (
+    isQuestion ||
+    holds(last, ...INTERROGATIVES, ...SHAPES, 'tell', 'spend', 'income', 'can', 'total', 'past')
+  )
+    return false;
+  const goesSomewhere = last.some(isNumber) && last.some((token) => is(token, 'to') || isAccount(token));
+  const sendsTo =
+    is(last[0], 'move') && holds(last, 'to') && (last.some(isSubject) || holds(last, 'that', 'person'));
+  return (
+    sendsTo ||
+    holds(last, 'payment', 'act') ||
+    (goesSomewhere && holds(last, 'currency', 'money', 'move', 'bill'))
+  );
 }

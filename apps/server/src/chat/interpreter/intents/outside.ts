@@ -1,6 +1,6 @@
 import type { TopicId } from '../../glossary/topics.ts';
 import { hasAccount, hasPeriod, hasSubject, namesBank, type Ask, type Intent } from '../ask.ts';
-import { ABOUT_MONEY } from '../cueGroups.ts';
+import { ABOUT_MONEY, INTERROGATIVES } from '../cueGroups.ts';
 import { entriesOf, wordsOfPhrase } from '../lexicon.ts';
 import { PhraseBook, phrasesOf } from '../text/phrases.ts';
 import {
@@ -36,7 +36,8 @@ function wantsExplanation(ask: Ask): boolean {
 }
 
 export const glossary: Intent = (ask) => {
-  if (asksOwnSum(ask) || ask.has('forecast')) return undefined;
+  const isInPassing = ask.strangers.length > 2 && !ask.has(...INTERROGATIVES, 'tell');
+  if (asksOwnSum(ask) || ask.has('forecast') || isInPassing) return undefined;
   const topic = plainTopic(ask) ?? (wantsExplanation(ask) ? explainedTopic(ask) : undefined);
   return topic && { tool: 'glossary', topic };
 };
@@ -66,8 +67,9 @@ function ownsMoney(token: Token, index: number, tokens: Tokens): boolean {
 function actsOnMoney(token: Token, index: number, tokens: Tokens): boolean {
   const verb = tokens[index + 1];
   if (!is(verb, 'theyDid') || followsPreposition(tokens, index)) return false;
-  if (/^el[ea]$/.test(token.text)) return !is(verb, 'have');
-  const isPayee = token.subject?.merchants !== undefined && !token.within && verb?.text === 'gastou';
+  if (/^el[ea]$/.test(token.text)) return !is(verb, 'have') || holds(tokens, 'person');
+  const isPayee =
+    token.subject?.merchants !== undefined && !token.within && (verb?.text === 'gastou' || is(verb, 'have'));
   return isPayee || is(token, 'person') || (is(token, 'unknown') && is(tokens[index - 1], 'determiner'));
 }
 
@@ -77,7 +79,9 @@ export const notInData: Intent = (ask) => {
   if (ask.has('can', 'save')) return undefined;
   const asksWhatWasBought = ask.has('what') && ask.has('iGot') && hasSubject(ask) && !ask.has('largest');
   const asksForItems = ask.has('itemised') && (!ask.has('howMuch') || hasSubject(ask));
-  if (asksForItems || asksWhatWasBought) return { tool: 'not-in-data', about: 'items' };
+  const asksWhereTo =
+    ask.has('where') && !ask.has(...ABOUT_MONEY) && ask.subjects.some(({ merchants }) => merchants);
+  if (asksForItems || asksWhatWasBought || asksWhereTo) return { tool: 'not-in-data', about: 'items' };
   if (ask.has('score') && !ask.has('spend')) return { tool: 'not-in-data', about: 'credit-score' };
   const investsInSubject = ask.subjects.some(({ categories, kinds }) => categories ?? kinds);
   if (ask.has('investments') && !investsInSubject && !(ask.has('have') && hasAccount(ask)))
@@ -89,9 +93,14 @@ export const notInData: Intent = (ask) => {
 export const smallTalk: Intent = (ask) => {
   if (ask.has('privacy')) return { tool: 'talk', about: 'privacy' };
   const unknown = ask.tokens.filter((token) => is(token, 'unknown'));
-  if (ask.has(...ABOUT_MONEY, 'howMuch') || hasSubject(ask) || hasAccount(ask) || unknown.length > 1)
+  if (
+    ask.has(...ABOUT_MONEY, 'howMuch', 'offTopic') ||
+    hasSubject(ask) ||
+    hasAccount(ask) ||
+    unknown.length > 1
+  )
     return undefined;
-  if (ask.has('help')) return { tool: 'talk', about: 'help' };
+  if (ask.has('help') && ask.strangers.length === 0) return { tool: 'talk', about: 'help' };
   if (hasPeriod(ask) || ask.strangers.length > 0 || ask.has('which', 'what', 'where', 'when'))
     return undefined;
   if (ask.has('greeting')) return { tool: 'talk', about: 'greeting' };

@@ -1,5 +1,5 @@
-import { monthOf } from '@pfa/core/calendar';
-import { clarify, hasPeriod, hasSubject, isAboutPast, periodsOf, type Ask, type Intent } from '../ask.ts';
+import { lastDayOf, monthOf, type Period } from '@pfa/core/calendar';
+import { clarify, hasPeriod, hasSubject, isAboutPast, type Ask, type Intent } from '../ask.ts';
 import { unionOf } from '../slots/subjects.ts';
 
 /** "Quais assinaturas eu tenho?" wants their names, and "gastos com assinaturas em abril" a sum. */
@@ -7,7 +7,8 @@ function listsSubscriptions(ask: Ask): boolean {
   if (!hasSubject(ask)) return ask.has('subscription');
   const [{ categories, kinds } = {}, ...others] = ask.subjects;
   const wantsFigure =
-    ask.has('howMuch', 'total', 'latest', 'largest', 'average', 'compare', 'expense') ||
+    ask.has('howMuch', 'total', 'latest', 'largest', 'average', 'compare') ||
+    (ask.has('expense') && !ask.has('whichOnes')) ||
     (hasPeriod(ask) && ask.has('spend'));
   return (
     (categories?.[0] === 'assinaturas' || kinds?.[0] === 'streaming') && others.length === 0 && !wantsFigure
@@ -22,8 +23,16 @@ const awaitsIncome = (ask: Ask) =>
   !ask.has('perMonth', 'average', 'usual', 'balance', 'leftOver');
 
 const awaitsPayments = (ask: Ask) =>
-  (ask.has('upcoming', 'owe', 'due') || (ask.has('future', 'remaining') && ask.has('toSpend', 'pay'))) &&
+  (ask.has('upcoming', 'owe', 'due') ||
+    (ask.has('future', 'remaining') && (ask.has('pay') || (ask.has('toSpend') && !hasSubject(ask))))) &&
   !ask.has('forecast', 'balance', 'red', 'finish', 'leftOver', 'willRemain');
+
+/** Undefined for the rest of this month, which is the default. */
+function daysAhead({ periods: [when], today }: Ask): Period | undefined {
+  const ahead = when?.ahead ?? undefined;
+  const isRestOfMonth = ahead?.to === lastDayOf(monthOf(today)) && (when?.isEnd ?? ahead.from <= today);
+  return isRestOfMonth ? undefined : ahead;
+}
 
 export const recurring: Intent = (ask) => {
   if (isAboutPast(ask) && !ask.has('future', 'due', 'upcoming', 'toReceive'))
@@ -32,8 +41,8 @@ export const recurring: Intent = (ask) => {
   if (listsSubscriptions(ask)) return { tool: 'recurring', show: 'subscriptions' };
   if (ask.has('fixedBills') || listsMonthlyCharges(ask)) return { tool: 'recurring', show: 'fixed', include };
   if (!awaitsIncome(ask) && !awaitsPayments(ask)) return undefined;
-  if (periodsOf(ask).some(({ from }) => monthOf(from) > monthOf(ask.today))) return clarify('period');
-  if (awaitsIncome(ask)) return { tool: 'recurring', show: 'income' };
+  const period = daysAhead(ask);
+  if (awaitsIncome(ask)) return { tool: 'recurring', show: 'income', period };
   if (ask.has('iOwe') && !include) return [{ tool: 'bill', about: 'amount' }, { tool: 'instalments' }];
-  return { tool: 'recurring', show: 'upcoming', include };
+  return { tool: 'recurring', show: 'upcoming', include, period };
 };

@@ -56,6 +56,10 @@ function opensClause(token: Token, ahead: Tokens, clause: Tokens): boolean {
   return is(token, ...ASKS_FIGURE, 'when', 'where') && ahead.length > 1 && asksAnew(token, clause);
 }
 
+/** "Não é a fatura", "não quero saber do saldo". */
+const deniesFigure = (tokens: Tokens) =>
+  /^nao (e|quero)\b/.test(tokens.map(({ text }) => text).join(' ')) && holds(tokens.slice(0, 4), ...FIGURES);
+
 function splitSentence(tokens: Tokens): Token[][] {
   let open: Token[] = [];
   const clauses = [open];
@@ -77,6 +81,8 @@ export function clausesOf(tokens: Tokens): Clause[] {
       (holds(tokens.slice((ends.at(-1) ?? 0) + 1), ...ASKS_FIGURE) ? tokens[ends.at(-1) ?? end] : undefined);
     const isAsked = mark?.text === '?' && !is(tokens[end - 1], 'tagQuestion');
     const words = tokens.slice((ends[sentence - 1] ?? -1) + 1, end);
-    return splitSentence(words).map((clause) => ({ tokens: clause, sentence, isAsked }));
+    return splitSentence(words)
+      .filter((clause) => !deniesFigure(clause))
+      .map((clause) => ({ tokens: clause, sentence, isAsked }));
   });
 }

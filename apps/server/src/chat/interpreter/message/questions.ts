@@ -47,8 +47,15 @@ function forceOf(tokens: Tokens): number {
   return holds(tokens, ...ABOUT_MONEY, 'offTopic', 'remaining') ? FORCE.aboutMoney : FORCE.naming;
 }
 
-function strengthOf({ tokens, isAsked }: Clause): number {
+/** "Gastei muito ontem. Que filme você indica?" asks about the film. */
+const asksOfUnknown = ({ tokens, isAsked }: Clause) =>
+  (isAsked && tokens.length > 2 && holds(tokens, ...INTERROGATIVES)) ||
+  (holds(tokens, 'unknown') && (isAsked || holds(tokens, 'you', 'create', 'tell')));
+
+function strengthOf(clause: Clause): number {
+  const { tokens, isAsked } = clause;
   const force = forceOf(tokens);
+  if (force === FORCE.nothing && asksOfUnknown(clause)) return FORCE.aboutMoney;
   if (!isAsked || force < FORCE.naming) return force;
   return force + (force === FORCE.naming ? QUESTION_MARK / 2 : QUESTION_MARK);
 }
@@ -70,11 +77,18 @@ function headsOf(clauses: Clause[]): Clause[] {
     return strongest.filter(
       (_, index) => addsFigure(strongest[index + 1]?.tokens ?? []) || index === strongest.length - 1,
     );
+  // "Ainda tenho limite? Quanto?"
+  const isBare = strongest.every(({ tokens }) => tokens.length <= 2 && !hasSubstance(tokens));
+  const completed = clauses.findLast(
+    ({ isAsked, sentence, tokens }) =>
+      isBare && isAsked && sentence === first.sentence - 1 && holds(tokens, ...ABOUT_MONEY),
+  );
   const asksLater = ({ isAsked, sentence, tokens }: Clause) =>
     isAsked && sentence > first.sentence && forceOf(tokens) >= FORCE.naming;
   return clauses.filter(
     (clause) =>
       strongest.includes(clause) ||
+      clause === completed ||
       asksLater(clause) ||
       (clause.sentence >= first.sentence && asksNext(clause)),
   );
@@ -103,7 +117,11 @@ const openerOf = (tokens: Tokens) => firstBeyond(tokens, 'filler', 'aside', 'and
 function setsScope(tokens: Tokens): boolean {
   const opener = openerOf(tokens);
   if (is(opener, 'except', 'including')) return true;
-  return (is(opener, 'without') || holds(tokens, 'setAside')) && [...excludedTokens(tokens)].some(isSlot);
+  if (is(tokens[0], 'only') && is(tokens[1], 'what') && tokens.some(isSlot)) return true;
+  return (
+    (is(opener, 'without') || holds(tokens, 'setAside', 'tell', 'request')) &&
+    [...excludedTokens(tokens)].some(isSlot)
+  );
 }
 
 /** Within the question's own sentence: "pegando os últimos três meses, ...", "se eu comprar um sofá, ...". */

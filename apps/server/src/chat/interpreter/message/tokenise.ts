@@ -1,8 +1,9 @@
 import type { QuestionContext } from '../../calls.ts';
-import { DOUBTFUL_NAMES, hasOwnSense, LEXICON, marksOf, sensesOf, type Sense } from '../lexicon.ts';
+import { DOUBTFUL_NAMES, hasOwnSense, LEXICON, marksOf, sensesOf, type Cue, type Sense } from '../lexicon.ts';
 import { periodAt } from '../periods/grammar.ts';
 import { textsOf, type Word } from '../text/words.ts';
 import { followsPreposition, holds, is, isSubject, type Token } from '../token.ts';
+import { repaired } from './repairs.ts';
 import { spelledWords } from './spelledWords.ts';
 import { UserNames } from './userNames.ts';
 
@@ -10,7 +11,13 @@ type Context = Omit<QuestionContext, 'earlier'>;
 type Meaning = Omit<Token, 'text' | 'typed'> & { length: number };
 
 /** Endings that only verbs and adverbs have. */
-const NOT_A_NAME = /..(?:mente|[aei]ndo|ei|ou|[aei]ram|[aei]mos|avam?|[aei]riam?|[aei]sse|[aei]r)$/;
+const NOT_A_NAME =
+  /..(?:mente|[aei]ndo|ei|ou|[aei]ram|[aei]mos|avam?|[aei]riam?|[aei]sse|[aei]r|[^g]em|[^h]am)$/;
+
+function verbCues(text: string): Cue[] {
+  if (text.endsWith('mente')) return ['story'];
+  return text.endsWith('ei') ? ['story', 'unknownVerb', 'iActed'] : ['story', 'unknownVerb'];
+}
 
 class Tokeniser {
   readonly tokens: Token[] = [];
@@ -44,13 +51,13 @@ class Tokeniser {
     return overlaps ? last : last + 1;
   }
 
-  /** In "o mais caro que eu pedi", "que" compares nothing. */
+  /** In "o mais caro que eu pedi" and "a moradia, que é fixa", "que" neither compares nor asks. */
   private isRelativeQue(index: number): boolean {
     const [word, next] = this.texts.slice(index, index + 2);
+    if (word !== 'que') return false;
+    if (next === 'e' || next === 'sao') return isSubject(this.tokens.findLast(({ text }) => text !== ','));
     return (
-      word === 'que' &&
-      /^(eu|ja|fiz|paguei|pedi|comprei)$/.test(next ?? '') &&
-      is(this.tokens.at(-1), 'largest', 'smallest')
+      /^(eu|ja|fiz|paguei|pedi|comprei)$/.test(next ?? '') && is(this.tokens.at(-1), 'largest', 'smallest')
     );
   }
 
@@ -102,7 +109,10 @@ class Tokeniser {
   }
 
   private periodAt(index: number, phrase: Meaning | undefined): Meaning | undefined {
-    const countsInstalments = this.texts[index + 1] === 'meses' && holds(this.tokens, 'can', 'buy');
+    const countsInstalments =
+      this.texts[index + 1] === 'meses' &&
+      /^(em|por)$/.test(this.texts[index - 1] ?? '') &&
+      holds(this.tokens, 'can', 'buy');
     const found = countsInstalments ? undefined : periodAt(this.texts, index, this.today);
     const twin = phrase?.length === found?.length ? phrase : undefined;
     return found && !is(twin, 'idiom') ? { ...found, cues: twin?.cues ?? [] } : undefined;
@@ -126,7 +136,8 @@ class Tokeniser {
     if (is(phrase, 'red')) return before?.text.endsWith('a') ? name : undefined;
     const isListed = is(before, 'and', 'or') && (!phrase || this.tokens.some(isSubject));
     const isExpected = this.afterPreposition || is(before, 'article') || isListed;
-    return isExpected || !(phrase ?? isNumber) ? name : undefined;
+    const isCommonNoun = name.subject?.merchants && /^(uma?|minha|meu)$/.test(before?.text ?? '');
+    return !isCommonNoun && (isExpected || !(phrase ?? isNumber)) ? name : undefined;
   }
 
   private leftOver(index: number): Meaning {
@@ -140,27 +151,10 @@ class Tokeniser {
       NOT_A_NAME.test(text) &&
       !this.afterPreposition &&
       !(governsSubject && (!before || is(before, 'pause')));
-    if (isVerb) return { length: 1, cues: text.endsWith('mente') ? ['story'] : ['story', 'unknownVerb'] };
+    if (isVerb) return { length: 1, cues: verbCues(text) };
     return { length: 1, cues: [is(before, 'copula') ? 'story' : 'unknown'] };
   }
 }
 
-const slotKind = ({ when, subject, accountIds, cents }: Token) =>
-  [when, subject, accountIds, cents].findIndex(Boolean);
-
-/** "Em abril, quer dizer, em maio" is May alone. */
-function withoutRetractions(tokens: Token[]): Token[] {
-  const retracted = tokens.map((token, index) => {
-    const meant = is(token, 'correction')
-      ? tokens.slice(index + 1, index + 5).find((next) => slotKind(next) >= 0)
-      : undefined;
-    return (
-      meant &&
-      tokens.slice(Math.max(0, index - 4), index).findLast((said) => slotKind(said) === slotKind(meant))
-    );
-  });
-  return tokens.filter((token) => !retracted.includes(token));
-}
-
 export const tokenise = (text: string, context: Context): Token[] =>
-  withoutRetractions(new Tokeniser(text, context).tokens);
+  repaired(new Tokeniser(text, context).tokens);

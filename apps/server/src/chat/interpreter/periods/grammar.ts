@@ -1,13 +1,23 @@
-import { addDays, firstDayOf, monthOf, type Day, type Period } from '@pfa/core/calendar';
+import {
+  addDays,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  type Day,
+  type Month,
+  type Period,
+} from '@pfa/core/calendar';
 import { PERIOD_OPENERS } from '../vocabulary/timeWords.ts';
 import { namedSpan, type Found } from './names.ts';
 import { daysOfMonth, fixed, inside, oneDay, shift, type Span } from './spans.ts';
 
-export interface When extends Pick<Span, 'months' | 'isEnd' | 'unit' | 'endsUnit'> {
+export interface When extends Pick<Span, 'months' | 'isEnd' | 'isUntil' | 'unit' | 'endsUnit'> {
   /** Its latest occurrence. Null for a date that doesn't exist. */
   period: Period | null;
   /** Its next occurrence, for questions about what is to come. */
   ahead: Period | null;
+  /** Set on days that name no month ("do dia 1 ao 5"): where they fall in a given one. */
+  inMonth?: (month: Month) => Period | null;
 }
 
 const OPENERS = new Set(PERIOD_OPENERS);
@@ -65,7 +75,7 @@ function until(span: Span, today: Day): Span {
       to: end.to,
     };
   };
-  return { at, cycle: span.cycle, isEnd: span.isEnd };
+  return { at, cycle: span.cycle, isEnd: span.isEnd, isUntil: true };
 }
 
 /** "Antes do dia 10" ends on the 9th. Of a day to come, and of a month's end, it only means "by then". */
@@ -146,5 +156,14 @@ export function periodAt(
   const period = plausible(at(today));
   const ahead = cycle && (!period || period.to < today) ? plausible(at(shift(today, cycle, 1))) : period;
   const length = text.slice(0, text.length - found.rest.length).split(' ').length - 1;
-  return { when: { period, ahead, ...traits }, length };
+  const inMonth = cycle === 'month' ? (month: Month) => at(lastDayOf(month)) : undefined;
+  return { when: { period, ahead, inMonth, ...traits }, length };
+}
+
+/** "Do dia 1 ao 5", said of May. Undefined when the days name their own month, or `frame` spans several. */
+export function placedIn({ inMonth }: When, frame: When | undefined): When | undefined {
+  const { from = '', to } = frame?.period ?? {};
+  if (!inMonth || !to || monthOf(from) !== monthOf(to)) return undefined;
+  const period = inMonth(monthOf(to));
+  return { period: period && monthOf(period.from) === monthOf(to) ? period : null, ahead: period };
 }

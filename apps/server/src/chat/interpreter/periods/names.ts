@@ -1,4 +1,4 @@
-import { addDays, daysInMonth, dayInMonth, isDay, type Day } from '@pfa/core/calendar';
+import { addDays, daysInMonth, dayInMonth, isDay, type Day, type Period } from '@pfa/core/calendar';
 import { HOLIDAYS } from './holidays.ts';
 import {
   calendarUnit,
@@ -53,7 +53,8 @@ const THIS = '(?:[nd]?es[st][ea]|corrente|presente|atual)';
 const COUNT = String.raw`(\d{1,3}|uma?)`;
 const START = '(?:comeco|comecinho|inicio|principio|virada)';
 const END = '(?:fim|final|finalzinho|finzinho|termino|resto)';
-const PAST = '(?:passad[oa]|anterior|que (?:passou|acabou|terminou|se passou|findou|foi)|findo)';
+const PAST =
+  '(?:passad[oa]|anterior|que (?:passou|acabou|terminou|se passou|findou|foi|se foi|se encerrou|fechou)|find[oa]|precedente|transat[oa]|preterit[oa])';
 
 const countOf = (word = '') => Number(word) || 1;
 const offsetBy = (offset: number) => (today: Day, unit?: string) =>
@@ -89,6 +90,8 @@ function nthOf(_: Day, ordinal?: string, word?: string): Span {
   return unit === 'week' ? daysOfMonth(nth * 7 - 6, nth * 7) : daysOfMonth(nth, nth);
 }
 
+const weekAround = (day: Period | null) => day && calendarUnit(day.from, 'week', 0);
+
 const lastDaysOfMonth = (count: number) =>
   recurring('month', (month) => daysFrom(dayInMonth(month, daysInMonth(month) - count + 1), count));
 
@@ -109,8 +112,10 @@ const TABLE: [string, Build][] = [
   ['(?:mesmo mes|mesma epoca) (?:d[oe]|no) ano passado', (today) => fixed(calendarUnit(shift(today, 'year', -1), 'month', 0), 'month')],
   ['retrasad([oa])', (today, gender) => offsetBy(-2)(today, gender === 'a' ? 'semana' : 'mes')],
   [`(?:ultimos ${COUNT}|${COUNT} ultimos) meses(?= (?:de 20\\d\\d|do ano) )`, (_, a, b) => monthsOfYear(13 - countOf(a ?? b), countOf(a ?? b))],
-  ['ytd', (today) => offsetBy(0)(today, 'ano')],
+  ['outr[oa] (semana|mes)', offsetBy(-1)],
+  [`ytd|(?:${THIS} )?exercicio(?! de )`, (today) => offsetBy(0)(today, 'ano')],
   ['q([1-4])', (today, nth) => nthOf(today, nth, 'trimestre')],
+  [String.raw`semana do dia (\d\d?)`, (_, day) => ({ cycle: 'month', at: (reference) => weekAround(dayNamed(day).at(reference)) })],
   ['depois de amanha', dayOffset(2)],
   ['amanha', dayOffset(1)],
   [String.raw`(20[0-4]\d-\d\d-\d\d)`, (_, day = '') => fixed(isDay(day) ? oneDay(day) : null)],
@@ -126,6 +131,9 @@ const TABLE: [string, Build][] = [
   [`(?:ultim[oa]s? ${COUNT}|${COUNT} ultim[oa]s|[nd]?es[st][ea]s ${COUNT}) ${UNIT}`, (today, a, b, c, unit) => rolling(today, a ?? b ?? c, unit)],
   [`${COUNT} ${UNIT} (?:pra (?:ca|tras)|ate (?:hoje|agora))`, rolling],
   [String.raw`(\d{1,3}) (dias|semanas|meses)(?! (?:atras|uteis) )`, rolling],
+  // An average "do último semestre" is over the last six months.
+  ['ultimo (bimestre|trimestre|semestre)(?! de 20| do ano)', (today, unit) => ({ ...offsetBy(-1)(today, unit), months: monthsIn(unitNamed(unit)) })],
+  ['ultimo ano', (today) => rolling(today, '12', 'meses')],
   ['ultimos meses', (today) => rolling(today, '3', 'meses')],
   ['ultimas 24 (?:horas|h)', (today) => rolling(today, '2', 'dias')],
   [`(?:ha|faz) ${COUNT} ${UNIT}(?: atras)?|${COUNT} ${UNIT} atras`, (today, a, first, b, second) => offsetBy(-countOf(a ?? b))(today, first ?? second)],
@@ -145,15 +153,17 @@ const TABLE: [string, Build][] = [
   [`${START}(?= (?:da|${THIS}) semana )`, () => ({ at: (day) => daysFrom(latestWeekday(day, 1), 3), cycle: 'week' })],
   [`(?:comeco|comecinho|inicio|principio)(?= (?:d[eo]|${THIS}) (?:mes|${MONTH}) )`, () => daysOfMonth(1, 10)],
   [`(?:meio|meados|metade)(?= (?:d[eo]|${THIS}) (?:mes|${MONTH}) )`, () => daysOfMonth(11, 20)],
-  [`(?:${END}|virada)(?= (?:d[eo]|${THIS}) (?:mes|${MONTH}) )`, () => ({ ...daysOfMonth(21, 31), isEnd: true })],
+  [`(?:${END}|virada)(?= (?:(?:d[eo]|${THIS}) )?(?:mes|${MONTH}) )`, () => ({ ...daysOfMonth(21, 31), isEnd: true })],
   [`(?:${THIS} )?${UNIT} (?:retrasad[oa]|antes do passado)|penultim[oa] ${UNIT}`, (today, a, b) => offsetBy(-2)(today, a ?? b)],
   [`(?:${THIS} )?(?:${UNIT} ${PAST}|ultim[oa] ${UNIT}(?: fechado| completo| ${PAST})?)`, (today, a, b) => offsetBy(-1)(today, a ?? b)],
   [`${UNIT} que (?:vem|entra)|proxim[oa] ${UNIT}`, (today, a, b) => offsetBy(1)(today, a ?? b)],
+  [`(?:mes de )?${MONTH} que vem|proximo (?:mes de )?${MONTH}`, (today, a, b) => fixed(monthsOfYear(monthNamed(a ?? b), 1).at(shift(today, 'year', 1)), 'month')],
   [`(?:${THIS} )?(?:mes (?:de )?)?${MONTH} (?:de )?(2\\d)(?! (?:reais|de|a|ao) )`, (_, month, year) => inside(monthsOfYear(monthNamed(month), 1), wholeYear(Number(year)))],
-  [`(?:${THIS} )?(?:mes (?:de )?)?${MONTH}(?: passado| ultimo)?`, (_, month) => monthsOfYear(monthNamed(month), 1)],
+  [`(?:${THIS} )?(?:(?:mes|meses) (?:de )?)?${MONTH}(?: (?:proximo )?passado| ultimo| do corrente(?! ano))?`, (_, month) => monthsOfYear(monthNamed(month), 1)],
   [String.raw`mes (\d\d?)(?! reais)`, (_, month) => monthsOfYear(Number(month), 1)],
   [String.raw`(?:ano (?:de )?)?(20[1-4]\d)(?! (?:reais|contos?|pilas?) )`, (_, year) => wholeYear(Number(year))],
-  [`${THIS} (?!dia)${UNIT}|${UNIT} (?:atual|corrente|vigente|em curso|de agora)`, (today, a, b) => offsetBy(0)(today, a ?? b)],
+  [`${THIS} (?!dia)${UNIT}|${UNIT} (?:atual|corrente|vigente|em curso|em andamento|em que estamos|de agora)`, (today, a, b) => offsetBy(0)(today, a ?? b)],
+  [`(?:(ultim[oa])|${ORDINAL}) ${WEEKDAY}(?= de ${MONTH} | (?:do|${THIS}) mes )`, (_, last, nth, name) => recurring('month', (month) => oneDay(latestWeekday(dayInMonth(month, last ? 31 : ordinalNamed(nth) * 7), weekdayNamed(name))))],
   [`${WEEKDAY} retrasad[oa]`, (_, name) => weekday(name, (day) => addDays(day, -8))],
   [`${WEEKDAY} ${PAST}|ultim[oa] ${WEEKDAY}`, (_, a, b) => weekday(a ?? b, (day) => addDays(day, -1))],
   [`${WEEKDAY} que vem|proxim[oa] ${WEEKDAY}`, (today, a, b) => weekday(a ?? b, () => addDays(today, 7))],

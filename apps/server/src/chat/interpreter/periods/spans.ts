@@ -31,6 +31,8 @@ export interface Span {
   months?: number;
   /** "Fim do mês", "fim de junho". */
   isEnd?: boolean;
+  /** "Até o dia 30". */
+  isUntil?: boolean;
   /** The unit of both ends of a range, which a comparison sets against each other: "de abril a maio". */
   endsUnit?: Unit;
 }

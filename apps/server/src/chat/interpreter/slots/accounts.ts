@@ -9,6 +9,8 @@ export interface Mention {
   ids?: string[];
 }
 
+export const isAnyAccount = ({ word, ids }: Mention): boolean => word === 'cash' && !ids;
+
 /** "A conta do restaurante" and "faz a conta" name no account. */
 function isOtherConta(tokens: Tokens, index: number): boolean {
   if (tokens[index]?.text !== 'conta' || tokens.some(isAccountName)) return false;
@@ -21,7 +23,10 @@ export function mentionsIn(tokens: Tokens): Mention[] {
   const mentions: Mention[] = [];
   let open: Mention | undefined;
   tokens.forEach((token, index) => {
-    if (is(token, 'and', 'or', 'than', 'more', 'pause')) open = undefined;
+    // "A conta do Aurora, a corrente" names one account.
+    const specifies =
+      open?.word === 'cash' && is(tokens[index + 1], 'article') && is(tokens[index + 3], 'pause');
+    if (is(token, 'and', 'or', 'than', 'more') || (is(token, 'pause') && !specifies)) open = undefined;
     if (!isAccount(token) || isOtherConta(tokens, index)) return;
     const { accountWord: word, accountIds: ids } = token;
     const shared = open?.ids && ids ? ids.filter((id) => open?.ids?.includes(id)) : ids;

@@ -20,7 +20,7 @@ const FOREIGN: Cue[] = ['person', 'offTopic', 'itemised', 'notShared', 'investme
 // prettier-ignore
 const MAY_FOLLOW_COM: Cue[] = [
   'pause', 'determiner', 'preposition', 'and', 'that', 'all', 'both', 'other', 'except', 'howMuch', 'what', 'than',
-  'expense', 'shopping', 'byCategory', 'instalment', 'fixedBills', 'bill',
+  'expense', 'shopping', 'byCategory', 'instalment', 'fixedBills', 'bill', 'rest',
 ];
 // prettier-ignore
 const MAY_LEAD_TO_NOUN: Cue[] = [
@@ -42,8 +42,9 @@ function standsAsFilter(token: Token, index: number, tokens: Tokens): boolean {
   const qualifiesName =
     (isSubject(before) || isAccount(before) || is(before, 'bill', 'balance', 'limit')) &&
     !ADJECTIVE.test(token.text);
-  const governsSubject =
-    /(ndo|[ai]d[oa]s?)$/.test(token.text) && is(tokens[index + 1], 'article') && isSubject(tokens[index + 2]);
+  // "Abstraído o aluguel" and "desconte o aluguel" may well exclude it.
+  const mayExclude = /(ndo|[ai]d[oa]s?)$/.test(token.text) || !before || is(before, 'pause', 'and');
+  const governsSubject = mayExclude && is(tokens[index + 1], 'article') && isSubject(tokens[index + 2]);
   // "Quanto minha mãe mandou" is about her; in "quanto gastei, meu filho" he is only spoken to.
   const acts =
     is(token, 'person') &&
@@ -106,12 +107,18 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
   return tokens.filter((token, index) => {
     if (excluded.has(token) && (isPeriod(token) || (is(token, ...CANNOT_BE_EXCLUDED) && !excludesSubject)))
       return true;
+    // "Tirando" with nothing after it, or "o resto" with nothing taken away.
+    if (is(token, 'except', 'setAside', 'rest')) return excluded.size === 0;
     // "Durante a viagem" and "quando estava doente" date it by something other than the calendar.
     const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
     if (is(token, 'during') && is(tokens[index - 1], ...SPENDING))
       return isSubject(next) || is(next, ...VERBS, 'unknown');
     if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);
     const denied = firstBeyond(tokens.slice(index + 1), 'preposition', 'determiner', 'be', 'filler');
-    return denied !== undefined && !excluded.has(denied) && (isSubject(denied) || isAccount(denied));
+    return (
+      denied !== undefined &&
+      !excluded.has(denied) &&
+      (isSubject(denied) || isAccount(denied) || is(denied, 'bill'))
+    );
   });
 }

@@ -28,7 +28,10 @@ const setsAside = (tokens: Tokens, index: number) =>
 
 function opensExclusion(tokens: Tokens, index: number): boolean {
   if (is(tokens[index], 'except')) return !setsAside(tokens, index);
-  const isComparative = is(tokens[index], 'less') && is(tokens[index - 1], 'spend', 'buy');
+  const isComparative =
+    is(tokens[index], 'less') &&
+    (is(tokens[index - 1], 'spend', 'buy', 'article') ||
+      tokens.slice(index).some(({ text }) => text === 'do que'));
   if (!is(tokens[index], 'without') || isComparative) return false;
   const next = firstBeyond(
     tokens.slice(index + 1),

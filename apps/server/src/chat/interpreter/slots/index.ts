@@ -1,8 +1,8 @@
 import { addMonths, firstDayOf, isWithin, monthOf, type Day } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
 import type { AccountChoice } from '../../calls.ts';
-import { distinct } from '../distinct.ts';
-import type { When } from '../periods/grammar.ts';
+import { isSame } from '../distinct.ts';
+import { placedIn, type When } from '../periods/grammar.ts';
 import { holds, is, isPeriod, type Token, type Tokens } from '../token.ts';
 import { mentionsIn, resolveMentions, type Mention } from './accounts.ts';
 import { priceIn, type Price } from './amounts.ts';
@@ -37,6 +37,11 @@ function periodsIn(tokens: Tokens, today: Day): When[] {
   const isContrast = holds(tokens, 'and', 'or', 'comparative', 'compare');
   const precise = named.filter((token) => !is(token, 'vagueTime') && (isContrast || token.text !== 'hoje'));
   const whens = (precise.length > 0 ? precise : named.slice(-1)).flatMap(({ when }) => when ?? []);
+  const frame = whens.find(({ inMonth }) => !inMonth);
+  const days = whens.find(({ inMonth }) => inMonth);
+  const placed =
+    days && whens.length === 2 && !isContrast && frame?.unit !== 'week' ? placedIn(days, frame) : undefined;
+  if (placed) return [placed];
   // "Em 2026, em maio" is May, and a period that is said twice is one.
   const holdsOther = ({ period }: When, index: number) =>
     whens.some(
@@ -48,7 +53,9 @@ function periodsIn(tokens: Tokens, today: Day): When[] {
         isWithin(other.to, period) &&
         (at < index || other.from !== period.from || other.to !== period.to),
     );
-  return isContrast ? distinct(whens) : whens.filter((when, index) => !holdsOther(when, index));
+  const isRepeated = ({ period }: When, index: number) =>
+    whens.slice(0, index).some((other) => isSame(other.period, period));
+  return whens.filter((when, index) => !(isContrast ? isRepeated : holdsOther)(when, index));
 }
 
 export function slotsOf(said: Tokens, today: Day, accounts: readonly AccountChoice[]): Slots {

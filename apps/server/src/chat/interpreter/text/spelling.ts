@@ -86,6 +86,8 @@ interface KnownWords {
   keywords: readonly string[];
   /** Reached only by sound or by swapped letters, so that an unknown name seldom turns into a word that is ignored. */
   others: readonly string[];
+  /** Left as typed, and never the result of a correction. */
+  literal?: readonly string[];
 }
 
 /** Gives the known word that was meant, if any. */
@@ -93,8 +95,10 @@ export function spellerOf({
   commonest,
   keywords,
   others,
+  literal = [],
 }: KnownWords): (typed: string) => string | undefined {
   const known = new Set([...commonest, ...keywords, ...others]);
+  const asTyped = new Set([...known, ...literal]);
   const bySound = groupBy(known, soundOf);
   const byTypo = new Map(commonest.toReversed().flatMap((word) => typosOf(word).map((typo) => [typo, word])));
   const nearInLetters = indexByShortening(keywords, 5);
@@ -115,7 +119,7 @@ export function spellerOf({
   ];
 
   return (typed) =>
-    known.has(typed) || !/^[a-z]{3,20}$/.test(typed)
+    asTyped.has(typed) || !/^[a-z]{3,20}$/.test(typed)
       ? typed
       : corrections.reduce<string | undefined>((found, correct) => found ?? correct(typed), undefined);
 }

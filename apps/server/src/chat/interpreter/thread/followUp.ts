@@ -1,16 +1,16 @@
 import { addDays, dayOfMonth } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
 import { hasAccount, hasPeriod, hasSubject, type Ask } from '../ask.ts';
-import { CARD_MATTERS, FLOWS, MATTERS, SHAPES, SPENDING } from '../cueGroups.ts';
-import { distinct } from '../distinct.ts';
+import { CARD_MATTERS, DEGREES, FLOWS, MATTERS, SHAPES, SPENDING } from '../cueGroups.ts';
+import { distinct, isSame } from '../distinct.ts';
 import type { Cue } from '../lexicon.ts';
 import { pointsBack } from '../message/story.ts';
 import { neighbour } from '../periods/arithmetic.ts';
-import { periodAt, type When } from '../periods/grammar.ts';
+import { periodAt, placedIn, type When } from '../periods/grammar.ts';
 import { calendarUnit } from '../periods/spans.ts';
 import { accountsOfType, type Mention } from '../slots/accounts.ts';
 import { countOf, type Price } from '../slots/amounts.ts';
-import { is, type Token } from '../token.ts';
+import { is, isSlot, type Token } from '../token.ts';
 import { leansOnEarlier } from './leaning.ts';
 import type { Recalled } from './recall.ts';
 
@@ -39,7 +39,9 @@ function periodsAfter(ask: Ask, earlier: Recalled): When[] {
     ask.periods.length < 2 &&
     base.period &&
     neighbour(base.period, base.unit, ask.has('after') ? 1 : -1);
-  const periods = step ? [{ period: step, ahead: step, unit: base.unit }] : ask.periods;
+  const inEarlierMonth = (when: When) =>
+    (earlier.isAboutTransactions && !when.isEnd && placedIn(when, base)) || when;
+  const periods = step ? [{ period: step, ahead: step, unit: base.unit }] : ask.periods.map(inEarlierMonth);
   const outgrowsMonth = ask.has('average', 'latest') && base.unit === 'month';
   if (periods.length === 0) return outgrowsMonth ? [] : earlier.periods;
   const isYardstick =
@@ -59,12 +61,17 @@ function accountsAfter(ask: Ask, earlier: Recalled): Mention[] {
       { word, ids: accountsOfType(ask.linked, word).flatMap(({ id }) => (taken.includes(id) ? [] : id)) },
     ];
   }
-  if (hasAccount(ask)) return ask.accounts.map(({ word = card, ids }) => ({ word, ids }));
+  const named = ask.accounts.map(({ word = card, ids }) => ({ word, ids }));
+  if (hasAccount(ask))
+    return ask.has('adding') && named.length === 1 && !ask.has('both')
+      ? [...earlier.accounts, ...named]
+      : named;
   return widensToAll(ask) || ask.has('including') ? [] : earlier.accounts;
 }
 
 function subjectsAfter(ask: Ask, earlier: Recalled): Subject[] {
-  if (!hasSubject(ask)) return widensToAll(ask) && !hasAccount(ask) ? [] : earlier.subjects;
+  const kept = earlier.subjects.filter((subject) => !ask.excluded.some((other) => isSame(subject, other)));
+  if (!hasSubject(ask)) return widensToAll(ask) && !hasAccount(ask) ? [] : kept;
   const adds = ask.subjects.length === 1 && ask.has('compare', 'adding');
   return adds ? [...earlier.subjects, ...ask.subjects] : ask.subjects;
 }
@@ -106,12 +113,25 @@ function withTurnBefore(last: Recalled, ask: Ask): Recalled {
   };
 }
 
+/** "Qual foi maior?" sets the last two answers against each other, where "qual foi o maior?" wants a row. */
+const weighsLastTwo = ({ tokens }: Ask) =>
+  !tokens.some(isSlot) &&
+  tokens.some(
+    (token, at) => is(token, ...DEGREES) && is(tokens[at - 1], 'be', 'and') && is(tokens[at - 2], 'whichOne'),
+  );
+
+const withCues = (ask: Ask, cues: Cue[]): Ask => ({
+  ...ask,
+  has: (...wanted) => ask.has(...wanted) || cues.some((cue) => wanted.includes(cue)),
+});
+
 /** The earlier question with the new one's parts put in. A question that stands alone comes back as it is. */
-export function followUp(ask: Ask, last: Recalled): Ask {
-  if (!leansOnEarlier(ask)) return ask;
+export function followUp(asked: Ask, last: Recalled): Ask {
+  if (!leansOnEarlier(asked)) return asked;
+  const ask = last.before && weighsLastTwo(asked) ? withCues(asked, ['both', 'compare']) : asked;
   const earlier = ask.has('both') ? withTurnBefore(last, ask) : last;
   const cues = inheritedCues(ask, earlier);
-  const has = (...wanted: Cue[]) => ask.has(...wanted) || cues.some((cue) => wanted.includes(cue));
+  const { has } = withCues(ask, cues);
   const staysOnTransactions = earlier.isAboutTransactions && has(...FLOWS);
   const keepsMatter = cues.length > 0 || (staysOnTransactions && has(...earlier.matter));
   const staysOnCard = has(...CARD_MATTERS) && !earlier.isAboutTransactions;

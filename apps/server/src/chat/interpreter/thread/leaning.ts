@@ -20,7 +20,7 @@ function pointsAtEarlier(ask: Ask): boolean {
   if (!isFiltered && (pointsBack(ask.tokens) || ask.has('due', 'closing'))) return true;
   if (hasPeriod(ask)) return false;
   return (
-    ask.has('thatTime') ||
+    ask.has('thatTime', 'ofThat') ||
     (ask.has('other') && !hasSubject(ask)) ||
     (ask.has('leftOver') && ask.has('past') && !isFiltered)
   );
@@ -45,7 +45,7 @@ function standsAlone(ask: Ask): boolean {
   const changesSomething =
     ask.price.cents !== undefined ||
     ask.excluded.length > 0 ||
-    ask.has('all', 'both', 'comparative', 'high', 'usual');
+    ask.has('all', 'both', 'comparative', 'high', 'usual', 'before', 'after');
   return !asksByItself(ask) && !changesSomething;
 }
 

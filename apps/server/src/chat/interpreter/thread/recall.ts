@@ -16,6 +16,7 @@ export interface Recalled extends Pick<Slots, 'periods' | 'subjects' | 'excluded
   /** What was asked of it, which only "e em maio?" and the like keep. */
   shape: Cue[];
   isAboutTransactions: boolean;
+  call: ToolCall;
   before?: Recalled;
 }
 
@@ -124,6 +125,7 @@ export function recall(calls: readonly ToolCall[], context: QuestionContext): Re
   const months = call.tool === 'average' ? call.months : undefined;
   const averaged = months ? [{ ...whenOf({ from: shift(today, 'month', -months), to: today }), months }] : [];
   return {
+    call,
     before: recall(calls.slice(0, at), context),
     matter: cues[0],
     shape: [...cues[1]],

@@ -25,7 +25,10 @@ function namedGrouping(ask: Ask): Grouping | undefined {
 /** "Pra onde foi meu dinheiro?", "com o que mais gastei?", "qual foi o vilão?". */
 function asksWhereItWent(ask: Ask): boolean {
   if (asksForOneRow(ask)) return false;
-  if (ask.has('share')) return !(ask.has('howMuch') && isOfOneSubject(ask));
+  const wantsSum =
+    (ask.has('howMuch') && isOfOneSubject(ask)) ||
+    (ask.has('total') && !ask.has(...INTERROGATIVES, ...DEGREES));
+  if (ask.has('share')) return !wantsSum;
   const wantsRow = ask.has('latest') || (ask.has('largest', 'smallest') && ask.has('item', ...SPENDING));
   if (wantsRow || !ask.has(...SPENDING, 'money', 'income', 'iWent')) return false;
   const opener = ask.tokens.find((token) => is(token, ...INTERROGATIVES));
@@ -34,7 +37,7 @@ function asksWhereItWent(ask: Ask): boolean {
     ask.has('where') ||
     is(opener, 'onWhat') ||
     (asksWhich && ask.has('comparative')) ||
-    (is(opener, 'what') && ask.has('money'))
+    (is(opener, 'what') && ask.has('money') && !ask.has('tell'))
   );
 }
 

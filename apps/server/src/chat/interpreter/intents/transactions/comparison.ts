@@ -43,9 +43,18 @@ function impliedPeriods(ask: Ask): Period[] {
     : [period, neighbour(period, unit, -1)];
 }
 
+const betweenPeriods = ({ tokens }: Ask) =>
+  tokens.slice(tokens.findIndex(isPeriod) + 1, tokens.findLastIndex(isPeriod));
+
+/** "Na última noite de sexta de maio": one date that the grammar read as two. */
+function nestsPeriods(ask: Ask): boolean {
+  const [link, ...others] = betweenPeriods(ask);
+  return ask.periods.length > 1 && others.length === 0 && is(link, 'of', 'at') && !ask.has('compare', 'each');
+}
+
 /** "Abril e maio" may be summed; "maio acima de abril" may not. */
-function listsPeriods({ tokens }: Ask): boolean {
-  const between = tokens.slice(tokens.findIndex(isPeriod) + 1, tokens.findLastIndex(isPeriod));
+function listsPeriods(ask: Ask): boolean {
+  const between = betweenPeriods(ask);
   return (
     !holds(between, 'to') &&
     between.every(
@@ -64,7 +73,7 @@ function sidesOf(ask: Ask): Filter[] | undefined {
     return periods.map((period) => ({ period }));
   const meansEither =
     ask.has('or') &&
-    ask.has('howMuch', 'howMany') &&
+    ask.has('howMuch', 'howMany', 'any') &&
     !ask.has(...DEGREES, 'which', 'share', 'what', 'versus');
   if (!contrasts || meansEither) return undefined;
   if (ask.subjects.length > 1 && !changes) return ask.subjects.map((include) => ({ include }));
@@ -83,6 +92,7 @@ function sidesOf(ask: Ask): Filter[] | undefined {
 }
 
 export const comparison: Shape = (ask, { measure, ...filter }) => {
+  if (nestsPeriods(ask)) return clarify('period');
   const sides = sidesOf(ask)?.map((side) => ({ ...filter, ...side }));
   if (!sides) return undefined;
   const comparesTwoWays =
