@@ -133,3 +133,14 @@ test('no CPF, token, amount or description reaches a log, a job, an error or the
   for (const [place, lines] of Object.entries({ ...seen, jobs }))
     expect(lines.filter(leaks), place).toEqual([]);
 });
+
+test("the job queue's plain copy of an error is logged with its code and place, and not its message", () => {
+  const lines = [];
+  const { message, stack } = new Error('529.982.247-25');
+  createLogger('error', { write: (line) => lines.push(line) }).error(
+    { err: { code: '57P01', message, stack } },
+    'failed',
+  );
+  expect(lines.join()).toMatch(/57P01.*leaks\.test/);
+  expect(lines.join()).not.toContain(message);
+});
