@@ -52,7 +52,9 @@ test('an expired bank is named and left out, keeps its history, and comes back o
 
   await phone.tap('Ver conexões');
   await expect(phone.group('Banco Sol')).toContainText('Expirado');
-  await phone.button('Renovar', phone.group('Banco Sol')).click();
+  await expect(phone.button('Renovar', phone.group('Banco Sol'))).toBeEnabled();
+  await phone.page.goto('/');
+  await phone.tap('Renovar');
   await phone.answerAtBank('Continuar para o banco', 'Autorizar');
   await expect(phone.button(/3 contas · /)).toContainText('R$ 5.500,00');
   await expect(phone.text('a autorização venceu')).toHaveCount(0);
@@ -118,7 +120,7 @@ test('an outage keeps the last figures, and a month with no data is not a month 
 
   await phone.sees('Banco Sol: A instituição está indisponível');
   await expect(phone.button(/1 conta · Atualizado 18 jun/)).toContainText('R$ 1.000,00');
-  await expect(phone.button(/^Gastos de julho/)).toContainText('Sem dados');
+  await expect(phone.button(/^Gastos do mês/)).toContainText('Sem dados');
   await phone.openTab('Transações');
   await phone.sees('Ainda não recebemos do banco os dados deste mês.');
 });

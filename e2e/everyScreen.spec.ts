@@ -49,6 +49,13 @@ function misfits() {
   return [
     ...(document.documentElement.scrollWidth > innerWidth ? ['the page scrolls sideways'] : []),
     ...report('sticks out', shown('[dir=auto], button, input, select').filter(leavesItsGround)),
+    // A browser draws text outside a Text, even a space; a phone refuses it.
+    ...report(
+      'holds bare text',
+      shown('#root div:not([dir]), #root button').filter(({ childNodes }) =>
+        [...childNodes].some((node) => node instanceof Text),
+      ),
+    ),
     ...report('is cut', shown('div[dir=auto], h1').filter(isCut)),
     ...report('splits an amount', shown('div[dir=auto], span').filter(splitsAmount)),
   ];

@@ -43,8 +43,8 @@ test("the month's spending is the same on Home, in its rows and in the chat", as
   memberWith,
 }) => {
   await phone.open(await memberWith(SOL));
-  await expect(phone.button(/^Gastos de junho/)).toContainText('R$ 662,30');
-  await phone.tap(/^Gastos de junho/);
+  await expect(phone.button(/^Gastos do mês/)).toContainText('R$ 662,30');
+  await phone.tap(/^Gastos do mês/);
   await expect(phone.button(/R\$/)).toHaveCount(4);
   expect(sum(await amountsIn(phone.button(/R\$/)))).toBe(-66_230);
   await phone.tap('Voltar');

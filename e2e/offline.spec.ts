@@ -1,4 +1,4 @@
-import { AURORA, SOL } from './support/banks.ts';
+import { AURORA, IPE, SOL } from './support/banks.ts';
 import { expect, test } from './support/fixtures.ts';
 import { juneLimits, setJuneLimits } from './support/member.ts';
 
@@ -39,7 +39,24 @@ test('Home, transactions and the budget stay readable after a restart', async ({
   await expect(phone.group('Restaurantes')).toContainText('82%');
   await phone.openTab('Início');
   await phone.tap('Conectar');
-  await phone.sees('Para conectar um banco, você precisa estar on-line.');
+  await phone.sees('Para conectar um banco, você precisa estar online.');
+});
+
+test('offline, the estimate and the cards agree with Home, though they were never opened', async ({
+  phone,
+  memberWith,
+}) => {
+  await phone.open(await memberWith(IPE));
+  await phone.sees('R$ 1.520,10');
+  await phone.hasStored('nextMonth', 'closedBills');
+  await phone.cutOffServer();
+  await phone.page.reload();
+
+  await phone.tap('Como calculamos');
+  await expect(phone.card('A conta, item por item', 'Estimativa para')).toContainText('R$ 1.520,10');
+  await phone.tap('Voltar');
+  await phone.tap('Cartões');
+  await expect(phone.group('Ipê Visa')).toContainText('R$ 350,00');
 });
 
 test('edits made just as the server goes down survive a restart and are sent in order', async ({ phone }) => {

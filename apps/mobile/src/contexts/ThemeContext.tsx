@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { palettes, type Palette } from '../constants/theme';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';
@@ -24,6 +24,12 @@ export function ThemeProvider({ children }: PropsWithChildren) {
       () => setChoice('system'),
     );
   }, []);
+
+  // The system's own parts, such as the picker and the share sheet, must follow the choice too.
+  useEffect(() => {
+    if (choice && Platform.OS !== 'web')
+      Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
 
   const theme = useMemo(() => {
     if (!choice) return null;

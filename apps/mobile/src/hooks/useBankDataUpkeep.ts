@@ -1,7 +1,9 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { budgetQuery } from '../services/budgets';
+import { cardsQuery } from '../services/cards';
 import { homeQuery, refreshAllButHome } from '../services/home';
+import { projectionQuery } from '../services/projection';
 import { STORED_PAGES } from '../services/queryCache';
 import { accountsQuery, rowsQuery } from '../services/transactions';
 import { useCalendar } from './useCalendar';
@@ -27,11 +29,13 @@ function useFollowedSync() {
   return data;
 }
 
-/** Keeps this month's transactions and budget on the phone, though their tabs may never have been opened. */
+/** Keeps what lies behind Home's figures as fresh as Home, so that offline no two screens disagree. */
 function useOfflineCopies(enabled: boolean) {
   const { month } = useCalendar();
   useQuery({ ...budgetQuery(month), enabled });
   useQuery({ ...accountsQuery, enabled });
+  useQuery({ ...projectionQuery, enabled });
+  useQuery({ ...cardsQuery, enabled });
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useInfiniteQuery({
     ...rowsQuery({ month }),
     enabled,

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { homeQuery } from '../services/home';
 import { adjustProjection, projectionQuery } from '../services/projection';
 import { notify } from '../utils/notify';
-import { withUnbrokenAmounts } from '../utils/wording';
+import { keepTogether } from '../utils/wording';
 
 /** Makes or undoes a choice about one item, and shows the new estimate on both screens. */
 export function useProjectionAdjustment() {
@@ -15,7 +15,7 @@ export function useProjectionAdjustment() {
       client.setQueryData(projectionQuery.queryKey, detail);
       void client.invalidateQueries(homeQuery);
       if (detail.projection)
-        notify(withUnbrokenAmounts(`Pronto. A estimativa é de ${formatMoney(detail.projection.cents)}.`));
+        notify(keepTogether(`Pronto. A estimativa agora é de ${formatMoney(detail.projection.cents)}.`));
     },
   });
 }

@@ -2,10 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components/common';
-import { space } from '../constants/theme';
 import { themedStyles } from '../contexts/ThemeContext';
-import { useIsOnline } from '../hooks/useIsOnline';
 import type { TabRoutes } from './routes';
+import { StatusStrip } from './StatusStrip';
 
 const TABS = {
   Home: { label: 'Início', icon: 'home' },
@@ -31,23 +30,12 @@ function useIsKeyboardOpen(): boolean {
 /** Unlike the stock bar, it lets a long label widen its tab, so that none is cut at 320 points. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+
   if (useIsKeyboardOpen()) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {!isOnline && (
-        <AppText
-          role="status"
-          variant="caption"
-          weight="medium"
-          color="caution"
-          align="center"
-          style={styles.offline}
-        >
-          Sem conexão. Mostrando os dados salvos.
-        </AppText>
-      )}
+      <StatusStrip />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS[route.name as keyof TabRoutes];
@@ -60,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable key={route.key} role="tab" aria-selected={isCurrent} onPress={open} style={styles.tab}>
               <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />
-              <AppText variant="caption" weight="medium" color={color} maxFontSizeMultiplier={1.15}>
+              <AppText variant="caption" weight="medium" color={color} maxFontSizeMultiplier={1.1}>
                 {label}
               </AppText>
             </Touchable>
@@ -73,7 +61,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  offline: { backgroundColor: colors.caution.tint, padding: space.xs },
   tabs: { flexDirection: 'row' },
   tab: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', gap: 2 },
 }));

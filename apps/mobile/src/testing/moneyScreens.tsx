@@ -42,6 +42,8 @@ export const backgroundRoutes = () => ({
   'GET /meta': { data: { demo: null } },
   'GET /home': { data: homeWith() },
   'GET /accounts': { data: { accounts: [] } },
+  'GET /cards': { data: { cards: [] } },
+  'GET /projection': { data: { today: TODAY, projection: null } },
   'GET /budgets/2026-06': { data: juneBudget(50_000) },
   'GET /transactions': { data: { transactions: [], nextCursor: null } },
 });

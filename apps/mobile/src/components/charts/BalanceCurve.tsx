@@ -32,11 +32,12 @@ const Tick = (props: Parameters<typeof AppText>[0]) => (
   <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2} {...props} />
 );
 
-function AmountTicks({ layout: { guides, yOf } }: { layout: CurveLayout }) {
+function AmountTicks({ layout: { low, base, guides, yOf } }: { layout: CurveLayout }) {
   const styles = useStyles();
   // Labels sit above their line, but the lowest sits below it, clear of the curve.
-  const topOf = (cents: Cents) => yOf(cents) + (cents < 0 ? 4 : -18);
-  const ticks = [0, ...guides.filter((cents) => Math.abs(topOf(cents) - topOf(0)) > space.md)];
+  const topOf = (cents: Cents) => yOf(cents) + (cents === low ? 3 : -19);
+  const isClearOfZero = (cents: Cents) => Math.abs(topOf(cents) - topOf(0)) > space.md;
+  const ticks = base === 0 ? [0, ...guides.filter(isClearOfZero)] : guides;
   return ticks.map((cents) => (
     <Tick key={cents} style={[styles.tick, { top: topOf(cents) }]}>
       {formatMoney(cents).replace(/,00$/, '')}

@@ -5,7 +5,7 @@ import { AppText, Column, ProgressBar, Row } from '../common';
 
 function standing(percent: number, isOver: boolean): { tone: Tone; word: string } {
   if (isOver) return { tone: 'negative', word: 'Acima do limite' };
-  if (percent >= 90) return { tone: 'caution', word: 'No limite' };
+  if (percent >= 90) return { tone: 'caution', word: percent >= 100 ? 'No limite' : 'Quase no limite' };
   if (percent >= 70) return { tone: 'info', word: 'Perto do limite' };
   return { tone: 'positive', word: 'Dentro do limite' };
 }

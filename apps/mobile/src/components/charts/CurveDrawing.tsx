@@ -8,7 +8,7 @@ import { CURVE_HEIGHT, layOutCurve } from './curveLayout';
 
 const TOP_DOWN = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0, y1: 0, y2: CURVE_HEIGHT } as const;
 
-/** Solid up to today, dashed after it, and red wherever it is below zero. */
+/** Solid up to today, dashed after it, and red wherever it is below zero. The only solid guide is zero. */
 export const CurveDrawing = memo(function CurveDrawing({
   points,
   width,
@@ -18,11 +18,11 @@ export const CurveDrawing = memo(function CurveDrawing({
 }) {
   const { colors } = useTheme();
   const id = useId().replace(/\W/g, '');
-  const { low, high, guides, padding, lastIndex, todayIndex, xOf, yOf } = layOutCurve(points, width);
-  const data = points.map(({ cents }, x) => ({ x, y: cents, y0: 0 }));
-  const above = colors.brand.bright;
-  const below = low < 0 ? colors.negative.bright : above;
-  const zeroOffset = yOf(0) / CURVE_HEIGHT;
+  const { low, high, base, guides, padding, lastIndex, todayIndex, xOf, yOf } = layOutCurve(points, width);
+  const data = points.map(({ cents }, x) => ({ x, y: cents, y0: base }));
+  const below = colors[low < 0 ? 'negative' : 'brand'].bright;
+  const above = high < 0 ? below : colors.brand.bright;
+  const baseOffset = yOf(base) / CURVE_HEIGHT;
 
   const plot = {
     standalone: false,
@@ -39,20 +39,20 @@ export const CurveDrawing = memo(function CurveDrawing({
     <Svg width={width} height={CURVE_HEIGHT}>
       <Defs>
         <LinearGradient id={`${id}line`} {...TOP_DOWN}>
-          <Stop offset={zeroOffset} stopColor={above} />
-          <Stop offset={zeroOffset} stopColor={below} />
+          <Stop offset={baseOffset} stopColor={above} />
+          <Stop offset={baseOffset} stopColor={below} />
         </LinearGradient>
         <LinearGradient id={`${id}fill`} {...TOP_DOWN}>
           <Stop offset={0} stopColor={above} stopOpacity={0.3} />
-          <Stop offset={zeroOffset} stopColor={above} stopOpacity={0.03} />
-          <Stop offset={zeroOffset} stopColor={below} stopOpacity={0.08} />
+          <Stop offset={baseOffset} stopColor={above} stopOpacity={0.03} />
+          <Stop offset={baseOffset} stopColor={below} stopOpacity={0.08} />
           <Stop offset={1} stopColor={below} stopOpacity={0.3} />
         </LinearGradient>
       </Defs>
       {guides.map((cents) => (
         <Line key={cents} {...guide(cents)} stroke={colors.border} strokeDasharray="3 4" />
       ))}
-      <Line {...guide(0)} stroke={colors.fieldBorder} />
+      {base === 0 && <Line {...guide(0)} stroke={colors.fieldBorder} />}
       <VictoryArea {...plot} data={data} style={{ data: { fill: `url(#${id}fill)`, stroke: 'none' } }} />
       {todayIndex > 0 && (
         <VictoryLine {...plot} data={data.slice(0, todayIndex + 1)} style={{ data: line }} />

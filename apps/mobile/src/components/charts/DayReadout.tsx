@@ -24,7 +24,7 @@ export function DayReadout({ point, today }: { point: ProjectionPoint; today: Da
       </Row>
       {events.map((event, index) => (
         <Row key={index}>
-          <AppText variant="caption" numberOfLines={1} style={styles.label}>
+          <AppText variant="caption" numberOfLines={2} style={styles.label}>
             {event.label}
           </AppText>
           <Money cents={event.cents} signed variant="caption" weight="medium" />

@@ -5,28 +5,37 @@ export const CURVE_HEIGHT = 140;
 const TICK_ROOM = 20;
 const DOT_ROOM = 6;
 
-/** The nearest round amount at or above `cents`, for a guide. */
-function roundUp(cents: Cents): Cents {
-  const step = Math.max(10 ** Math.floor(Math.log10(cents)) / 5, 100);
-  return Math.ceil(cents / step) * step;
+/** The scale spans at least this share of the balance, so that small change isn't drawn as a cliff. */
+const LEAST_SWING = 0.1;
+const LEAST_STEP_CENTS = 100;
+
+/** Round amounts around the curve. Zero is among them unless it is much farther off than the month's swing. */
+function scaleOf(amounts: Cents[]): { low: Cents; high: Cents } {
+  const [trough, peak] = amounts.length > 0 ? [Math.min(...amounts), Math.max(...amounts)] : [0, 0];
+  const swing = Math.max(peak - trough, LEAST_SWING * Math.max(peak, -trough));
+  const isFarFromZero = Math.max(trough, -peak) > swing;
+  const slack = (swing - (peak - trough)) / 2;
+  const [from, to] = isFarFromZero
+    ? [trough - slack, peak + slack]
+    : [Math.min(trough, 0), Math.max(peak, 0)];
+  const step = Math.max(10 ** Math.floor(Math.log10((to - from) / 2)) / 2, LEAST_STEP_CENTS);
+  const low = Math.floor(from / step) * step;
+  // An account that never leaves zero still needs a scale.
+  return { low, high: Math.max(Math.ceil(to / step) * step, low + step) };
 }
 
-/** Where each day and amount falls. Zero is always in view. */
+/** Where each day and amount falls. */
 export function layOutCurve(points: ProjectionPoint[], width: number) {
-  const amounts = points.flatMap(({ cents }) => cents ?? []);
-  const trough = Math.min(0, ...amounts);
-  const low = trough < 0 ? -roundUp(-trough) : 0;
-  const peak = Math.max(0, ...amounts);
-  // An account that never leaves zero still needs a scale.
-  const high = peak > 0 || low === 0 ? roundUp(Math.max(peak, 1)) : 0;
+  const { low, high } = scaleOf(points.flatMap(({ cents }) => cents ?? []));
   const lastIndex = points.length - 1;
-  const padding = { top: TICK_ROOM, bottom: low < 0 ? TICK_ROOM : DOT_ROOM, left: DOT_ROOM, right: DOT_ROOM };
+  const padding = { top: TICK_ROOM, bottom: TICK_ROOM, left: DOT_ROOM, right: DOT_ROOM };
   const { top, bottom, left, right } = padding;
   const dayWidth = (width - left - right) / lastIndex;
-
   return {
     low,
     high,
+    /** Zero, or the edge of the scale that is nearest to it. */
+    base: Math.min(Math.max(0, low), high),
     padding,
     guides: [high, low].filter((cents) => cents !== 0),
     lastIndex,

@@ -16,11 +16,19 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', weight, color = 'text', align, style, ...rest }: Props) {
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...rest
+}: Props) {
   const ink = useTextColor(color);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typeScale[variant],
         // Without a maximum, a browser lets one long word, such as an e-mail, run off the screen.

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { space } from '../../constants/theme';
 import { themedStyles } from '../../contexts/ThemeContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { RefreshButton } from './Refresh';
@@ -57,6 +58,7 @@ export function DetailHeader({
 }: Props & { onBack?: () => void; closes?: boolean }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  useBackButton(onBack);
   return (
     <Row gap="xs" style={styles.bar}>
       <IconButton

@@ -14,6 +14,9 @@ interface Props extends ComponentProps<typeof AppText> {
 const LONGEST_FIGURE = 'R$ 99.999,99'.length + 1;
 const SMALLER: Partial<Record<string, Props['variant']>> = { figure: 'amount', amount: 'title' };
 
+/** With large system text they are large enough already, and would break in two. */
+const MOST_GROWTH: Partial<Record<string, number>> = { figure: 1.1, amount: 1.2 };
+
 export function Money({ cents, signed, variant = 'body', color, style, ...rest }: Props) {
   if (cents === null) {
     return (
@@ -27,6 +30,7 @@ export function Money({ cents, signed, variant = 'body', color, style, ...rest }
   return (
     <AppText
       variant={text.length > LONGEST_FIGURE ? (SMALLER[variant] ?? variant) : variant}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       weight="bold"
       color={color ?? (cents < 0 ? 'negative' : isIncoming ? 'positive' : 'text')}
       style={[styles.digits, style]}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { keepTogether } from '../../utils/wording';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,7 +27,9 @@ export function Note({ children, tone = 'brand', icon, action }: Props) {
     <View role={tone === 'negative' ? 'alert' : undefined} style={[styles.note, { backgroundColor }]}>
       <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-circle'} color={tone} />
       <Column grow gap="none">
-        <AppText variant="label">{children}</AppText>
+        <AppText variant="label">
+          {Children.map(children, (part) => (typeof part === 'string' ? keepTogether(part) : part))}
+        </AppText>
         {action && <Button {...action} variant="text" tone={tone} small style={styles.action} />}
       </Column>
     </View>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { fonts, radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../contexts/ThemeContext';
@@ -16,6 +18,25 @@ interface Props<Value extends string> {
 
 const Chevron = () => <Icon name="chevron-down" size={16} />;
 
+/**
+ * The iOS wheel reports every stop, inside a modal over which no dialog can open. So its choice counts
+ * only once that modal has gone.
+ */
+function useChoice<Value extends string>(value: Value, onChange: (value: Value) => void) {
+  const [turnedTo, setTurnedTo] = useState<Value>();
+  const shown = turnedTo ?? value;
+  const report = (next = value) => next !== value && onChange(next);
+  function onDismiss() {
+    setTurnedTo(undefined);
+    report(turnedTo);
+  }
+  return {
+    value: shown,
+    onValueChange: (next: Value) => next !== shown && (Platform.OS === 'ios' ? setTurnedTo : report)(next),
+    modalProps: { onDismiss },
+  };
+}
+
 export function SelectField<Value extends string>({
   label,
   hideLabel,
@@ -27,6 +48,7 @@ export function SelectField<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const { scheme } = useTheme();
+  const choice = useChoice(value, onChange);
   const input = { ...styles.input, ...(compact && styles.compact) };
   const chosen = options.find((option) => option.value === value)?.label ?? '';
 
@@ -38,15 +60,16 @@ export function SelectField<Value extends string>({
         </AppText>
       )}
       <PickerSelect
-        items={options}
-        value={value}
-        onValueChange={(next: Value) => next !== value && onChange(next)}
+        // The library keys its items by label, and two cards can share a name.
+        items={options.map((option) => ({ ...option, key: option.value }))}
+        {...choice}
         disabled={disabled}
         placeholder={{}}
         doneText="Pronto"
         darkTheme={scheme === 'dark'}
         useNativeAndroidPickerStyle={false}
         Icon={Chevron}
+        textInputProps={{ maxFontSizeMultiplier: compact ? 1.2 : 2 }}
         pickerProps={{ accessibilityLabel: label }}
         touchableWrapperProps={{ accessibilityRole: 'button', accessibilityLabel: `${label}: ${chosen}` }}
         style={{
@@ -54,6 +77,8 @@ export function SelectField<Value extends string>({
           inputAndroid: input,
           inputWeb: { ...input, ...WITHOUT_BROWSER_ARROW },
           iconContainer: styles.chevron,
+          // The arrows over the iOS wheel lead nowhere.
+          chevronContainer: { opacity: 0 },
           // Without it the field swallows the tap, and the picker never opens on iOS.
           inputIOSContainer: { pointerEvents: 'none' },
         }}

@@ -8,16 +8,21 @@ import { AppText, IconCircle, Money } from '../common';
 import { AmountRow } from './AmountRow';
 import { WaitingBadge } from './WaitingBadge';
 
-export function StatementRow({ row }: { row: Transaction }) {
+const OWN_MOVE_WORDS: Partial<Record<Transaction['role'], string>> = {
+  investment: 'Investimento',
+  'bill-payment': 'Pagamento de fatura',
+};
+
+/** `context` takes the account's place, where the account goes without saying. */
+export function StatementRow({ row, context = row.accountName }: { row: Transaction; context?: string }) {
   const navigation = useAppNavigation();
   const { categoryId, ownTransfer, isWaiting } = useEditedRow(row);
   const { instalment, amountCents, countedCents = amountCents } = row;
   const details = [
     row.pending && 'Pendente',
-    categoryName(categoryId),
-    row.accountName,
+    ownTransfer ? (OWN_MOVE_WORDS[row.role] ?? 'Entre suas contas') : categoryName(categoryId),
+    context,
     instalment && `Parcela ${instalment.number} de ${instalment.count}`,
-    ownTransfer && 'Entre suas contas',
   ];
 
   return (

@@ -81,7 +81,7 @@ export function LimitsEditor({ month, request, onRequest, onMonthChange }: Props
         <AppText variant="caption" color="muted" align="center">
           Há alterações ainda não salvas.
         </AppText>
-      )}{' '}
+      )}
       <Row>
         {suggestButton}
         <Column grow>

@@ -1,4 +1,12 @@
-import { formatDay, formatMonth, monthOf, type Day } from '@pfa/core/calendar';
+import {
+  formatDay,
+  formatMonth,
+  formatRelativeDay,
+  monthName,
+  monthOf,
+  yearOf,
+  type Day,
+} from '@pfa/core/calendar';
 import type { BillSummary } from '@pfa/core/contracts/cards';
 import { formatMoney } from '@pfa/core/money';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -29,7 +37,9 @@ export function BillRow({ bill, cardName }: { bill: BillSummary; cardName: strin
   const navigation = useAppNavigation();
   const { today } = useCalendar();
   const { id, dueDate } = bill;
-  const month = dueDate ? ` de ${formatMonth(monthOf(dueDate))}` : '';
+  const month = dueDate
+    ? ` de ${(yearOf(dueDate) === yearOf(today) ? monthName : formatMonth)(monthOf(dueDate))}`
+    : '';
   return (
     <AmountRow
       chevron
@@ -51,13 +61,14 @@ export function BillRow({ bill, cardName }: { bill: BillSummary; cardName: strin
 
 export function LatestLines({ billId, title }: { billId: string; title: string }) {
   const navigation = useAppNavigation();
+  const { today } = useCalendar();
   const selection = linesOf(billId);
   const rows = useInfiniteQuery(rowsQuery({ selection })).data?.pages[0]?.transactions ?? [];
   return (
     <Column gap="xs">
       <RuledRows>
         {rows.slice(0, PREVIEW_ROWS).map((row) => (
-          <StatementRow key={row.id} row={row} />
+          <StatementRow key={row.id} row={row} context={formatRelativeDay(row.postedAt, today)} />
         ))}
       </RuledRows>
       <Button

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Column, Row, StatusBadge } from '../../components/common';
 import { useOpenTab } from '../../navigation/routes';
-import { withUnbrokenAmounts } from '../../utils/wording';
+import { keepTogether } from '../../utils/wording';
 import { AnswerBubble } from './Bubbles';
 import { Figures } from './Figures';
 
@@ -21,10 +21,10 @@ function Sentence({ text }: { text: string }) {
     <AppText selectable style={styles.sentence}>
       {text.split(AMOUNT).map((part, index) =>
         index % 2 === 0 ? (
-          part
+          keepTogether(part)
         ) : (
           <AppText key={index} weight="bold">
-            {withUnbrokenAmounts(part)}
+            {keepTogether(part)}
           </AppText>
         ),
       )}
@@ -71,7 +71,7 @@ export const Answer = memo(function Answer({ reply }: { reply: Reply }) {
           onPress={() => openTab({ screen: 'Budget', params: { request: proposedBudget } })}
         />
       )}
-      {figures.length > 0 && <Figures figures={figures} />}
+      {figures.length > 0 && <Figures figures={figures} areListed={text.includes(BULLET)} />}
     </AnswerBubble>
   );
 });

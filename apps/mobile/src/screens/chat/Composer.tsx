@@ -29,7 +29,7 @@ export function Composer({ isEnabled, canSend, onSend }: Props) {
         <TextField
           label="Sua pergunta"
           hideLabel
-          placeholder="Escreva sua pergunta"
+          placeholder="Pergunte algo"
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={send}

@@ -63,15 +63,18 @@ function FigureRow({ figure, period, longestBar, chevron }: RowProps) {
 }
 
 /** The figures behind an answer, with the bars side by side. One that is a sum of rows opens them. */
-export function Figures({ figures }: { figures: Figure[] }) {
+export function Figures({ figures, areListed }: { figures: Figure[]; areListed: boolean }) {
   const styles = useStyles();
   const { today } = useCalendar();
   const [isExpanded, setExpanded] = useState(false);
   const lead = figures[0]?.bar ? undefined : figures[0];
   const bars = figures.filter((figure) => figure.bar);
   const rows = [...bars, ...figures.filter((figure) => !figure.bar && figure !== lead)];
-  const isCut = !isExpanded && rows.length > FIRST_FIGURES + 1;
-  const longestBar = Math.max(0, ...bars.map(({ cents }) => Math.abs(cents)));
+  // What the text has just listed is not listed again until it is asked for.
+  const firstCount = Math.min(areListed ? bars.length : Infinity, FIRST_FIGURES);
+  const isCut = !isExpanded && rows.length > firstCount + 1;
+  // A lone bar compares nothing.
+  const longestBar = bars.length > 1 ? Math.max(...bars.map(({ cents }) => Math.abs(cents))) : 0;
   const periodOf = (figure: Figure) => formatPeriod(figure.period, today);
   // A period that all of them share is said once.
   const [period, ...otherPeriods] = new Set(figures.map(periodOf));
@@ -86,7 +89,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
       )}
       <RuledRows>
         {lead && <LeadFigure figure={lead} />}
-        {(isCut ? rows.slice(0, FIRST_FIGURES) : rows).map((figure, index) => (
+        {(isCut ? rows.slice(0, firstCount) : rows).map((figure, index) => (
           <FigureRow
             key={index}
             figure={figure}

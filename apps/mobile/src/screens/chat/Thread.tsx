@@ -1,8 +1,11 @@
+import { formatRelativeDay, saoPauloDay, type Day } from '@pfa/core/calendar';
 import type { ChatMessage, ChatThread } from '@pfa/core/contracts/chat';
-import { useRef, useState } from 'react';
+import { capitalise } from '@pfa/core/text';
+import { Fragment, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { Button, Column, EmptyView } from '../../components/common';
+import { AppText, Button, Column, EmptyView } from '../../components/common';
 import { space } from '../../constants/theme';
+import { useCalendar } from '../../hooks/useCalendar';
 import type { Unanswered } from '../../hooks/useConversation';
 import { Answer } from './Answer';
 import { Question, Waiting } from './Bubbles';
@@ -10,12 +13,23 @@ import { Prompts } from './Prompts';
 
 const MESSAGES_PER_STEP = 20;
 
-const toBubble = (message: ChatMessage) =>
-  message.role === 'user' ? (
-    <Question key={message.id} text={message.text} />
-  ) : (
-    <Answer key={message.id} reply={message} />
-  );
+const dayOf = ({ createdAt }: ChatMessage) => saoPauloDay(new Date(createdAt));
+
+/** An old answer's "hoje" and "este mês" make sense only under its date. */
+function toBubbles(messages: ChatMessage[], today: Day) {
+  const days = messages.map(dayOf);
+  const isAllToday = days.every((day) => day === today);
+  return messages.map((message, index) => (
+    <Fragment key={message.id}>
+      {!isAllToday && days[index] !== days[index - 1] && (
+        <AppText variant="caption" weight="medium" color="muted" align="center">
+          {capitalise(formatRelativeDay(dayOf(message), today))}
+        </AppText>
+      )}
+      {message.role === 'user' ? <Question text={message.text} /> : <Answer reply={message} />}
+    </Fragment>
+  ));
+}
 
 /** Keeps the latest question in view, so that a long answer is read from its start. */
 function useLatestInView() {
@@ -49,6 +63,7 @@ export function Thread({ thread: { messages, suggestions }, unanswered, canAsk, 
   const [shownCount, setShownCount] = useState(MESSAGES_PER_STEP);
   const last = messages.at(-1);
   const shown = messages.slice(-shownCount);
+  const bubbles = toBubbles(shown, useCalendar().today);
   const latestStart = unanswered
     ? shown.length
     : Math.max(
@@ -95,9 +110,9 @@ export function Thread({ thread: { messages, suggestions }, unanswered, canAsk, 
           onPress={() => setShownCount(shownCount + MESSAGES_PER_STEP)}
         />
       )}
-      {shown.slice(0, latestStart).map(toBubble)}
+      {bubbles.slice(0, latestStart)}
       <Column key={latestKey} gap="ms" onLayout={(event) => onLatestLayout(latestKey, event)}>
-        {shown.slice(latestStart).map(toBubble)}
+        {bubbles.slice(latestStart)}
         {unanswered ? (
           <Waiting {...unanswered} />
         ) : (

@@ -10,6 +10,7 @@ const period = { from: '2026-06-01', to: '2026-06-18' };
 const answer = {
   id: 'a',
   questionId: 'q',
+  createdAt: '2026-06-18T15:00:00Z',
   role: 'assistant',
   kind: 'answer',
   text: 'Você gastou R$ 412,30 neste mês.',
@@ -47,6 +48,24 @@ test('a suggestion is answered with its figure and follow-ups, and the thread ca
   fireEvent.press(screen.getByLabelText('Limpar conversa'));
   fireEvent.press(await see('Limpar'));
   await see('O que você quer saber?');
+});
+
+test('answers from earlier days stand under their dates', async () => {
+  const messages = ['2026-06-02T15:00:00Z', '2026-06-18T02:00:00Z', '2026-06-18T15:00:00Z'].map(
+    (createdAt) => ({ ...answer, id: createdAt, createdAt }),
+  );
+  await open({ 'GET /chat': { data: { messages, suggestions: [], hasAccounts: true } } });
+  for (const day of ['2 jun', 'Ontem', 'Hoje']) await see(day);
+});
+
+test('figures that the text lists are shown again only on request', async () => {
+  const figures = ['Total', 'Netflix', 'Spotify'].map((label) => ({ label, cents: 100, period }));
+  const messages = [{ ...answer, text: 'São estas:\n• uma\n• outra', figures }];
+  await open({ 'GET /chat': { data: { messages, suggestions: [], hasAccounts: true } } });
+  await see(/Total/);
+  expect(screen.queryByText('Spotify')).toBeNull();
+  fireEvent.press(screen.getByText('Ver os 3 valores'));
+  await see('Spotify');
 });
 
 test('a slow model offers a retry that repeats the same request', async () => {

@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { Button, DetailHeader, Note, Screen } from '../../components/common';
+import { Button, DetailHeader, EmptyView, Note, Screen } from '../../components/common';
+import { useTheme } from '../../contexts/ThemeContext';
 import { hostOf, routeOf } from './webViewPolicy';
 
 interface Props {
@@ -11,6 +12,18 @@ interface Props {
   onCancel: () => void;
   onUseBrowser: () => void;
 }
+
+/** Replaces the library's page, which is in English. */
+const PageFailure = () => (
+  <View style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors.page }]}>
+    <EmptyView
+      icon="alert-circle"
+      tone="negative"
+      title="A página do banco não abriu"
+      text="Tente abrir no navegador."
+    />
+  </View>
+);
 
 /** The bank's own page, in private mode. It gets no script and no message bridge, so we can't see what is typed. */
 export function BankWebView({ url, returnUrl, onReturn, onCancel, onUseBrowser }: Props) {
@@ -63,7 +76,7 @@ export function BankWebView({ url, returnUrl, onReturn, onCancel, onUseBrowser }
         // Android doesn't ask before following a form's redirect.
         onNavigationStateChange={(page) => follow(page.url) === 'load' && setHost(hostOf(page.url) || host)}
         onOpenWindow={() => setProblem('O banco quer abrir outra janela. Continue no navegador.')}
-        onError={() => setProblem('A página do banco não abriu. Tente no navegador.')}
+        renderError={() => <PageFailure />}
         mixedContentMode="never"
         allowFileAccess={false}
         allowsLinkPreview={false}

@@ -74,7 +74,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
           icon="cloud-offline"
           tone="neutral"
           title="Sem conexão"
-          text="Para conectar um banco, você precisa estar on-line."
+          text="Para conectar um banco, você precisa estar online."
         />
       )}
     </Screen>

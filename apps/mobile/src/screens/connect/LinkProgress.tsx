@@ -20,15 +20,15 @@ import { messageOf } from '../../services/api';
 
 const STEPS: { step: LinkStep; label: string; text?: string }[] = [
   { step: 'choosing', label: 'Escolher os dados' },
-  { step: 'redirecting', label: 'Abrindo o banco', text: 'Estamos preparando o seu pedido de autorização.' },
+  { step: 'redirecting', label: 'Abrir o banco', text: 'Estamos preparando o seu pedido de autorização.' },
   {
     step: 'awaiting',
-    label: 'Aguardando sua autorização',
+    label: 'Autorizar no banco',
     text: 'Conclua na página do banco. Esta tela avança sozinha.',
   },
   {
     step: 'syncing',
-    label: 'Buscando seus dados',
+    label: 'Buscar seus dados',
     text: 'Pode levar alguns minutos. Se você sair desta tela, a busca continua.',
   },
 ];

@@ -53,7 +53,7 @@ export function ScopeForm({ institution, cpf: { cpfOnFile, cpfLocked }, link, on
       footer={
         <>
           {!isOnline && (
-            <Note tone="caution">Sem conexão. Para conectar um banco, você precisa estar on-line.</Note>
+            <Note tone="caution">Sem conexão. Para conectar um banco, você precisa estar online.</Note>
           )}
           <SubmitButton label="Continuar para o banco" form={form} disabled={!hasProduct || !isOnline} />
         </>

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { useReturnLinks } from '../../hooks/useBankReturn';
 import { fakeServer } from '../../testing/fakeServer';
 import { renderSignedIn } from '../../testing/renderSignedIn';
@@ -77,6 +77,16 @@ test('the bank opens privately with its host in view, and its answer is posted o
   await screen.findByText('Banco conectado');
   expect(bodiesOf(calls, 'POST /consents/c1/callback')).toEqual([{ fragment: 'code=1&state=2' }]);
   await screen.findByText('tabs');
+});
+
+test('going back from the scopes returns to the list of banks, by Android’s button too', async () => {
+  serveBank();
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSignedIn(ConnectScreen);
+  fireEvent.press(await screen.findByText('Banco Ipê'));
+  if (Platform.OS === 'android') act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  else fireEvent.press(screen.getByLabelText('Voltar'));
+  await screen.findByText('Qual é o seu banco?');
 });
 
 test('the outcome is the server’s, whatever the redirect says', async () => {

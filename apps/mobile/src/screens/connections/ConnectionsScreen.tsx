@@ -46,9 +46,7 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>) {
   return (
     <Screen header={<DetailHeader title="Conexões" />} onRefresh={query.refetch}>
       {!isOnline && (
-        <Note tone="caution">
-          Sem conexão. Para conectar, renovar ou revogar, você precisa estar on-line.
-        </Note>
+        <Note tone="caution">Sem conexão. Para conectar, renovar ou revogar, você precisa estar online.</Note>
       )}
       <QueryView query={query}>
         {({ consents }) =>

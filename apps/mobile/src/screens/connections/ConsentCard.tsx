@@ -12,7 +12,7 @@ import {
   StatusBadge,
 } from '../../components/common';
 import { CONSENT_STATUS_LOOK, SCOPE_LOOK } from '../../constants/consentLook';
-import { isOnFirstSync } from '../../utils/consentStatus';
+import { isOnFirstSync, isRenewable } from '../../utils/consentStatus';
 import { dateOf, momentOf } from '../../utils/dates';
 
 function Notices({ consent }: { consent: Consent }) {
@@ -60,9 +60,9 @@ function Facts({ consent }: { consent: Consent }) {
   );
 }
 
-function renewalLabel({ status, expiringSoon }: Consent): string | undefined {
-  if (status === 'expired' || expiringSoon) return 'Renovar';
-  return status === 'failed' || status === 'pending' ? 'Tentar novamente' : undefined;
+function renewalLabel(consent: Consent): string | undefined {
+  if (isRenewable(consent)) return 'Renovar';
+  return consent.status === 'failed' || consent.status === 'pending' ? 'Tentar novamente' : undefined;
 }
 
 interface Props {

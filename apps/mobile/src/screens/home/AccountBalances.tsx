@@ -25,10 +25,15 @@ const TYPE_LOOK = {
   savings: { icon: 'leaf', tone: 'positive' },
 } as const;
 
-function AccountRow({ account: { name, type, balanceCents, syncedAt } }: { account: HomeAccount }) {
+function AccountRow({
+  account: { name, institutionName, type, balanceCents, syncedAt },
+}: {
+  account: HomeAccount;
+}) {
   return (
     <AmountRow
-      title={name}
+      // The card above it names the bank.
+      title={name.replace(` ${institutionName}`, '')}
       subtitle={
         balanceCents === null
           ? 'O banco não informou o saldo, que fica fora do total'

@@ -6,7 +6,6 @@ import { CURVE_HEIGHT } from '../../components/charts/curveLayout';
 import { AppText, Card, Column, Money, Note, Row, StatusBadge } from '../../components/common';
 import { useCalendar } from '../../hooks/useCalendar';
 import { onDemand } from '../../navigation/onDemand';
-import { withUnbrokenAmounts } from '../../utils/wording';
 
 const BalanceCurve = onDemand(() =>
   import('../../components/charts/BalanceCurve').then((code) => code.BalanceCurve),
@@ -33,7 +32,7 @@ export function MonthEndCard({ projection, children }: PropsWithChildren<{ proje
       <View style={styles.chart}>
         <BalanceCurve points={points} today={today} />
       </View>
-      {warning && <Note tone="caution">{withUnbrokenAmounts(warning.text)}</Note>}
+      {warning && <Note tone="caution">{warning.text}</Note>}
       {caveats.map((caveat) => (
         <Note key={caveat} tone="info">
           {caveat}

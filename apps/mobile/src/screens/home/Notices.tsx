@@ -2,9 +2,11 @@ import { formatMoment } from '@pfa/core/calendar';
 import type { BankNotice, Home } from '@pfa/core/contracts/home';
 import { useQuery } from '@tanstack/react-query';
 import { Note } from '../../components/common';
+import { useConsents } from '../../hooks/useConsents';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
 import { homeQuery } from '../../services/home';
+import { isRenewable } from '../../utils/consentStatus';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -30,16 +32,25 @@ function StaleBanner({ syncedAt, stale }: { syncedAt: Date; stale: boolean }) {
 
 export function Notices({ home: { syncedAt, stale, notices } }: { home: Home }) {
   const navigation = useAppNavigation();
+  const consents = useConsents().data?.consents;
+  function resolve({ kind, institutionId }: BankNotice) {
+    const lapsing = consents?.find(
+      (consent) => consent.institutionId === institutionId && isRenewable(consent),
+    );
+    if (lapsing && (kind === 'expired' || kind === 'expiring'))
+      navigation.navigate('Connect', { consentId: lapsing.id });
+    else navigation.navigate('Connections');
+  }
   return (
     <>
       {syncedAt && <StaleBanner syncedAt={new Date(syncedAt)} stale={stale} />}
-      {notices.map(({ kind, text }) => (
+      {notices.map((notice) => (
         <Note
-          key={text}
-          tone={kind === 'expiring' ? 'info' : 'caution'}
-          action={{ label: ACTIONS[kind], onPress: () => navigation.navigate('Connections') }}
+          key={notice.text}
+          tone={notice.kind === 'expiring' ? 'info' : 'caution'}
+          action={{ label: ACTIONS[notice.kind], onPress: () => resolve(notice) }}
         >
-          {text}
+          {notice.text}
         </Note>
       ))}
     </>

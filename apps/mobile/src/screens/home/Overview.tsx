@@ -8,7 +8,6 @@ import { useBankSync } from '../../hooks/useBankSync';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useAppNavigation } from '../../navigation/routes';
 import { homeQuery } from '../../services/home';
-import { DemoNote } from '../connect/DemoNote';
 import { BillTiles } from './BillTiles';
 import { BudgetTile } from './BudgetTile';
 import { ConnectFirst } from './ConnectFirst';
@@ -52,7 +51,6 @@ function Figures({ home }: { home: Home }) {
       )}
       <BillTiles cards={home.cards} />
       <BudgetTile home={home} />
-      <DemoNote />
     </>
   );
 }
@@ -61,7 +59,7 @@ export function Overview() {
   const [firstName] = useSession().user.displayName.trim().split(/\s/);
   const { today } = useCalendar();
   const query = useQuery(homeQuery);
-  const date = `${capitalise(weekdayName(today))}, ${dayOfMonth(today)} de ${monthName(today)}`;
+  const date = `${capitalise(weekdayName(today))}, ${dayOfMonth(today)}${dayOfMonth(today) === 1 ? 'º' : ''} de ${monthName(today)}`;
 
   return (
     <Screen band={<BandHeader title={`Olá, ${firstName}`} subtitle={date} />} onRefresh={useBankSync()}>

@@ -1,4 +1,4 @@
-import { firstDayOf, monthName } from '@pfa/core/calendar';
+import { firstDayOf, monthName, monthOf } from '@pfa/core/calendar';
 import type { Home } from '@pfa/core/contracts/home';
 import { countOf } from '@pfa/core/text';
 import { StyleSheet } from 'react-native';
@@ -30,6 +30,8 @@ function MonthFlow({ home, measure }: { home: Home; measure: keyof typeof FLOWS 
   const navigation = useAppNavigation();
   const { name, field, icon, tone } = FLOWS[measure];
   const title = `${name} de ${monthName(home.month)}`;
+  // A long month's name would not fit beside the other figure.
+  const label = home.month === monthOf(useCalendar().today) ? `${name} do mês` : title;
   const selection = { measure, from: firstDayOf(home.month), to: home.today };
 
   return (
@@ -37,7 +39,7 @@ function MonthFlow({ home, measure }: { home: Home; measure: keyof typeof FLOWS 
       <IconCircle icon={icon} tone={tone} size={32} />
       <Column gap="none" style={styles.shrink}>
         <AppText variant="caption" color="muted">
-          {title}
+          {label}
         </AppText>
         <Money cents={home[field]} />
       </Column>

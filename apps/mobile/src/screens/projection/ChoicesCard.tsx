@@ -8,7 +8,7 @@ import { Explained } from './Explained';
 function describe({ kind, cents }: ChoiceView): string {
   return {
     paid: 'Já resolvido neste mês',
-    stop: 'Não se repete mais',
+    stop: 'Fora da previsão',
     amount: `Valor alterado${cents === null ? '' : ` para ${formatMoney(cents)}`}`,
     include: 'Incluído na estimativa',
   }[kind];

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { AppText, Card, Column } from '../../components/common';
+import { keepTogether } from '../../utils/wording';
 
 /** A card whose title comes with a sentence on what it holds. */
 export function Explained({ title, text, children }: PropsWithChildren<{ title: string; text: string }>) {
@@ -10,7 +11,7 @@ export function Explained({ title, text, children }: PropsWithChildren<{ title: 
           {title}
         </AppText>
         <AppText variant="label" color="muted">
-          {text}
+          {keepTogether(text)}
         </AppText>
       </Column>
       {children}

@@ -11,7 +11,6 @@ import { MONEY_FIELD, UNREADABLE_AMOUNT } from '../../components/forms/moneyFiel
 import { space } from '../../constants/theme';
 import { useProjectionAdjustment } from '../../hooks/useProjectionAdjustment';
 import { messageOf } from '../../services/api';
-import { withUnbrokenAmounts } from '../../utils/wording';
 
 function labelOf(action: ChoiceKind, { kind, source }: ProjectionLine): string {
   return {
@@ -88,7 +87,7 @@ export function LineActions({ line, onDone }: { line: ProjectionLine; onDone: ()
           ))}
         </Row>
       )}
-      {error && <Note tone="negative">{withUnbrokenAmounts(messageOf(error))}</Note>}
+      {error && <Note tone="negative">{messageOf(error)}</Note>}
     </Column>
   );
 }

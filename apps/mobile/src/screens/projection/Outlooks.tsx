@@ -31,6 +31,8 @@ export function LikelyCard({ likely }: { likely: Likely | null }) {
       />
     );
   }
+  // On the month's last day there is nothing left to foresee.
+  if (likely.lowCents === likely.highCents && likely.dayToDayCents === 0) return null;
   const { dayToDayCents, months } = likely;
   const flow = `${dayToDayCents > 0 ? 'somar' : 'levar'} ${formatMoney(Math.abs(dayToDayCents))}`;
   return (
@@ -38,7 +40,7 @@ export function LikelyCard({ likely }: { likely: Likely | null }) {
       title={title}
       text={`Com base em ${countOf(months, 'mês', 'meses')} do seu histórico, o dia a dia ainda deve ${flow} até o fim do mês.`}
     >
-      <Lead cents={likely.cents} unit="é o saldo provável" />
+      <Lead cents={likely.cents} unit="de saldo provável" />
       <RangeBar {...likely} />
       <AppText variant="caption" color="muted">
         Em 8 de cada 10 meses, o saldo termina dentro dessa faixa.
@@ -62,10 +64,10 @@ export function FreeToSpendCard({ projection: { freeToSpend, lowest } }: { proje
           Nada livre: faltam {formatMoney(-totalCents)} para cobrir o que vence até {end}.
         </Note>
       ) : (
-        <Lead cents={perDayCents} unit={`por dia, até ${end}`} />
+        <Lead cents={perDayCents} unit={days > 1 ? `por dia, até ${end}` : 'para hoje'} />
       )}
       <RuledRows>
-        {totalCents >= 0 && (
+        {totalCents >= 0 && days > 1 && (
           <AmountRow
             title={`Total para ${countOf(days, 'dia')}`}
             amount={<Money cents={totalCents} variant="label" />}
