@@ -7,8 +7,12 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', '**/*.spec.ts'];
 
 const NETWORK_MESSAGE = 'Only the gateway, the model adapter and the mail adapter may use the network.';
-const NETWORK_MODULES =
-  '^(node:)?(_http_\\w+|_tls_\\w+|https?|http2|net|tls|dgram|dns|child_process|cluster|worker_threads|module|vm|inspector)(/|$)|node_modules|/testing/|^(undici|axios|got|ky|node-fetch|ws|nodemailer|ai|@ai-sdk)(/|$)';
+const NETWORK_MODULES = [
+  '^(node:)?(_http_\\w+|_tls_\\w+|https?|http2|net|tls|dgram|dns)(/|$)',
+  '^(node:)?(child_process|cluster|worker_threads|module|vm|inspector)(/|$)',
+  '^(undici|axios|got|ky|node-fetch|ws|nodemailer|ai|@ai-sdk)(/|$)',
+  'node_modules|/testing/',
+].join('|');
 const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'EventSource', 'XMLHttpRequest'];
 
 /** Ways to reach a client without naming it where the other rules look. */

@@ -28,6 +28,18 @@ const open = line('06-12', -25000, 'DROGASIL');
 const payment = (day, cents) => line(day, cents, 'PAGAMENTO RECEBIDO', { nature: 'bill-payment' });
 const paidJune = [bill('06', 90000, paid('06-10', 90000))];
 
+it.each([
+  [500000, 375000, 25],
+  [300000, 100000, 67],
+  [200000, 199000, 1],
+  [100000, -10000, 110],
+  [100000, 120000, 0],
+  [null, null, null],
+])('a limit of %s with %s left is %s per cent used', (creditLimitCents, availableLimitCents, percent) => {
+  const card = account('credit-card', 'credit', 'Aurora', { creditLimitCents, availableLimitCents });
+  expect(cardOf([], [], '06-18', [card]).usedPercent).toBe(percent);
+});
+
 describe('the open bill', () => {
   it('is its charges less credits, without the payment of the bill before', () => {
     const cashback = line('06-16', 500, 'CASHBACK', { nature: 'cashback' });
