@@ -7,7 +7,7 @@ import { prepared, THE_USER } from '../db/prepared.ts';
 import { consents } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
 import { after, DAY_MS } from '../time.ts';
-import type { HomeFigures } from './figures.ts';
+import type { HomeFigures } from '../projection/homeFigures.ts';
 
 const linkedConsents = prepared((tx) => {
   const { institutionId, institutionName, status, expiresAt, lastSyncAt, lastSyncError, syncDueAt } =

@@ -5,7 +5,7 @@ import type { UserScope, UserScopes } from '../db/scope.ts';
 import type { Routes } from '../http/api.ts';
 import { withStored } from '../projection/outlook.ts';
 import { readBankStatus } from './banks.ts';
-import type { HomeFigures } from './figures.ts';
+import type { HomeFigures } from '../projection/homeFigures.ts';
 
 async function homeOf(scope: UserScope, stored: HomeFigures): Promise<Home> {
   const { problems, ...figures } = stored;

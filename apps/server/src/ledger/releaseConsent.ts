@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
-import { forgetAnswersFrom } from '../chat/history.ts';
+import { and, arrayOverlaps, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
+import { chatExchanges } from '../db/schema/chat.ts';
 import { accounts, consentAccounts, dailyTotals, descriptions, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import { hasConsent } from './load.ts';
@@ -7,6 +7,14 @@ import { rebuildLedger } from './rebuild.ts';
 
 const stands = sql`consents.status in ('active', 'expired')`;
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+/** In the write that deletes the accounts, so that a reply still being made is never stored. */
+async function forgetAnswersFrom({ tx, userId }: UserScope, accountIds: string[]): Promise<void> {
+  if (accountIds.length === 0) return;
+  await tx
+    .delete(chatExchanges)
+    .where(and(eq(chatExchanges.userId, userId), arrayOverlaps(chatExchanges.accountIds, accountIds)));
+}
 
 /** Removes what only this consent let us hold, and what was derived from it. */
 export async function releaseConsent(scope: UserScope, consentId: string): Promise<void> {

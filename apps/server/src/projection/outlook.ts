@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared, THE_USER } from '../db/prepared.ts';
 import { outlooks } from '../db/schema/index.ts';
 import type { UserScope, UserScopes } from '../db/scope.ts';
-import { homeFiguresOf, type HomeFigures } from '../home/figures.ts';
+import { homeFiguresOf, type HomeFigures } from './homeFigures.ts';
 import { loadLedger } from '../ledger/load.ts';
 import { loadChoices } from './choices.ts';
 

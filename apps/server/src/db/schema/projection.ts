@@ -1,7 +1,7 @@
 import type { ChoiceKind } from '@pfa/core/contracts/projection';
 import type { Outlook } from '@pfa/core/projection';
 import { date, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import type { HomeFigures } from '../../home/figures.ts';
+import type { HomeFigures } from '../../projection/homeFigures.ts';
 import { cents, ownedBy } from './columns.ts';
 import { accountId } from './ledger.ts';
 import { ownerId } from './users.ts';
