@@ -1,8 +1,9 @@
 import type { ToolCall, ToolName } from '../calls.ts';
 import { hasAccount, hasPeriod, hasSubject, type Ask } from './ask.ts';
-import { FLOWS, SHAPES, SPENDING } from './cueGroups.ts';
+import { DEGREES, FLOWS, INTERROGATIVES, SHAPES, SPENDING } from './cueGroups.ts';
 import type { Cue } from './lexicon.ts';
 import { is, type Token } from './token.ts';
+import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 
 // An intent takes a question on a few of its words. These two checks look at the rest.
 
@@ -28,8 +29,11 @@ function namesOwnMoney(ask: Ask): boolean {
     (ask.has('item') && ask.has('largest', 'latest', 'iWent')) ||
     measuresSomething ||
     subjects.some(({ merchants }) => merchants) ||
-    (hasSubject(ask) && (hasPeriod(ask) || ask.has(...SHAPES, 'save', 'whichOnes'))) ||
-    (ask.has('thisMonth') && ask.has('forecast', 'finish', 'comparative')) ||
+    (hasSubject(ask) && (hasPeriod(ask) || ask.has(...SHAPES, 'save', 'whichOnes', 'what'))) ||
+    (periods.some(({ unit }) => unit === 'month') &&
+      ask.has('forecast', 'finish', 'save', 'comparative', 'than')) ||
+    (hasPeriod(ask) && ask.has('compare')) ||
+    (ask.has('howMuch') && ask.has('have') && ask.has('all')) ||
     periods.some(({ isEnd }) => isEnd) ||
     (ask.has('can', 'buy') && price.cents !== undefined) ||
     (ask.has('can') && ask.has('buy')) ||
@@ -40,23 +44,78 @@ function namesOwnMoney(ask: Ask): boolean {
 /** It has a noun that nobody knows, and no word that could only be about the user's money. */
 export const isAboutSomethingElse = (ask: Ask): boolean => ask.has('unknown') && !namesOwnMoney(ask);
 
-const OTHER_FIGURES: Cue[] = ['limit', 'budget', 'fixedBills', 'upcoming', 'save', 'advice'];
+/** Words that change what is asked. Those of sums and of money go with any question. */
+const TELLING = [
+  ...(Object.keys(MONEY_CUES) as Cue[]).filter((cue) => !['total', 'money', 'than', 'still'].includes(cue)),
+  ...(['howMany', 'when', 'where', 'why'] satisfies Cue[]),
+];
 
-/** What each tool can't answer. A question that still has such a word asks for more than the call gives. */
+/** A word with one of these senses too may be just that. */
+const IDLE: Cue[] = ['filler', 'idiom', 'tell', 'request', 'be'];
+
+const ROWS: Cue[] = [...SPENDING, 'income', 'item', 'instalment', 'buy', 'used'];
+const RESULT: Cue[] = [
+  'net',
+  'leftOver',
+  'red',
+  'closed',
+  'balance',
+  'remaining',
+  'owe',
+  'save',
+  'compare',
+  'forecast',
+  'lastClosed',
+  'more',
+  'less',
+];
+const CARD: Cue[] = [
+  'bill',
+  'owe',
+  'pay',
+  'have',
+  'future',
+  'due',
+  'wasDue',
+  'open',
+  'next',
+  'lastClosed',
+  'toReceive',
+];
+const RANKING: Cue[] = [
+  ...DEGREES,
+  'share',
+  'high',
+  'where',
+  'byMerchant',
+  'byAccount',
+  'byMonth',
+  'byDay',
+  'have',
+];
+
+/** The telling words that each tool answers. Any other one asks for more than the call gives. */
 // prettier-ignore
-const BEYOND: Partial<Record<ToolName, Cue[]>> = {
-  total: [...OTHER_FIGURES, 'subscription', 'usual', 'change', 'why', 'due', 'byCategory', 'byMonth', 'byDay', 'smallest'],
-  count: [...OTHER_FIGURES, 'usual', 'remaining', 'owe'],
-  find: [...OTHER_FIGURES, 'due', 'remaining', 'owe'],
-  average: [...OTHER_FIGURES, 'byCategory', 'remaining'],
-  compare: ['forecast', 'limit', 'budget', 'fixedBills', 'average', 'latest'],
-  balance: ['iSpent', 'howMany', 'average', 'usual', 'change', 'perMonth', 'forecast', 'closing', 'due', 'why', 'when', 'instalment', 'move', 'order'],
-  projection: ['howMany', 'average', 'largest', 'latest', 'byCategory', 'limit'],
-  bill: ['howMany', 'average', 'perMonth', 'change', 'budget', 'move'],
-  budget: ['howMany', 'average', 'latest', 'when', 'bill'],
-  instalments: ['average', 'change', 'budget'],
-  recurring: ['average', 'change', 'budget'],
+const ANSWERS: Partial<Record<ToolName, Cue[]>> = {
+  total: [...ROWS, 'bill', 'more', 'less', 'high', 'share', 'perMonth', 'future', 'closing'],
+  count: [...ROWS, 'howMany', 'times', 'have', 'latest'],
+  find: [...ROWS, ...DEGREES, 'latest', 'when', 'times', 'list', 'where', 'share', 'high', 'have', 'future'],
+  breakdown: [...ROWS, ...RANKING, 'byCategory', 'future', 'when', 'perMonth', 'budget', 'list', 'can'],
+  average: [...ROWS, 'average', 'usual', 'perMonth', 'perWeek', 'perDay', 'perItem', 'future', 'have', 'more', 'less', 'high', 'compare', 'change', 'can'],
+  compare: [...ROWS, ...RANKING, 'compare', 'change', 'save', 'net', 'perMonth'],
+  balance: ['balance', 'have', 'remaining', 'leftOver', 'red', 'where', 'buy'],
+  projection: [...CARD, 'forecast', 'finish', 'balance', 'red', 'leftOver', 'remaining', 'can', 'upcoming', 'closing', 'spend', 'when', 'income', 'net'],
+  bill: [...CARD, 'when', 'closing', 'limit', 'remaining', 'leftOver', 'balance', 'used', 'overrun', 'can', 'buy', 'spend', 'latest', 'byAccount', 'more', 'largest', 'byDay', 'closed'],
+  'bill-vs-usual': [...CARD, ...DEGREES, 'usual', 'high', 'average', 'change', 'compare', 'why', 'spend', 'times'],
+  budget: [...SPENDING, 'budget', 'overrun', 'limit', 'remaining', 'leftOver', 'balance', 'have', 'can', 'buy', 'used', 'compare', 'byCategory', 'finish'],
+  instalments: [...ROWS, ...CARD, 'remaining', 'howMany', 'when', 'finish', 'upcoming', 'balance'],
+  recurring: [...ROWS, ...CARD, 'subscription', 'fixedBills', 'upcoming', 'perMonth', 'list', 'when', 'remaining', 'can'],
 };
+
+function answersOf(call: ToolCall): Cue[] {
+  const cues = ANSWERS[call.tool] ?? TELLING;
+  return 'measure' in call && call.measure === 'net' ? [...cues, ...RESULT] : cues;
+}
 
 /** The words that ask for a tool outright. Without one the tool was only implied, and an unknown word may be the real question. */
 const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
@@ -70,7 +129,15 @@ const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
 
 /** Whether the calls answer every word that asks for something, and were not chosen past a word that nobody knows. */
 export function areWarranted(calls: ToolCall[], ask: Ask): boolean {
-  const isUnanswered = (token: Token) => calls.every(({ tool }) => is(token, ...(BEYOND[tool] ?? [])));
+  const answered = calls.flatMap(answersOf);
+  const isUnanswered = (token: Token) => is(token, ...TELLING) && !is(token, ...answered, ...IDLE);
   const isOnlyImplied = ({ tool }: ToolCall) => NAMED_BY[tool]?.every((cue) => !ask.has(cue));
-  return !ask.tokens.some(isUnanswered) && !(ask.has('unknown', 'unknownVerb') && calls.some(isOnlyImplied));
+  const mayBeOrder =
+    (ask.has('move', 'order') || (ask.has('act') && ask.has('you'))) &&
+    !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget');
+  return (
+    !mayBeOrder &&
+    !ask.tokens.some(isUnanswered) &&
+    !(ask.has('unknown', 'unknownVerb') && calls.some(isOnlyImplied))
+  );
 }

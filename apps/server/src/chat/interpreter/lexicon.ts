@@ -101,7 +101,7 @@ for (const [accountWord, table] of entriesOf(subjects.ACCOUNT_WORDS))
 for (const [bank, table] of entriesOf(subjects.BANKS)) learn(LEXICON, phrasesOf(table), { bank }, keywords);
 for (const { name, kind, aliases, ambiguousAliases } of BRANDS) {
   const sense = { subject: { merchants: [name] }, within: MERCHANT_KINDS[kind].categoryId };
-  learn(DOUBTFUL_NAMES, ambiguousAliases, sense, literalWords);
+  learn(DOUBTFUL_NAMES, ambiguousAliases.filter(survivesStandardising), sense, literalWords);
   for (const alias of aliases.filter(survivesStandardising)) {
     learn(
       startsWithCue(alias) ? DOUBTFUL_NAMES : LEXICON,

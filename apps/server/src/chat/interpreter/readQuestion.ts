@@ -20,7 +20,7 @@ import { glossary, notInData, offTopic, smallTalk } from './intents/outside.ts';
 import { recurring } from './intents/recurring.ts';
 import { transactions } from './intents/transactions/index.ts';
 import type { Question } from './message/questions.ts';
-import { isElliptical, pointsBack, withStory } from './message/story.ts';
+import { isElliptical, pointsFirmly, withStory } from './message/story.ts';
 import { followUp, withUnit } from './thread/followUp.ts';
 import type { Recalled } from './thread/recall.ts';
 import { holds } from './token.ts';
@@ -66,8 +66,15 @@ function upToToday(ask: Ask): Ask {
 
 /** "Quanto gastei com isso?" or "naquele mês", with nothing before it to point at. */
 const pointsAtNothing = (ask: Ask) =>
-  (pointsBack(ask.tokens) && ask.has('howMuch', 'howMany') && !hasSubject(ask) && !hasAccount(ask)) ||
+  (pointsFirmly(ask.tokens) && ask.has('howMuch', 'howMany') && !hasSubject(ask) && !hasAccount(ask)) ||
   (ask.has('thatTime') && !hasPeriod(ask));
+
+/** A follow-up has few words and each one counts: none may be unknown, and together they must change something. */
+function missesPoint(own: Ask, { calls, understood }: Reading, earlier: Recalled | undefined): boolean {
+  if (!understood || !isElliptical(own.tokens) || calls[0]?.tool === 'glossary') return false;
+  const repeats = calls.every((call) => isSame(call, earlier?.call));
+  return own.has('unknown', 'unknownVerb') || (repeats && own.has('and', 'other', 'without'));
+}
 
 /** Reads one question in the light of the story around it or, when that lends nothing, of the turn before it. */
 export function readQuestion(
@@ -84,13 +91,9 @@ export function readQuestion(
   if (talk) return { calls: [talk].flat(), understood: true };
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
-  // A follow-up that changes nothing had a word that was missed: "e fora essa?".
-  const repeats = reading.calls.every((call) => isSame(call, earlier?.call));
-  if (repeats && ask !== own && isElliptical(tokens) && own.has('and', 'other', 'without'))
-    return guess(clarify('unclear'));
-  const dangles = ask === own && ((isLost && !hasSubject(ask) && !hasAccount(ask)) || pointsAtNothing(ask));
+  if (ask !== own) return missesPoint(own, reading, earlier) ? guess(clarify('unclear')) : reading;
+  const dangles = (isLost && !hasSubject(ask) && !hasAccount(ask)) || pointsAtNothing(ask);
   const isTooWide = dropsExclusion && ask.excluded.length === 0 && !hasSubject(ask);
-  return (dangles || isTooWide) && reading.calls.some((call) => 'measure' in call)
-    ? guess(clarify('subject'))
-    : reading;
+  const sums = reading.calls.some((call) => 'measure' in call);
+  return (dangles || isTooWide) && sums ? guess(clarify('subject')) : reading;
 }

@@ -54,7 +54,7 @@ export const notInData: Tool<'not-in-data'> = ({ about }) => ({
 
 export const refusal: Tool<'refusal'> = () => ({
   kind: 'refusal',
-  said: say`Desculpe, com isso eu não consigo ajudar: só falo de finanças pessoais. Quer ver algo sobre seus gastos, seu saldo ou suas faturas?`,
+  said: say`Desculpe, com isso eu não consigo ajudar: só falo de finanças pessoais. Se a pergunta era sobre seus gastos, seu saldo ou suas faturas, tente dizer de outro jeito.`,
   followUps: STARTERS,
 });
 

@@ -6,6 +6,7 @@ import {
   hasAccount,
   hasPeriod,
   hasSubject,
+  isAboutPast,
   namesCard,
   withAccounts,
   type Ask,
@@ -75,10 +76,12 @@ export const canSpend: Intent = (ask) => {
 
 export const whereToSave: Intent = (ask) => {
   const overspends = ask.has('where', 'what') && ask.has('tooMuch');
-  const comparesPast = ask.has('than', 'compare') && hasPeriod(ask) && !ask.has('how', 'where', 'what');
+  const asksOfPast =
+    (isAboutPast(ask) || (ask.has('than', 'compare', 'leftOver', 'past') && hasPeriod(ask))) &&
+    !ask.has('how', 'where', 'what');
   // "Uma dica de restaurante" names no money.
   const isOfMoney =
     !hasSubject(ask) || ask.has('save', ...SPENDING, 'money', 'currency', 'toSpend', 'budget');
-  if (!(ask.has('save', 'advice') || overspends) || comparesPast || !isOfMoney) return undefined;
+  if (!(ask.has('save', 'advice') || overspends) || asksOfPast || !isOfMoney) return undefined;
   return { tool: 'where-to-save', include: unionOf(ask.subjects.filter((subject) => !isSalary(subject))) };
 };

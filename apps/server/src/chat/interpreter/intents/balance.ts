@@ -25,7 +25,10 @@ function pointsAhead(ask: Ask): boolean {
   const [when] = ask.periods;
   if (!when?.ahead || when.ahead.to <= ask.today) return Boolean(when?.isEnd && when.ahead?.to === ask.today);
   const isThisMonth = monthOf(when.ahead.to) === monthOf(ask.today);
-  const isDeadline = ask.has('lasts') || (when.isUntil && !ask.has('income', 'due', 'upcoming', 'toReceive'));
+  const isDeadline =
+    ask.has('lasts') ||
+    (ask.has('finish') && ask.has('can')) ||
+    (when.isUntil && !ask.has('income', 'due', 'upcoming', 'toReceive'));
   if (isThisMonth && (when.isEnd || (!when.unit && isDeadline))) return true;
   return periodsOf(ask).some(({ from }) => from > ask.today) && ask.has('have', 'balance', 'money');
 }
@@ -33,7 +36,7 @@ function pointsAhead(ask: Ask): boolean {
 function looksAhead(ask: Ask): boolean {
   if (ask.has('forecast')) return !(ask.has('leftOver') && ask.has('past'));
   if (
-    ask.has('perMonth', 'average') ||
+    ask.has('perMonth', 'average', 'where') ||
     (ask.has('closed', 'past') && !(ask.has('future') && ask.has(...WHAT_IS_LEFT, 'have')))
   )
     return false;

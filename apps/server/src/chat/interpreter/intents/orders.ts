@@ -103,8 +103,13 @@ export function resemblesOrder(tokens: Tokens): boolean {
     return false;
   const goesSomewhere = last.some(isNumber) && last.some((token) => is(token, 'to') || isAccount(token));
   const sendsTo =
-    is(last[0], 'move') && holds(last, 'to') && (last.some(isSubject) || holds(last, 'that', 'person'));
+    is(last[0], 'move') &&
+    !is(last[1], 'unknown') &&
+    holds(last, 'to') &&
+    (last.some(isSubject) || holds(last, 'that', 'person'));
+  const buys = last[0]?.text === 'compra' && holds(last, 'request');
   return (
+    buys ||
     sendsTo ||
     holds(last, 'payment', 'act') ||
     (goesSomewhere && holds(last, 'currency', 'money', 'move', 'bill'))

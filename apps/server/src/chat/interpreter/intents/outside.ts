@@ -58,7 +58,7 @@ function ownsMoney(token: Token, index: number, tokens: Tokens): boolean {
   const owned = tokens.slice(Math.max(0, index - 3), index);
   return (
     is(token, 'person') &&
-    holds(owned, 'of') &&
+    (holds(owned, 'of') || is(owned.at(-1), 'balance', 'bill', 'expense', 'limit')) &&
     (owned.some(isAccount) || holds(owned, 'balance', 'bill', 'expense', 'limit', 'list'))
   );
 }

@@ -1,4 +1,4 @@
-import { lastDayOf, monthOf, type Period } from '@pfa/core/calendar';
+import { firstDayOf, lastDayOf, monthOf, type Period } from '@pfa/core/calendar';
 import { clarify, hasPeriod, hasSubject, isAboutPast, type Ask, type Intent } from '../ask.ts';
 import { unionOf } from '../slots/subjects.ts';
 
@@ -42,6 +42,8 @@ export const recurring: Intent = (ask) => {
   if (ask.has('fixedBills') || listsMonthlyCharges(ask)) return { tool: 'recurring', show: 'fixed', include };
   if (!awaitsIncome(ask) && !awaitsPayments(ask)) return undefined;
   const period = daysAhead(ask);
+  if (period && period.from < firstDayOf(monthOf(ask.today)) && ask.periods[0]?.unit !== 'week')
+    return clarify('period');
   if (awaitsIncome(ask)) return { tool: 'recurring', show: 'income', period };
   if (ask.has('iOwe') && !include) return [{ tool: 'bill', about: 'amount' }, { tool: 'instalments' }];
   return { tool: 'recurring', show: 'upcoming', include, period };

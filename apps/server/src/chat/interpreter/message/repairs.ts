@@ -1,4 +1,5 @@
-import { is, isSubject, type Token, type Tokens } from '../token.ts';
+import { neighbour } from '../periods/arithmetic.ts';
+import { is, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
 
 const REACH = 4;
 
@@ -27,5 +28,16 @@ function withExcludedNamed(tokens: Tokens): Token[] {
   });
 }
 
+/** "Esse mês ou no passado?" leaves the second unit unsaid. */
+function withEarlierPeriodNamed(tokens: Tokens): Token[] {
+  return tokens.map((token, index) => {
+    const isUnsaid = is(token, 'before') && !isPeriod(token) && token.text !== 'antes disso';
+    const { period, unit } = (isUnsaid && tokens.slice(0, index).findLast(isPeriod)?.when) || {};
+    const earlier = period && unit && neighbour(period, unit, -1);
+    return earlier ? { ...token, cues: [], when: { period: earlier, ahead: earlier, unit } } : token;
+  });
+}
+
 /** What the speaker meant, where they took a word back or stood a pronoun for it. */
-export const repaired = (tokens: Tokens): Token[] => withExcludedNamed(withoutRetractions(tokens));
+export const repaired = (tokens: Tokens): Token[] =>
+  withEarlierPeriodNamed(withExcludedNamed(withoutRetractions(tokens)));

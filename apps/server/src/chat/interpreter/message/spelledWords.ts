@@ -1,6 +1,6 @@
 import { correctSpelling, hasOwnSense, sensesOf } from '../lexicon.ts';
 import { joinNumbers } from '../text/numbers.ts';
-import { splitWords, type Word } from '../text/words.ts';
+import { splitWords, textsOf, type Word } from '../text/words.ts';
 import type { UserNames } from './userNames.ts';
 
 const SHORTEST_RUN_TOGETHER = 8;
@@ -39,6 +39,25 @@ const isMisspeltMais = (words: readonly Word[], index: number) =>
     `${words[index - 1]?.text} ${words[index + 1]?.text}`,
   );
 
+const FIRST_PERSON: [RegExp, string][] = [
+  [/gou$/, 'guei'],
+  [/cou$/, 'quei'],
+  [/ou$/, 'ei'],
+  [/[ei]u$/, 'i'],
+  [/^pode$/, 'posso'],
+  [/[ae]$/, 'o'],
+];
+
+/** "A gente deve" is read as "devo", so that the vocabulary needs one person only. */
+function inFirstPerson(words: readonly Word[], index: number): string | undefined {
+  const lead = textsOf(words.slice(Math.max(0, index - 3), index)).join(' ');
+  if (!/\ba gente( (ja|ainda|nao))?$/.test(lead)) return undefined;
+  const verb = words[index]?.text ?? '';
+  const [ending, own] = FIRST_PERSON.find(([pattern]) => pattern.test(verb)) ?? [];
+  const changed = ending && own ? verb.replace(ending, own) : undefined;
+  return changed && changed.length > 3 && hasOwnSense(changed) ? changed : undefined;
+}
+
 /** The words of a text in their standard spelling, with each number as one word. */
 export function spelledWords(text: string, names?: UserNames): Word[] {
   const spell = (word: string): string[] => {
@@ -47,7 +66,9 @@ export function spelledWords(text: string, names?: UserNames): Word[] {
     return corrected ? [corrected] : (splitRunTogether(word) ?? [word]);
   };
   const words = joinBrands(splitWords(text)).flatMap((word, index, all) =>
-    (isMisspeltMais(all, index) ? ['mais'] : spell(word.text)).map((spelled) => ({ ...word, text: spelled })),
+    (isMisspeltMais(all, index) ? ['mais'] : spell(inFirstPerson(all, index) ?? word.text)).map(
+      (spelled) => ({ ...word, text: spelled }),
+    ),
   );
   return joinNumbers(words);
 }

@@ -55,6 +55,10 @@ export const pointsBack = (tokens: Tokens): boolean =>
         (!is(tokens[index + 1], 'preposition') || is(tokens[index - 1], 'spend', 'be', 'per'))),
   );
 
+/** In "quanto gastei lá em janeiro", "lá" may just be of the date. */
+export const pointsFirmly = (tokens: Tokens): boolean =>
+  pointsBack(tokens.filter((token, index) => !is(token, 'there') || tokens[index + 1]?.text !== 'em'));
+
 /** "Quanto deu?" says neither what is summed nor that it is spending. */
 export const isElliptical = (tokens: Tokens): boolean =>
   !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money');
@@ -94,6 +98,9 @@ function lentMatter(own: Tokens, story: Story): Token[] {
     (!holds(own, ...INTERROGATIVES) || holds(own, 'still', 'remaining', 'leftOver'));
   if (holds(own, 'remaining') && own.some(isAccountName) && !holds(own, ...MATTERS, 'conta'))
     return nearest(story, (token) => is(token, 'limit'));
+  // "Essa fatura tá certa? Tá muito alta."
+  if (holds(own, 'bill') && !holds(own, ...INTERROGATIVES, 'total', 'due', 'closing'))
+    return nearest(story, (token) => is(token, 'high', 'usual'));
   const isMatter = (token: Token) => is(token, ...LENT_MATTERS);
   if (!(isElliptical(own) || isBare) || own.some(isSubject) || holds(own, 'item')) return [];
   // What was last spoken of wins: "recebo pouco e saí gastando. Quanto deu?" is about spending.
@@ -125,7 +132,7 @@ function lacksSubject(asked: Tokens, story: Story): boolean {
   if (holds(asked, 'both')) return story.flat().filter(isPeriod).length < 2;
   if (holds(asked, 'instalment', 'budget')) return !holds(asked, 'whole');
   if (holds(asked, ...MATTERS, 'have', 'byCategory', 'share'))
-    return holds(asked, 'owe') && pointsBack(asked);
+    return holds(asked, 'owe', 'limit') && pointsBack(asked) && !story.flat().some(isAccountName);
   if (pointsBack(asked)) return true;
   if (asked.some(isAccount)) return false;
   if (isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
@@ -228,7 +235,7 @@ export function withStory({ tokens: own, story: told }: Question): Completed {
   const periods = lentPeriods(asked, story, leans || !own.some(isSlot));
   const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
   const meansSomething =
-    pointsBack(own) ||
+    pointsFirmly(own) ||
     (isElliptical(asked) && !holds(own, 'all') && !(holds(own, 'total') && own.some(isPeriod)));
   return {
     tokens: [kept, subjects, accounts, periods, lentPrice(own, story), lentPerson(own, story)].flatMap(

@@ -12,7 +12,7 @@ type Meaning = Omit<Token, 'text' | 'typed'> & { length: number };
 
 /** Endings that only verbs and adverbs have. */
 const NOT_A_NAME =
-  /..(?:mente|[aei]ndo|ei|ou|[aei]ram|[aei]mos|avam?|[aei]riam?|[aei]sse|[aei]r|[^g]em|[^h]am)$/;
+  /..(?:mente|[aei]ndo|ei|ou|[^ns]eu|iu|[aei]ram|[aei]mos|avam?|[aei]riam?|[aei]sse|[aei]r|[^g]em|[^h]am)$/;
 
 function verbCues(text: string): Cue[] {
   if (text.endsWith('mente')) return ['story'];

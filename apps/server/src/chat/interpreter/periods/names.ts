@@ -107,6 +107,7 @@ type Build = (today: Day, ...groups: (string | undefined)[]) => Span;
 const TABLE: [string, Build][] = [
   ...Object.entries(HOLIDAYS).map(([name, within]): [string, Build] => [`(?:feriado d[eoa] )?(?:${name})`, () => recurring('year', within)]),
   ['(?:dia de )?(?:anteontem|antes de ontem|ante ontem)', dayOffset(-2)],
+  ['trasanteontem', dayOffset(-3)],
   ['(?:dia de )?ontem', dayOffset(-1)],
   ['(?:dia de )?hoje(?! em dia)', dayOffset(0)],
   ['(?:mesmo mes|mesma epoca) (?:d[oe]|no) ano passado', (today) => fixed(calendarUnit(shift(today, 'year', -1), 'month', 0), 'month')],

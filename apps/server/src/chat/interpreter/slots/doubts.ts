@@ -81,10 +81,27 @@ function isPreamble(index: number, tokens: Tokens): boolean {
   return tokens.slice(asksAt).some(isSubject) && !tokens.slice(0, asksAt).some(isSubject);
 }
 
+/** "Quanto gastei viajando?": a verb that follows the spending says what it was on. */
+const tellsManner = (token: Token, index: number, tokens: Tokens) =>
+  is(token, 'unknownVerb') &&
+  !(is(tokens[index + 1], 'preposition') && isSubject(tokens[index + 2])) &&
+  /(ndo|em|am)$/.test(token.text) &&
+  is(
+    firstBeyond(
+      tokens
+        .slice(0, index)
+        .filter((other) => !isPeriod(other))
+        .toReversed(),
+      'filler',
+    ),
+    'iSpent',
+  );
+
 /** Words that stand where a filter would, and name nothing that can be looked for. */
 export const strangersIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
     if (isPreamble(index, tokens)) return false;
+    if (tellsManner(token, index, tokens)) return true;
     const isForeign = is(token, 'unknown') || (is(token, ...FOREIGN) && !isSubject(token));
     return isForeign ? standsAsFilter(token, index, tokens) : isOutOfPlace(token, index, tokens);
   });
@@ -113,6 +130,8 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
     const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
     if (is(token, 'during') && is(tokens[index - 1], ...SPENDING))
       return isSubject(next) || is(next, ...VERBS, 'unknown');
+    // "Faz quanto tempo que não abasteço?" denies nothing.
+    if (is(token, 'not') && holds(tokens, 'when')) return false;
     if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);
     const denied = firstBeyond(tokens.slice(index + 1), 'preposition', 'determiner', 'be', 'filler');
     return (

@@ -67,7 +67,12 @@ export function excludedTokens(tokens: Tokens): Set<Token> {
 
 /** "Incluindo o aluguel" narrows nothing. Beside another subject ("lazer, incluindo bar") it widens that one. */
 export function mereInclusions(tokens: Tokens): Token[] {
+  // "Assinaturas, tipo Netflix" gives an example.
+  const examples = tokens.filter(
+    (token, index) =>
+      isSubject(token) && tokens[index - 1]?.text === 'tipo' && tokens.slice(0, index).some(isSubject),
+  );
   const included = scopeOf(tokens, (index) => is(tokens[index], 'including'));
   const widens = tokens.some((token) => isSubject(token) && !included.includes(token));
-  return included.filter((token) => isAccount(token) || (isSubject(token) && !widens));
+  return [...examples, ...included.filter((token) => isAccount(token) || (isSubject(token) && !widens))];
 }

@@ -74,7 +74,8 @@ export function subjectsIn(tokens: Tokens): { subjects: Subject[]; clash: Token[
       : [];
     const link = between.find((other) => is(other, 'preposition'));
     const isListed =
-      holds(between, 'pause', 'and', 'or', 'more', 'less', 'than', 'including') ||
+      (holds(between, 'pause', 'and', 'or', 'more', 'less', 'than', 'including') &&
+        !holds(between, 'only')) ||
       (is(link, 'with') && holds(tokens, 'compare'));
     const narrow = last && !isListed ? narrower(last, token, link) : undefined;
     named.splice(narrow ? -1 : named.length, 1, narrow ?? token);

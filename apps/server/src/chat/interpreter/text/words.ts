@@ -22,6 +22,8 @@ const PIECE = new RegExp(
   String.raw`r\$|${DATE}|\d{1,2}[ºª°]|\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\d]*|[.!?…]+|[,;:()—–]|\s-\s|[+%$]`,
   'giu',
 );
+const ABBREVIATION_DOT =
+  /(?<!\p{L})([uú]lt|pr[oó]x|ref|qtde?|vlr?|venc|pgto|fat|aprox|m[eé]d|sld|sra?|dra?)\./giu;
 const LAUGHTER = /^(?:k{2,}|(?:rs)+|(?:h[aeiu]){2,}h?|(?:ks){2,}k?|(?:hua)+)$/;
 
 function standardise(piece: string): string[] {
@@ -42,6 +44,11 @@ export function splitWords(text: string): Word[] {
     text
       .replace(/['’´`]/g, '')
       .replace(/\s+/g, ' ')
+      .replace(ABBREVIATION_DOT, '$1')
+      .replace(
+        /\b(\d{1,3})([dm])\b/gi,
+        (_, count: string, unit: string) => `${count} ${/d/i.test(unit) ? 'dias' : 'meses'}`,
+      )
       .match(PIECE) ?? [];
   return pieces.flatMap((typed) => standardise(typed).map((word) => ({ text: word, typed })));
 }

@@ -96,6 +96,7 @@ function inheritedCues(ask: Ask, { matter, shape, isAboutTransactions }: Recalle
   if (ask.has(...SPENDING)) return [];
   const hasOwnShape =
     ask.has(...SHAPES, 'where', 'when', 'usual', 'high') ||
+    (ask.has('total') && isAboutTransactions) ||
     (ask.has('howMuch') && !shape.includes('limit') && !shape.includes('average'));
   return hasOwnShape ? matter : [...matter, ...shape];
 }

@@ -50,7 +50,10 @@ export const IDIOMS = `(perdi|perdendo|perco|perder) (a conta|as contas|a nocao|
   pra fins de [declaracao] [de imposto de renda], (pro|pra declaracao de) imposto de renda,
   (tem|teria) jeito (de|deu), sem (pagar|tomar|levar) (juros|multa), (nesta|na presente) data, a debito,
   (da|na) competencia, (no|do|desse|deste) ciclo, (a impressao|a sensacao|certeza|medo) de que,
-  alem (disso|do mais|de tudo)`;
+  alem (disso|do mais|de tudo), (nesta|aqui em|la em) casa, salvo engano, se nao me engano,
+  (no|durante o) (interregno|lapso|interim) [de], na mao, em maos, no meu nome, em meu nome,
+  tirando (os gastos|as despesas|o que gastei), por meio (desta|deste), venho por meio (desta|deste),
+  (faca|faz|tenha) a (fineza|gentileza|bondade) de, por consequencia, (trem|coisa) (bao|bom|boa), mao aberta`;
 
 /** Words that change nothing in a question: links, courtesy, interjections and forms of address. */
 export const FILLERS = `eu me mim comigo nois se ja ai aqui ca agora so mesmo mesma bem muito muita muitos
@@ -96,7 +99,8 @@ export const FILLERS = `eu me mim comigo nois se ja ai aqui ca agora so mesmo me
   basicamente certamente tenha tenham teria tendo esteja serem sozinho sozinha suave krl crl pnc fml pae
   bichinho bichinha leso cabra rapaziada meninas menin mercadoria mercadorias valendo atraves porem embora
   entanto aproximadamente cerca lancado lancados lancada lancadas verificado verificada apurados constante
-  constantes ocorrido ocorridos incorrido incorridos incorridas havidos havidas precisamente liquida bruta`;
+  constantes ocorrido ocorridos incorrido incorridos incorridas havidos havidas precisamente liquida bruta
+  limpo limpa limpinho acumulada acumuladas acerto obviamente`;
 
 /** Words of a story around the question. Inside the question they are harmless. */
 export const STORY_WORDS = `acho achei achando sei sabia soube quis quer quero queria precisa preciso lembro
@@ -114,26 +118,28 @@ export const STORY_WORDS = `acho achei achando sei sabia soube quis quer quero q
   apavorada chato chata justo justa honesto sincero sincera posso deixa deixe juro confesso admito imagino
   creio acredito suspeito desconfio espero receio temo entendo entendi percebo durmo dormi acordei estudo
   ganha sou somos eram estavam tinham fazem faz querem dizem falam acham sabem vieram pediu pediram mandou
-  chamou chamaram reclama reclamou briga brigou precisando leva levo aparece apareceu fixo fixa luxo`;
+  chamou chamaram reclama reclamou briga brigou precisando levo aparece apareceu fixo fixa luxo acaba acabam
+  vale valem serve conhece conheco devem possa podem ficam funciona segue sigo ando chegam dou cumpri promessa
+  precisamos queremos achava olho viver`;
 
 /** Real words that lie one slip away from a keyword and must not be corrected into it. */
 export const LOOKALIKES = `gesto gosto gostos gostei gastrite salto salao sala saldao caldo fartura fratura
   futura futuro carta cartas cartaz carro carros canto quarto quadro conto contra conde ponta parcial marca
-  marcos marcio maia meio meia mago junto julio junior abriu aberto marcado marcada mercadoria receio resto
-  renda venda tenda lenda media medida medica limpe custa curso susto compro compras cobre sobre sobrinha
-  saudade laser prazer posta porto poste pasto feia feiras fera festa festas terra terco quinto sexto cesta
-  cesto semente pagode pegou pedra presente presentes cerveja bebida bebidas cigarro cigarros doce doces bolo
-  pizza carne frango leite fralda fraldas brinquedo brinquedos besteira besteiras bobagem bobagens obra
-  reforma moto casa casamento celular som chope chopp diversos diversas sal cera salgados extras correia
-  estrada cumpre compete mao maos mario maria mara mari maco macos maca gato costa gata grama grata forra foca
-  gora lanche sede saida hora mesas meias tela teto tento tenha pista vazes dia nora forma morada pegar pagao
-  branco bando doido estado centro acao voz sol razao tais ouro escolha esperando americana americanos
-  carreira festival post prefeito auto autos serra tocar reacao textos grau cores braco atos tarefa tarefas
-  peixes saia saias transicao copo sombra mina reis correio parto gatos gatinho faixas vende descer norma
-  tinta violao barba desconto academica topico pato quintal despedida fachada azar doar grade salada pirata
-  citacao encomenda passaro cerrado devida corretor graos pilares mentalidade canela lampada sabao coerente
-  medicao impressos orla flecha libra meditacao estudios larissa sacola fichas pilhas vestiario areia areias
-  gancho zinco salmao divisao liquidez faltas mesada padeiro cortina cortesia postal gear`;
+  marcos marcio maia meio meia mago junto julio junior aberto marcado marcada mercadoria receio resto renda
+  venda tenda lenda media medida medica limpe custa curso susto compro compras cobre sobre sobrinha saudade
+  laser prazer posta porto poste pasto feia feiras fera festa festas terra terco quinto sexto cesta cesto
+  semente pagode pegou pedra presente presentes cerveja bebida bebidas cigarro cigarros doce doces bolo pizza
+  carne frango leite fralda fraldas brinquedo brinquedos besteira besteiras bobagem bobagens obra reforma moto
+  casa casamento celular som chope chopp diversos diversas sal cera salgados extras correia estrada cumpre
+  compete mao maos mario maria mara mari maco macos maca gato costa gata grama grata forra foca gora lanche
+  sede saida hora mesas meias tela teto tento tenha pista vazes dia nora forma morada pegar pagao branco bando
+  doido estado centro acao voz sol razao tais ouro escolha esperando americana americanos carreira festival
+  post prefeito auto autos serra tocar reacao textos grau cores braco atos tarefa tarefas peixes saia saias
+  transicao copo sombra mina reis correio parto gatos gatinho faixas vende descer norma tinta violao barba
+  desconto academica topico pato quintal despedida fachada azar doar grade salada pirata citacao encomenda
+  passaro cerrado devida corretor graos pilares mentalidade canela lampada sabao coerente medicao impressos
+  orla flecha libra meditacao estudios larissa sacola fichas pilhas vestiario areia areias gancho zinco salmao
+  divisao liquidez faltas mesada padeiro cortina cortesia postal gear`;
 
 /** The words that most questions are made of. */
 export const COMMONEST = `quanto qual gastei gasto gastos maio mais esse essa este abril marco junho julho

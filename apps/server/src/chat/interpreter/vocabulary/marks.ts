@@ -39,7 +39,7 @@ export const MARKS = {
   ofThat: 'disso disto desse_total desse_valor',
   versus: 'x',
   outlay: 'gasto gastos despesa despesas',
-  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico vez',
+  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico vez gasto',
   eachRow: 'cada pedido pedidos corrida corridas compra',
   several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras
     mais_altos mais_altas mais_baratos mais_baratas`,

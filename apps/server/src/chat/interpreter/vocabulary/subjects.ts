@@ -21,7 +21,7 @@ export const CATEGORY_WORDS: Record<CategoryId, string> = {
     servicos (me cobram|assinados|mensais|recorrentes), subscricao, subscricoes,
     [outros] servicos [que] [eu] (assino|pago|contratei|tenho)`,
   salario: `salario, salarios, ordenado, vencimentos do mes, remuneracao, proventos, meu pagamento,
-    pagamento da (firma|empresa), aposentadoria`,
+    pagamento da (firma|empresa), aposentadoria, meus vencimentos`,
   transferencias: 'transferencia, transferencias, transferi',
   outros: 'categoria outros, (em|com) outros',
 };
@@ -41,7 +41,7 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
     { kinds: ['fuel'] },
   ],
   [
-    `(pedir|pedindo|pedi|peco) comida, comida (por|de|no|pelo) (aplicativo|app|entrega), entrega, entregas,
+    `(pedir|pedindo|pedi|peco) comida, comida pronta, comida (por|de|no|pelo) (aplicativo|app|entrega), entrega, entregas, tele [de comida],
     (apps|aplicativos) de (comida|entrega|delivery), (app|aplicativo) de (entrega|delivery)`,
     { kinds: ['delivery'] },
   ],
@@ -68,7 +68,10 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
   ['oleo [diesel], gasoleo, gas natural', { kinds: ['fuel'] }],
   ['espotifai, spotifai, espotify', { merchants: ['Spotify'] }],
   ['cine', { kinds: ['cinema'] }],
-  ['servicos de streaming, servico de streaming', { kinds: ['streaming'] }],
+  [
+    '(servico|servicos) de streaming, (aplicativo|aplicativos|app|apps|plataformas) de (filme|filmes|musica|video|streaming) [e musica]',
+    { kinds: ['streaming'] },
+  ],
 ];
 
 /** `current` is the "conta corrente" proper, which leaves out prepaid wallets. */

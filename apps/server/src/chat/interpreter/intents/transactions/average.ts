@@ -11,6 +11,7 @@ const asksRate = (ask: Ask) =>
 function rateOf(ask: Ask): CallOf<'average'>['per'] {
   if (ask.has('perDay')) return 'day';
   if (ask.has('perWeek')) return 'week';
+  if (ask.has('perMonth')) return 'month';
   return ask.has('perItem') || (!asksRate(ask) && ask.has('eachRow')) ? 'transaction' : 'month';
 }
 

@@ -1,5 +1,5 @@
 import type { CallOf } from '../../../calls.ts';
-import { hasSubject, type Ask } from '../../ask.ts';
+import { clarify, hasSubject, type Ask } from '../../ask.ts';
 import { DEGREES, INTERROGATIVES, SPENDING } from '../../cueGroups.ts';
 import { is } from '../../token.ts';
 import { asksForOneRow } from './rows.ts';
@@ -46,5 +46,7 @@ export const breakdown: Shape = (ask, base) => {
     isOfOneSubject(ask) || ask.tokens.some(({ text }) => text === 'quem') ? 'merchant' : 'category';
   const by = namedGrouping(ask) ?? (asksWhereItWent(ask) ? implied : undefined);
   const least = ask.has('less', 'smallest') && !ask.has('more') && !base.exclude;
+  // Among subjects that were named, "e mais o quê?" is no ranking.
+  if (by === 'category' && ask.subjects.some(({ merchants }) => merchants)) return clarify('unclear');
   return by && { tool: 'breakdown', ...base, by, least: least || undefined };
 };

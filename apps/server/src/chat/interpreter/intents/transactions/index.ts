@@ -52,7 +52,11 @@ function measureOf(ask: Ask): Measure {
     (namesCard(ask) || ask.has('expense', 'outlay') || ask.tokens.some(({ within }) => within));
   const receives =
     (ask.has('income') && !isCharge) ||
-    (ask.subjects.some(isSalary) && !ask.has('spend', 'where', 'share', 'byCategory'));
+    (ask.subjects.some(isSalary) && !ask.has('spend', 'where', 'share', 'byCategory', 'what'));
+  const isOfSalary = ask.tokens.some(
+    ({ subject }, at) => subject && isSalary(subject) && ask.tokens[at - 1]?.text === 'de',
+  );
+  if (isOfSalary && !ask.has('iSpent', 'expense', 'leftOver')) return 'income';
   if (
     ask.has('net', 'leftOver', 'willRemain', 'red', 'closed', 'balance') ||
     (receives && ask.has(...SPENDING))
@@ -70,6 +74,7 @@ const asksMarketPrice = (ask: Ask) =>
 
 /** The sum is the default reading, but not of a question that shows signs of asking for something else. */
 function asksForSum(ask: Ask): boolean {
+  if (ask.has('save')) return ask.has('leftOver');
   if (ask.has('forecast')) return ask.has('past');
   if (ask.has('define', 'toReceive', 'can', 'should') || (ask.has('future') && ask.has('toSpend')))
     return ask.has('howMuch') && ask.has('iSpent');

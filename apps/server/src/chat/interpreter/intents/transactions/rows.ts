@@ -18,7 +18,7 @@ const STEADY_KINDS: MerchantKind[] = [
 ];
 
 export const count: Shape = (ask, base) => {
-  if (!ask.has('howMany')) return undefined;
+  if (!ask.has('howMany') && ask.tokens[0]?.text !== 'vezes') return undefined;
   const countsRows =
     (ask.has('times', 'item', 'income', ...SPENDING) || hasSubject(ask)) &&
     !ask.has('notRows') &&
