@@ -93,6 +93,7 @@ test.each([400, 404, 409])('a %i drops the edit, says so and goes on', async (st
 test("another user on the same phone neither sees nor sends the first one's edits", async () => {
   const ana = launch('ana', jest.fn().mockRejectedValue(failure(401)));
   await ana.queue.add(edit('a'));
+  await pass();
   ana.storage.close();
   ana.stop();
 
@@ -117,4 +118,20 @@ test('an edit that could not be stored is refused, and the next one still goes',
   await pass();
   expect(sent()).toEqual(['b']);
   stop();
+});
+
+test("two tabs keep each other's edits, and one that wakes late repeats none", async () => {
+  onlineManager.setOnline(false);
+  const [one, other] = [launch('ana'), launch('ana', jest.fn().mockRejectedValue(failure(503)))];
+  await other.queue.add(edit('a'));
+  await one.queue.add(edit('b'));
+  await other.queue.add(edit('c'));
+  await pass();
+
+  onlineManager.setOnline(true);
+  await pass(120_000);
+  expect(one.sent()).toEqual(['a', 'b', 'c']);
+  expect(other.sent()).toEqual(['a']);
+  expect(other.queue.waiting()).toEqual([]);
+  [one, other].forEach(({ stop }) => stop());
 });

@@ -25,6 +25,8 @@ const LONGEST_RETRY_MS = 60_000;
 const isFinalRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && !error.isTransient && error.status !== 401;
 
+const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
+
 /** One user's unsent edits. Each is stored before it is sent, and they go one at a time, in order. */
 export function createEditQueue(storage: UserStorage, { send, onDropped }: Delivery) {
   const listeners = new Set<() => void>();
@@ -35,24 +37,34 @@ export function createEditQueue(storage: UserStorage, { send, onDropped }: Deliv
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function publish(next: Edit[]) {
+    if (isSame(next, edits)) return;
     edits = next;
     listeners.forEach((listener) => listener());
   }
 
-  let lastWrite: Promise<unknown> = storage
-    .getItem(STORAGE_KEY)
-    .then((saved) => saved && publish(JSON.parse(saved)));
+  /** Storage is the truth, since another tab of the same browser shares it. */
+  const readStored = (): Promise<Edit[]> =>
+    storage
+      .getItem(STORAGE_KEY)
+      .then((saved) => JSON.parse(saved ?? '[]') as Edit[])
+      .catch(() => edits);
 
-  /** Writes take turns, and a change counts only once it is stored. */
-  function store(change: (current: Edit[]) => Edit[]): Promise<void> {
-    const write = Promise.allSettled([lastWrite]).then(async () => {
-      const next = change(edits);
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = Promise.allSettled([lastTurn]).then(work);
+    lastTurn = turn;
+    return turn;
+  }
+
+  const reload = () => inTurn(async () => publish(await readStored()));
+
+  /** A change counts only once it is stored. */
+  const store = (change: (current: Edit[]) => Edit[]) =>
+    inTurn(async () => {
+      const next = change(await readStored());
       await storage.setItem(STORAGE_KEY, JSON.stringify(next));
       publish(next);
     });
-    lastWrite = write;
-    return write;
-  }
 
   async function deliver(edit: Edit) {
     try {
@@ -62,10 +74,11 @@ export function createEditQueue(storage: UserStorage, { send, onDropped }: Deliv
       if (isRunning) onDropped(edit, error);
     }
     // Once stopped, the storage may belong to a newer queue.
-    if (isRunning) await store((current) => current.filter((other) => other !== edit));
+    if (isRunning) await store((current) => (isSame(current[0], edit) ? current.slice(1) : current));
   }
 
   async function sendNext() {
+    await reload();
     const [edit] = edits;
     if (!edit || !isRunning || isSending || !onlineManager.isOnline()) return;
     clearTimeout(timer);
@@ -95,7 +108,7 @@ export function createEditQueue(storage: UserStorage, { send, onDropped }: Deliv
     start() {
       isRunning = true;
       const stopListening = onlineManager.subscribe(sendNext);
-      void Promise.allSettled([lastWrite]).then(sendNext);
+      void sendNext();
       return () => {
         isRunning = false;
         clearTimeout(timer);

@@ -6,6 +6,7 @@ import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { useTheme } from '../../contexts/ThemeContext';
 import { CURVE_HEIGHT, layOutCurve } from './curveLayout';
 
+const BLEED = 2;
 const TOP_DOWN = { gradientUnits: 'userSpaceOnUse', x1: 0, x2: 0, y1: 0, y2: CURVE_HEIGHT } as const;
 
 /** Solid up to today, dashed after it, and red wherever it is below zero. The only solid guide is zero. */
@@ -24,12 +25,17 @@ export const CurveDrawing = memo(function CurveDrawing({
   const above = high < 0 ? below : colors.brand.bright;
   const baseOffset = yOf(base) / CURVE_HEIGHT;
 
+  // Victory clips at the ends of its domain, which would halve a line that runs along a guide.
+  const bleedCents = (BLEED * (high - low)) / (yOf(low) - yOf(high));
   const plot = {
     standalone: false,
     width,
     height: CURVE_HEIGHT,
-    padding,
-    domain: { x: [0, lastIndex] as [number, number], y: [low, high] as [number, number] },
+    padding: { ...padding, top: padding.top - BLEED, bottom: padding.bottom - BLEED },
+    domain: {
+      x: [0, lastIndex] as [number, number],
+      y: [low - bleedCents, high + bleedCents] as [number, number],
+    },
     interpolation: 'monotoneX',
   } as const;
   const line = { stroke: `url(#${id}line)`, strokeWidth: 2.5, strokeLinecap: 'round' } as const;

@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../contexts/ThemeContext';
+import { keepTogether } from '../../utils/wording';
 import { AppText, Column, Icon, IconButton, type IconName } from '../common';
 
 export interface TextFieldProps extends TextInputProps {
@@ -51,7 +52,7 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color={error ? 'negative' : 'muted'} />}
-        {prefix && <AppText color="muted">{prefix}</AppText>}
+        {prefix && (isFocused || !!input.value) && <AppText color="muted">{prefix}</AppText>}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
@@ -83,7 +84,7 @@ export function TextField({
       </View>
       {!!(error || hint) && (
         <AppText variant="caption" color={error ? 'negative' : 'muted'} role={error ? 'alert' : undefined}>
-          {error || hint}
+          {error ? keepTogether(error) : hint}
         </AppText>
       )}
     </Column>

@@ -124,7 +124,7 @@ export function LinkProgress({ link, consent, onChooseAnother }: Props) {
       {step === 'awaiting' && !link.isDelivering && (
         <>
           <Button
-            label="Abrir no navegador"
+            label="Abrir o banco de novo"
             icon="open-outline"
             variant="outline"
             disabled={!isOnline}

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { BalanceCurve } from '../../components/charts/BalanceCurve';
+import { StatusStrip } from '../../navigation/StatusStrip';
 import { fakeServer } from '../../testing/fakeServer';
 import {
   backgroundRoutes,
@@ -37,6 +38,14 @@ test('shows the balance, the estimate, the card and the budget', async () => {
   const openBill = { status: 'open', dueDate: '2026-07-10', totalCents: 98_000, estimated: true };
   const cards = [
     { id: 'c', name: 'Gold', institutionName: 'Banco Aurora', usedPercent: 25, openBill, unpaidBill: null },
+    {
+      id: 'd',
+      name: 'Sem limite',
+      institutionName: 'Banco Sol',
+      usedPercent: null,
+      openBill: null,
+      unpaidBill: null,
+    },
   ];
   const budget = { limitCents: 50_000, spentCents: 41_230, percent: 82 };
   await open({ 'GET /home': { data: homeWith({ cards, budget }) } });
@@ -44,6 +53,8 @@ test('shows the balance, the estimate, the card and the budget', async () => {
   for (const text of ['R$ 3.807,70', 'Saldo de hoje', '-R$ 192,30', 'estimativa', 'Somente leitura'])
     await see(text);
   for (const text of ['R$ 980,00', 'Vence 10 jul', '25% do limite usado', '82%']) await see(text);
+  await see('Fatura aberta (parcial)');
+  expect(screen.getAllByLabelText(/^Limite usado/)).toHaveLength(1);
   expect(screen.queryByText(/desatualizados/)).toBeNull();
 });
 
@@ -58,6 +69,12 @@ test.each([
   await open({ 'GET /home': reply });
   await see(new RegExp(text));
   expect(screen.queryByText(/R\$/)).toBeNull();
+});
+
+test('demonstration data is marked', async () => {
+  fakeServer({ ...backgroundRoutes(), 'GET /meta': { data: { demo: { cpf: '52998224725' } } } });
+  await renderMoneyScreen(StatusStrip);
+  await see('Dados de demonstração');
 });
 
 test('a pull starts a sync and follows it to the new balance', async () => {
