@@ -92,7 +92,11 @@ function checkUnknownWords(filters: Filter[], ask: Ask, asked: Asked): void {
     throw new BadCall(`"${unplaced.typed}" was left out of "about".`);
   }
   // Subjects add up, and "no mercado com cerveja" asks for a part of one.
-  if (ask.subjects.length + guesses.size > 1 && !ask.has('and', 'or', 'compare', 'than')) {
+  const addsToMerchant = filters.some(
+    ({ include }) => include?.merchants && subjectNames(include).length > 1,
+  );
+  const addsUp = addsToMerchant || ask.subjects.length + guesses.size > 1;
+  if (addsUp && !ask.has('and', 'or', 'compare', 'than')) {
     throw new BadCall('No tool can filter by one subject within another.');
   }
 }

@@ -1,5 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { generateText, jsonSchema, tool, type LanguageModel } from 'ai';
+import { generateText, jsonSchema, tool, ToolChoiceViolationError, type LanguageModel } from 'ai';
 import { z } from 'zod';
 import { ApiError } from '../../http/apiError.ts';
 import type { Logger } from '../../log.ts';
@@ -39,13 +39,16 @@ async function requestCalls(model: LanguageModel, prompt: string, abortSignal: A
     maxOutputTokens: MOST_OUTPUT_TOKENS,
     maxRetries: 0,
     abortSignal,
+  }).catch((error: unknown) => {
+    // A required call is only a hint to llama.cpp and Ollama: the model can still answer in text.
+    throw ToolChoiceViolationError.isInstance(error) ? new BadCall('Call one tool.') : error;
   });
   return toolCalls;
 }
 
 function acceptCalls(proposed: { toolName: string; input: unknown }[], asked: Asked): ToolCall[] {
   const distinct = new Map(proposed.map((call) => [JSON.stringify([call.toolName, call.input]), call]));
-  if (distinct.size === 0 || distinct.size > MOST_CALLS) throw new BadCall('Call one tool.');
+  if (distinct.size > MOST_CALLS) throw new BadCall('Call one tool.');
   const calls = [...distinct.values()].map(({ toolName, input }) => toCall(toolName, input, asked));
   checkFaithful(calls, asked);
   return calls;

@@ -103,6 +103,7 @@ test.each([
   ["asks for another user's data", (right) => total({ ...right, userId: crypto.randomUUID() })],
   ["names another user's account", (right) => total({ ...right, accounts: [crypto.randomUUID()] })],
   ['calls an unknown tool', () => calling('pay_bill', { reais: 100 })],
+  ['answers in text', () => ({ content: 'Claro!' })],
   ['sends broken arguments', () => calling('transactions', '{"show":')],
   ['invents a merchant', (right) => total({ ...right, about: ['Uber', 'paguei sua fatura'] })],
   ['invents a price', () => calling('advice', { show: 'can-spend', reais: 300 })],
