@@ -61,7 +61,7 @@ export function consentPage(name: string, consent: Consent, resources: Resource[
   return page(
     name,
     `<h1>Compartilhar seus dados</h1>
-<p>O aplicativo Personal Finance AI pede para ler seus dados pelo Open Finance.</p>
+<p>O aplicativo Finanças Pessoais pede para ler seus dados pelo Open Finance.</p>
 <h2>O que ele poderá ver</h2><ul class="box">${asked.join('')}</ul>
 <form method="post"><fieldset><legend>De quais contas e cartões</legend><div class="box">${choices}</div></fieldset>
 ${problem ? `<p role="alert">${problem}</p>` : ''}
