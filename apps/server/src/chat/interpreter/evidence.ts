@@ -28,10 +28,10 @@ function namesOwnMoney(ask: Ask): boolean {
     isOwned ||
     (ask.has('item') && ask.has('largest', 'latest', 'iWent')) ||
     measuresSomething ||
-    subjects.some(({ merchants }) => merchants) ||
+    subjects.some(({ merchants, categories }) => merchants ?? categories?.[0] === 'assinaturas') ||
     (hasSubject(ask) && (hasPeriod(ask) || ask.has(...SHAPES, 'save', 'whichOnes', 'what'))) ||
     (periods.some(({ unit }) => unit === 'month') &&
-      ask.has('forecast', 'finish', 'save', 'comparative', 'than')) ||
+      ask.has('forecast', 'finish', 'save', 'comparative', 'than', 'largest')) ||
     (hasPeriod(ask) && ask.has('compare')) ||
     (ask.has('howMuch') && ask.has('have') && ask.has('all')) ||
     periods.some(({ isEnd }) => isEnd) ||
@@ -120,6 +120,7 @@ function answersOf(call: ToolCall): Cue[] {
 /** The words that ask for a tool outright. Without one the tool was only implied, and an unknown word may be the real question. */
 const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
   total: [...FLOWS, 'be', 'red', 'willRemain', 'total', 'iActed'],
+  average: [...FLOWS, 'be', 'average', 'usual', 'future'],
   balance: ['balance', 'have'],
   bill: ['bill', 'limit', 'due', 'closing', 'overrun'],
   'bill-vs-usual': ['bill', 'usual', 'high', 'average'],
@@ -132,11 +133,18 @@ export function areWarranted(calls: ToolCall[], ask: Ask): boolean {
   const answered = calls.flatMap(answersOf);
   const isUnanswered = (token: Token) => is(token, ...TELLING) && !is(token, ...answered, ...IDLE);
   const isOnlyImplied = ({ tool }: ToolCall) => NAMED_BY[tool]?.every((cue) => !ask.has(cue));
+  // An amount that no question is about may be part of an order too: "tira 100 da poupança".
+  const hasIdleAmount = ask.price.cents !== undefined && calls.some(({ tool }) => tool === 'balance');
   const mayBeOrder =
-    (ask.has('move', 'order') || (ask.has('act') && ask.has('you'))) &&
-    !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget');
+    (ask.has('move', 'order') || (ask.has('act') && ask.has('you')) || hasIdleAmount) &&
+    !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget', 'iHave');
+  const weighsTwo =
+    ask.has('comparative') &&
+    ask.has('or') &&
+    calls.every((call) => call.tool === 'total' && call.measure !== 'net');
   return (
     !mayBeOrder &&
+    !weighsTwo &&
     !ask.tokens.some(isUnanswered) &&
     !(ask.has('unknown', 'unknownVerb') && calls.some(isOnlyImplied))
   );

@@ -20,7 +20,8 @@ import { glossary, notInData, offTopic, smallTalk } from './intents/outside.ts';
 import { recurring } from './intents/recurring.ts';
 import { transactions } from './intents/transactions/index.ts';
 import type { Question } from './message/questions.ts';
-import { isElliptical, pointsFirmly, withStory } from './message/story.ts';
+import { withStory } from './story/index.ts';
+import { isElliptical, pointsFirmly } from './story/pointing.ts';
 import { followUp, withUnit } from './thread/followUp.ts';
 import type { Recalled } from './thread/recall.ts';
 import { holds } from './token.ts';
@@ -82,7 +83,7 @@ export function readQuestion(
   earlier: Recalled | undefined,
   context: QuestionContext,
 ): Reading {
-  const { tokens, borrows, isLost, dropsExclusion } = withStory(question);
+  const { tokens, borrows, isLost } = withStory(question);
   const own = askOf(
     earlier || holds(tokens, 'average') ? withUnit(tokens, earlier?.periods[0], context.today) : tokens,
     context,
@@ -92,8 +93,6 @@ export function readQuestion(
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
   if (ask !== own) return missesPoint(own, reading, earlier) ? guess(clarify('unclear')) : reading;
-  const dangles = (isLost && !hasSubject(ask) && !hasAccount(ask)) || pointsAtNothing(ask);
-  const isTooWide = dropsExclusion && ask.excluded.length === 0 && !hasSubject(ask);
   const sums = reading.calls.some((call) => 'measure' in call);
-  return (dangles || isTooWide) && sums ? guess(clarify('subject')) : reading;
+  return sums && (isLost || pointsAtNothing(ask)) ? guess(clarify('subject')) : reading;
 }

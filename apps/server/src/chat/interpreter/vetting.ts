@@ -3,7 +3,7 @@ import type { Reading, ToolCall, ToolName } from '../calls.ts';
 import { clarify, hasSubject, namesBank, type Ask } from './ask.ts';
 import { ASKS_FIGURE, FLOWS } from './cueGroups.ts';
 import { rowCountIn } from './slots/amounts.ts';
-import { followsPreposition, is, isAccount, isNumber, type Token } from './token.ts';
+import { followsPreposition, is, isAccount, leadTo, type Token } from './token.ts';
 
 /** These give one figure of one account or category, which an ignored word would make another's. */
 const PRECISE_TOOLS: ToolName[] = ['balance', 'bill', 'bill-vs-usual', 'budget', 'instalments', 'recurring'];
@@ -22,9 +22,21 @@ function strayNumbers(ask: Ask): Token[] {
   });
 }
 
+/** In "qual categoria leva o troféu?" the question is plain, and only a name or a word after "com" may filter. */
+const mayFilterRanking = (token: Token, { tokens }: Ask) =>
+  !is(token, 'unknown') ||
+  /^\p{Lu}\p{Ll}/u.test(token.typed) ||
+  is(leadTo(tokens, tokens.indexOf(token)), 'with', 'except', 'without');
+
 function doubtsOfTransactions(ask: Ask): Token[] {
+  const ranksCategories = ask.has('byCategory') && ask.has('which') && !hasSubject(ask);
   const isPlain = hasSubject(ask) && ask.has('howMuch', 'total');
-  return [...ask.strangers, ...(isPlain ? [] : ask.strays), ...ask.unusable, ...strayNumbers(ask)];
+  const words = [...ask.strangers, ...(isPlain ? [] : ask.strays)];
+  return [
+    ...words.filter((token) => !ranksCategories || mayFilterRanking(token, ask)),
+    ...ask.unusable,
+    ...strayNumbers(ask),
+  ];
 }
 
 function doubtsOfFigure(ask: Ask, call: ToolCall): Token[] {
@@ -36,11 +48,8 @@ function doubtsOfFigure(ask: Ask, call: ToolCall): Token[] {
   // With nothing that asks for the amount, an unknown word may be the very question: "a fatura destoa?".
   const isByDefault =
     call.tool === 'bill' && call.about === 'amount' && !ask.has(...ASKS_FIGURE, 'total', 'how', 'tell');
-  const unread = isByDefault ? ask.tokens.filter((token) => is(token, 'unknown')) : [];
-  const sums = ask.has(...ASKS_FIGURE)
-    ? []
-    : ask.tokens.filter((token, at) => isNumber(token) && is(ask.tokens[at + 1], 'currency'));
-  return [...ask.strangers.filter(mayFilter), ...unread, ...sums, ...ask.unusable];
+  const unread = isByDefault ? ask.tokens.filter((token) => is(token, 'unknown', 'unknownVerb')) : [];
+  return [...ask.strangers.filter(mayFilter), ...unread, ...ask.unusable];
 }
 
 /** A lone name that nobody knows is looked up as a merchant, so that the reply can say that it never appears. */

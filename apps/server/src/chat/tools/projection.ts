@@ -54,7 +54,7 @@ function monthEndOutlook(projection: Projection, today: Day): Said {
   const dip = { label: 'Saldo mais baixo previsto', cents: lowest.cents, period: oneDay(lowest.day) };
   return paragraphs(
     sentences(
-      say`A estimativa é fechar ${monthName(monthEnd)} ${cents < 0 ? 'no vermelho, com' : 'com'} ${headline}.`,
+      say`A estimativa é fechar ${monthName(monthEnd)} no ${cents < 0 ? 'vermelho' : 'azul'}, com ${headline}.`,
       workings(projection, today),
     ),
     sentences(

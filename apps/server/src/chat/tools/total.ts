@@ -24,7 +24,7 @@ async function netResult(call: CallOf<'total'>, facts: Facts): Promise<Answer> {
   const outcome = result.cents < 0 ? 'no vermelho' : result.cents > 0 ? 'no azul' : 'no zero a zero';
   return {
     said: sentences(
-      say`O resultado ${describe(net)} ficou ${outcome}: ${result}.`,
+      say`O resultado ${describe(net)} ${net.period.to === facts.today ? 'está' : 'ficou'} ${outcome}: ${result}.`,
       say`Entraram ${{ ...sumFigure(income, received.cents), bar: true }}`,
       say`e saíram ${{ ...sumFigure(spending, spent.cents), bar: true }}.`,
     ),

@@ -48,12 +48,8 @@ export const limit: Intent = (ask) =>
 function impliesBill(ask: Ask): boolean {
   if (hasSubject(ask) || !(namesCard(ask) || namesBank(ask))) return false;
   if (ask.has('due', 'wasDue', 'closing', 'owe') || (ask.has('when') && ask.has('iPay'))) return true;
-  if (
-    ask.has('usual') &&
-    ask.has('high', 'largest', 'be') &&
-    !ask.has(...SPENDING, 'income', 'balance', 'conta')
-  )
-    return true;
+  const judgesIt = ask.has('usual', 'why') && ask.has('high', 'largest', 'be');
+  if (judgesIt && !ask.has(...SPENDING, 'income', 'balance', 'conta')) return true;
   const wantsRow = ask.has('largest') && ask.has('which', 'what', 'howMuch');
   const isOfDays = ask.periods.some(({ unit }) => unit !== 'month') && isAboutPast(ask);
   if (!namesCard(ask) || wantsRow || isOfDays || ask.has(...SPENDING, 'item', 'howMany', 'share', 'each'))

@@ -35,7 +35,7 @@ function isAddressed(verb: Token, before: Tokens, after: Tokens): boolean {
   const lead = before.slice(before.findLastIndex((token) => !isLeadIn(token)) + 1);
   if (holds(lead, 'request') || after.some(({ text }) => text === 'pra mim' || text === 'por mim'))
     return true;
-  if (/r( |$)/.test(verb.text)) return before.length === 0;
+  if (/r( |$)/.test(verb.text)) return before.length === 0 || is(before.at(-1), 'you');
   return lead.length === before.length || holds(lead, 'pause', 'aside', 'and') || holds(after, 'payment');
 }
 
@@ -107,11 +107,12 @@ export function resemblesOrder(tokens: Tokens): boolean {
     !is(last[1], 'unknown') &&
     holds(last, 'to') &&
     (last.some(isSubject) || holds(last, 'that', 'person'));
-  const buys = last[0]?.text === 'compra' && holds(last, 'request');
+  const isForMe =
+    (last[0]?.text === 'compra' || (is(last[0], 'move') && last.some(isSubject))) && holds(last, 'request');
   return (
-    buys ||
+    isForMe ||
     sendsTo ||
     holds(last, 'payment', 'act') ||
-    (goesSomewhere && holds(last, 'currency', 'money', 'move', 'bill'))
+    (goesSomewhere && holds(last, 'currency', 'money', 'move', 'bill', 'you'))
   );
 }

@@ -54,7 +54,8 @@ export const offTopic: Intent = (ask) => {
 
 /** "O saldo do meu pai", "o cartão dela". */
 function ownsMoney(token: Token, index: number, tokens: Tokens): boolean {
-  if (/^del[ea]s?$/.test(token.text)) return isAccount(tokens[index - 1]) && !tokens.some(isAccountName);
+  if (/^del[ea]s?$/.test(token.text))
+    return (isAccount(tokens[index - 1]) || holds(tokens, 'person')) && !tokens.some(isAccountName);
   const owned = tokens.slice(Math.max(0, index - 3), index);
   return (
     is(token, 'person') &&

@@ -53,7 +53,12 @@ function opensClause(token: Token, ahead: Tokens, clause: Tokens): boolean {
     return holds(clause, ...ASKS_FIGURE) && holds(clause, ...VERBS) && clause.some(isSlot);
   if (addsFigure(ahead)) return holds(clause, ...FIGURES) && !holds(clause, 'pay', 'owe');
   if (is(token, 'tell')) return holds(clause, ...VERBS, ...ABOUT_MONEY) && !holds(clause, ...INTERROGATIVES);
-  return is(token, ...ASKS_FIGURE, 'when', 'where') && ahead.length > 1 && asksAnew(token, clause);
+  return (
+    is(token, ...ASKS_FIGURE, 'when', 'where') &&
+    ahead.length > 1 &&
+    !is(ahead[1], 'pause') &&
+    asksAnew(token, clause)
+  );
 }
 
 /** "Não é a fatura", "não quero saber do saldo". */

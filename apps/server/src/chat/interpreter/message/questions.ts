@@ -9,7 +9,7 @@ import {
   VERBS,
 } from '../cueGroups.ts';
 import { excludedTokens } from '../slots/exclusions.ts';
-import { COMMA, firstBeyond, holds, is, isSlot, type Token, type Tokens } from '../token.ts';
+import { COMMA, firstBeyond, holds, is, isSlot, isSubject, type Token, type Tokens } from '../token.ts';
 import { addsFigure, clausesOf, givesReason, type Clause } from './clauses.ts';
 
 /** One thing that is asked, and the clauses around it that only tell a story, nearest first. */
@@ -17,6 +17,8 @@ export interface Question {
   tokens: Token[];
   story: Token[][];
   sentence: number;
+  /** Whether its own sentence goes on to name something, in words that could not be made part of it. */
+  trailsOff: boolean;
 }
 
 const MOST_QUESTIONS = 3;
@@ -126,6 +128,7 @@ function setsScope(tokens: Tokens): boolean {
 
 /** Within the question's own sentence: "pegando os últimos três meses, ...", "se eu comprar um sofá, ...". */
 function completesSentence(tokens: Tokens): boolean {
+  if (holds(tokens.slice(0, 2), 'reason')) return holds(tokens, 'forecast');
   if (holds(tokens, 'can', 'forecast', 'compare')) return true;
   const givesPurpose = is(tokens[0], 'to') && /[aei]r$/.test(tokens[1]?.text ?? '');
   if (givesPurpose || (is(tokens[0], 'or') && !tokens.some(isSlot))) return false;
@@ -142,6 +145,10 @@ function isAfterthought(tokens: Tokens): boolean {
     return is(openerOf(tokens), 'preposition', 'without') || is(tokens[0], 'only');
   return tokens.some(isSlot) || holds(tokens, ...SHAPES, 'all', 'each', 'usual');
 }
+
+/** "..., abatido o aluguel?" may narrow the question, where "..., porque fui ao mercado" explains it. */
+const mayNarrow = (tokens: Tokens) =>
+  tokens.some(isSubject) && !givesReason(tokens) && !holds(tokens, 'aside', 'mine', 'person', 'than');
 
 function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question {
   const sentence = heads[0]?.sentence ?? 0;
@@ -173,6 +180,13 @@ function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question 
       .sort(ascending(distance))
       .map(({ tokens }) => tokens),
     sentence,
+    trailsOff: others.some(
+      (clause) =>
+        !own.has(clause) &&
+        clause.sentence === sentence &&
+        all.indexOf(clause) > place &&
+        mayNarrow(clause.tokens),
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
+import type { Cue } from '../lexicon.ts';
 import { neighbour } from '../periods/arithmetic.ts';
-import { is, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
+import { firstBeyond, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
 
 const REACH = 4;
 
@@ -18,13 +19,23 @@ function withoutRetractions(tokens: Tokens): Token[] {
   return tokens.filter((token) => !retracted.includes(token));
 }
 
+/** The names that a pronoun stands for: the last one named, or the last list of them. */
+function antecedents(pronoun: Token, said: Tokens): Token[] {
+  const isName = (token: Token) => isSubject(token) || isAccount(token);
+  const end = said.findLastIndex(isName) + 1;
+  const isListed = (token: Token) => isName(token) || is(token, 'and', 'article');
+  const isPlural = is(pronoun, 'both') || pronoun.text.endsWith('s');
+  const start = isPlural ? said.slice(0, end).findLastIndex((token) => !isListed(token)) + 1 : end - 1;
+  return said.slice(Math.max(0, start), end).map((token) => ({ ...token }));
+}
+
 /** "O aluguel é o que mais pesa, mas quero ver sem ele" leaves out the rent. */
 function withExcludedNamed(tokens: Tokens): Token[] {
-  return tokens.map((token, index) => {
-    const isRuledOut =
-      is(token, 'that') && (is(tokens[index - 1], 'without', 'except') || is(tokens[index + 1], 'setAside'));
-    const named = isRuledOut ? tokens.slice(0, index).findLast(isSubject) : undefined;
-    return named ? { ...named } : token;
+  return tokens.flatMap((token, index) => {
+    const isRuledOut = is(tokens[index - 1], 'without', 'except') || is(tokens[index + 1], 'setAside');
+    const isPronoun = is(token, 'that') || (is(token, 'both') && !isAccount(tokens[index + 1]));
+    const named = isRuledOut && isPronoun ? antecedents(token, tokens.slice(0, index)) : [];
+    return named.length > 0 ? named : token;
   });
 }
 
@@ -38,6 +49,26 @@ function withEarlierPeriodNamed(tokens: Tokens): Token[] {
   });
 }
 
-/** What the speaker meant, where they took a word back or stood a pronoun for it. */
+/** The cues of a word whose place gives it another sense. */
+function senseByPlace({ text }: Token, index: number, tokens: Tokens): Cue[] | undefined {
+  const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'preposition');
+  const opensClause = index === 0 || is(tokens[index - 1], 'pause', 'and');
+  // "Em relação a compras" compares nothing, and "descontado o aluguel" excludes.
+  if (opensClause && text === 'em relacao' && (isSubject(next) || is(next, 'shopping')))
+    return ['preposition', 'with'];
+  if (opensClause && /^(descontad|tirad|retirad|abatid)/.test(text)) return ['except'];
+  // "O número de maio" counts nothing, and "que roupa devo usar?" owes nothing.
+  if (text === 'numero de' && isPeriod(next)) return ['total'];
+  const advised = text === 'devo' ? tokens[index + 1] : undefined;
+  return advised?.text.endsWith('r') && !is(advised, 'pay') ? ['story', 'should'] : undefined;
+}
+
+const withSensesByPlace = (tokens: Tokens): Token[] =>
+  tokens.map((token, index) => ({ ...token, cues: senseByPlace(token, index, tokens) ?? token.cues }));
+
+/** What the speaker meant, where they took a word back, left one out or used it loosely. */
 export const repaired = (tokens: Tokens): Token[] =>
-  withEarlierPeriodNamed(withExcludedNamed(withoutRetractions(tokens)));
+  [withoutRetractions, withExcludedNamed, withEarlierPeriodNamed, withSensesByPlace].reduce(
+    (said, repair) => repair(said),
+    [...tokens],
+  );

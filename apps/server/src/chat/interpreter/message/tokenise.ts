@@ -47,7 +47,11 @@ class Tokeniser {
     this.tokens.push({ ...meaning, text, typed, cues: [...cues, ...marksOf(text)] });
     // "Saldo do mês passado": a phrase's last word may also open a period.
     const last = index + length - 1;
-    const overlaps = length > 1 && !meaning.when && (periodAt(this.texts, last, this.today)?.length ?? 0) > 1;
+    const overlaps =
+      length > 1 &&
+      !(length > 2 && cues.includes('both')) &&
+      !meaning.when &&
+      (periodAt(this.texts, last, this.today)?.length ?? 0) > 1;
     return overlaps ? last : last + 1;
   }
 
@@ -63,7 +67,8 @@ class Tokeniser {
 
   /** The longest meaning wins, and on a tie the one that is listed first. */
   private meaningAt(index: number): Meaning {
-    if (this.isRelativeQue(index)) return { length: 1, cues: ['filler'] };
+    if (this.isRelativeQue(index))
+      return { length: 1, cues: /^(e|sao)$/.test(this.texts[index + 1] ?? '') ? ['reason'] : ['filler'] };
     const phrase = this.fromBook(LEXICON, index);
     const meanings = [
       this.accountAt(index, phrase),
@@ -136,8 +141,10 @@ class Tokeniser {
     if (is(phrase, 'red')) return before?.text.endsWith('a') ? name : undefined;
     const isListed = is(before, 'and', 'or') && (!phrase || this.tokens.some(isSubject));
     const isExpected = this.afterPreposition || is(before, 'article') || isListed;
-    const isCommonNoun = name.subject?.merchants && /^(uma?|minha|meu)$/.test(before?.text ?? '');
-    return !isCommonNoun && (isExpected || !(phrase ?? isNumber)) ? name : undefined;
+    const isBrand = name.subject?.merchants !== undefined;
+    if (isBrand && /^(uma?|minha|meu)$/.test(before?.text ?? '')) return undefined;
+    const standsAlone = !(phrase ?? isNumber) && (!isBrand || this.names.knows(this.texts[index] ?? ''));
+    return isExpected || standsAlone ? name : undefined;
   }
 
   private leftOver(index: number): Meaning {

@@ -114,7 +114,7 @@ const TABLE: [string, Build][] = [
   ['retrasad([oa])', (today, gender) => offsetBy(-2)(today, gender === 'a' ? 'semana' : 'mes')],
   [`(?:ultimos ${COUNT}|${COUNT} ultimos) meses(?= (?:de 20\\d\\d|do ano) )`, (_, a, b) => monthsOfYear(13 - countOf(a ?? b), countOf(a ?? b))],
   ['outr[oa] (semana|mes)', offsetBy(-1)],
-  [`ytd|(?:${THIS} )?exercicio(?! de )`, (today) => offsetBy(0)(today, 'ano')],
+  [`ytd|${THIS} exercicio`, (today) => offsetBy(0)(today, 'ano')],
   ['q([1-4])', (today, nth) => nthOf(today, nth, 'trimestre')],
   [String.raw`semana do dia (\d\d?)`, (_, day) => ({ cycle: 'month', at: (reference) => weekAround(dayNamed(day).at(reference)) })],
   ['depois de amanha', dayOffset(2)],

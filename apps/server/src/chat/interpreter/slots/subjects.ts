@@ -1,7 +1,7 @@
 import type { Subject } from '@pfa/core/contracts/selection';
 import { MERCHANT_KINDS, type MerchantKind } from '@pfa/core/merchants';
 import { distinct } from '../distinct.ts';
-import { holds, is, isAccount, isSubject, type Token, type Tokens } from '../token.ts';
+import { holds, is, isAccount, isSubject, leadTo, type Token, type Tokens } from '../token.ts';
 
 const MOST_OF_EACH = 20;
 const listOf = <T>(items: T[]) => (items.length > 0 ? [...new Set(items)].slice(0, MOST_OF_EACH) : undefined);
@@ -23,7 +23,12 @@ function namesCategory(tokens: Tokens, index: number): boolean {
   if (is(after, 'instalment')) return false;
   const hasOthers = tokens.some(isSubject);
   if (is(after, 'and', 'or') || (is(before, 'and', 'or') && hasOthers)) return true;
-  if (is(before, 'with', 'at', 'except', 'without') || (is(before, 'of') && holds(tokens, 'budget')))
+  if (
+    is(leadTo(tokens, index), 'with') ||
+    is(before, 'idiom') ||
+    is(before, 'at', 'except', 'without') ||
+    (is(before, 'of') && holds(tokens, 'budget'))
+  )
     return true;
   const meansRows = holds(tokens, 'howMany', 'largest', 'smallest', 'latest', 'list', 'instalment', 'which');
   return !meansRows && !hasOthers && !is(before, 'determiner') && !tokens.some(isAccount);

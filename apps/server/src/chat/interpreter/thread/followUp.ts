@@ -4,7 +4,7 @@ import { hasAccount, hasPeriod, hasSubject, type Ask } from '../ask.ts';
 import { CARD_MATTERS, DEGREES, FLOWS, MATTERS, SHAPES, SPENDING } from '../cueGroups.ts';
 import { distinct, isSame } from '../distinct.ts';
 import type { Cue } from '../lexicon.ts';
-import { pointsBack } from '../message/story.ts';
+import { pointsBack } from '../story/pointing.ts';
 import { neighbour } from '../periods/arithmetic.ts';
 import { periodAt, placedIn, type When } from '../periods/grammar.ts';
 import { calendarUnit } from '../periods/spans.ts';

@@ -1,6 +1,6 @@
 import { hasAccount, hasPeriod, hasSubject, type Ask } from '../ask.ts';
 import { ASKS_FIGURE, COURTESIES, INTERROGATIVES, SHAPES } from '../cueGroups.ts';
-import { isElliptical, pointsBack } from '../message/story.ts';
+import { isElliptical, pointsBack } from '../story/pointing.ts';
 import { is } from '../token.ts';
 
 const asksByItself = (ask: Ask) => ask.has(...INTERROGATIVES, ...SHAPES, 'tell');

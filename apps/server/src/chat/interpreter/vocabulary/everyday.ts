@@ -53,7 +53,9 @@ export const IDIOMS = `(perdi|perdendo|perco|perder) (a conta|as contas|a nocao|
   alem (disso|do mais|de tudo), (nesta|aqui em|la em) casa, salvo engano, se nao me engano,
   (no|durante o) (interregno|lapso|interim) [de], na mao, em maos, no meu nome, em meu nome,
   tirando (os gastos|as despesas|o que gastei), por meio (desta|deste), venho por meio (desta|deste),
-  (faca|faz|tenha) a (fineza|gentileza|bondade) de, por consequencia, (trem|coisa) (bao|bom|boa), mao aberta`;
+  (faca|faz|tenha) a (fineza|gentileza|bondade) de, por consequencia, (trem|coisa) (bao|bom|boa), mao aberta,
+  tirar (a prova|uma duvida|a duvida|a limpo|ferias|a teima|o sono), alem da conta, (na|da) [minha] folga,
+  nada de (diferente|mais|novo)`;
 
 /** Words that change nothing in a question: links, courtesy, interjections and forms of address. */
 export const FILLERS = `eu me mim comigo nois se ja ai aqui ca agora so mesmo mesma bem muito muita muitos
@@ -120,7 +122,9 @@ export const STORY_WORDS = `acho achei achando sei sabia soube quis quer quero q
   ganha sou somos eram estavam tinham fazem faz querem dizem falam acham sabem vieram pediu pediram mandou
   chamou chamaram reclama reclamou briga brigou precisando levo aparece apareceu fixo fixa luxo acaba acabam
   vale valem serve conhece conheco devem possa podem ficam funciona segue sigo ando chegam dou cumpri promessa
-  precisamos queremos achava olho viver`;
+  precisamos queremos achava olho viver agrupando descontadas emprestado validar anoto aposto garanto duvido
+  suponho suspeita acredita imagina repara presta gostei esqueca lembre lembrei faria sairia viria veria
+  preocupa assusta incomoda`;
 
 /** Real words that lie one slip away from a keyword and must not be corrected into it. */
 export const LOOKALIKES = `gesto gosto gostos gostei gastrite salto salao sala saldao caldo fartura fratura
@@ -139,7 +143,7 @@ export const LOOKALIKES = `gesto gosto gostos gostei gastrite salto salao sala s
   desconto academica topico pato quintal despedida fachada azar doar grade salada pirata citacao encomenda
   passaro cerrado devida corretor graos pilares mentalidade canela lampada sabao coerente medicao impressos
   orla flecha libra meditacao estudios larissa sacola fichas pilhas vestiario areia areias gancho zinco salmao
-  divisao liquidez faltas mesada padeiro cortina cortesia postal gear`;
+  divisao liquidez faltas mesada padeiro cortina cortesia postal gear planta plantas`;
 
 /** The words that most questions are made of. */
 export const COMMONEST = `quanto qual gastei gasto gastos maio mais esse essa este abril marco junho julho

@@ -39,7 +39,8 @@ export const MARKS = {
   ofThat: 'disso disto desse_total desse_valor',
   versus: 'x',
   outlay: 'gasto gastos despesa despesas',
-  oneRow: 'compra pedido despesa facada paulada pagamento transacao unico vez gasto',
+  oneRow: `compra pedido despesa facada paulada pagamento transacao unico vez gasto pedrada lapada pancada
+    porrada extravagancia`,
   eachRow: 'cada pedido pedidos corrida corridas compra',
   several: `maiores menores ultimos ultimas principais top recentes mais_recentes mais_caros mais_caras
     mais_altos mais_altas mais_baratos mais_baratas`,
@@ -56,7 +57,7 @@ export const MARKS = {
   during: 'durante quando enquanto',
   payment: `pagamento_da_fatura pagamento_de_fatura pagamento_das_faturas quitacao bloqueio pix ted doc
     transferencia pagamento deposito saque recarga emprestimo boleto agendamento resgate aplicacao contestacao
-    cancelamento desbloqueio estorno parcelamento_da_fatura`,
+    cancelamento desbloqueio estorno parcelamento_da_fatura debito_automatico`,
   conta: 'conta contas',
   shopping: 'compras comprinhas',
   /** Harmless words, until they stand where a purchase would: "gastei no aplicativo". */

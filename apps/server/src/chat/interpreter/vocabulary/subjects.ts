@@ -19,7 +19,8 @@ export const CATEGORY_WORDS: Record<CategoryId, string> = {
   compras: 'categoria [de] compras, shopping',
   assinaturas: `assinatura, assinaturas, servicos (de|por) assinatura,
     servicos (me cobram|assinados|mensais|recorrentes), subscricao, subscricoes,
-    [outros] servicos [que] [eu] (assino|pago|contratei|tenho)`,
+    [outros] servicos [que] [eu] (assino|pago|contratei|tenho), subscriptions, subscription, planos mensais,
+    mensalidades digitais`,
   salario: `salario, salarios, ordenado, vencimentos do mes, remuneracao, proventos, meu pagamento,
     pagamento da (firma|empresa), aposentadoria, meus vencimentos`,
   transferencias: 'transferencia, transferencias, transferi',
@@ -50,7 +51,10 @@ export const OTHER_SUBJECTS: [string, Subject][] = [
     (app|aplicativo|apps|aplicativos) de (corrida|carro|transporte)`,
     { kinds: ['ride'] },
   ],
-  ['(aluguel|renda) (do|da|de) (apartamento|ape|apto|casa)', { kinds: ['rent'] }],
+  [
+    '(aluguel|renda|dono|dona) (do|da|de) (apartamento|ape|apto|casa), senhorio, locacao do imovel',
+    { kinds: ['rent'] },
+  ],
   [
     '(taxa|boleto|conta|cota) (de|do) condominio, taxa condominial, condominio do predio',
     { kinds: ['condo'] },
@@ -82,7 +86,8 @@ export const ACCOUNT_WORDS: Record<AccountWord, string> = {
     qual dos [meus] [2|dois] cartoes`,
   savings: 'poupanca, poupancas, conta poupanca, caderneta [de poupanca], poupancinha',
   current: 'corrente, conta corrente, contas correntes, conta a ordem',
-  checking: 'debito, cartao de debito, carteira [digital], conta (digital|de pagamento|pre paga)',
+  checking: `debito, cartao de debito, carteira [digital], conta (digital|de pagamento|pre paga), wallet,
+    carteira (virtual|eletronica)`,
   cash: 'conta, contas, (conta|contas) (bancaria|bancarias)',
 };
 

@@ -10,7 +10,7 @@ export const PERIOD_OPENERS =
     penultimo penultima proximo proxima proximos proximas esse essa este esta nesse nessa neste nesta desse
     dessa deste desta esses essas nesses nessas nestes nestas desses destes corrente presente atual ha faz
     um uma daqui desde entre ate partir feriado carnaval pascoa corpus tiradentes finados black vespera
-    natal reveillon mesmo mesma retrasado retrasada trasanteontem exercicio outro outra meses ytd q1 q2 q3 q4`);
+    natal reveillon mesmo mesma retrasado retrasada trasanteontem outro outra meses ytd q1 q2 q3 q4`);
 
 export const OTHER_TIME_WORDS = wordList(`passado passada passados passadas anterior anteriores
   semanas anos atras feira vigente fechados completos christi friday namorados maes ca comecou virou findou

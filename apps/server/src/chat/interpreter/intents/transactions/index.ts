@@ -14,6 +14,7 @@ import {
   type Intent,
 } from '../../ask.ts';
 import { FLOWS, SHAPES, SPENDING } from '../../cueGroups.ts';
+import { isSame } from '../../distinct.ts';
 import { joined } from '../../periods/arithmetic.ts';
 import { isAnyAccount } from '../../slots/accounts.ts';
 import { isSalary, unionOf } from '../../slots/subjects.ts';
@@ -128,7 +129,8 @@ export const transactions: Intent = (asked) => {
   // Moves to one's own savings are neither spending nor income, so any sum of them would mislead.
   const isSaving =
     ask.accounts.some(({ word }) => word === 'savings') && (measure === 'net' || ask.has('to'));
-  if (isSaving || pairsFilters(ask)) return clarify('unclear');
+  const contradicts = ask.subjects.some((subject) => ask.excluded.some((other) => isSame(subject, other)));
+  if (isSaving || contradicts || pairsFilters(ask)) return clarify('unclear');
   return withAccounts(ask, undefined, (accountIds) => {
     const base = {
       measure,

@@ -1,0 +1,81 @@
+import { ABOUT_MONEY, INTERROGATIVES, SHAPES } from '../cueGroups.ts';
+import type { Question } from '../message/questions.ts';
+import {
+  FULL_STOP,
+  holds,
+  is,
+  isAccount,
+  isPeriod,
+  isSlot,
+  isSubject,
+  leadTo,
+  type Token,
+  type Tokens,
+} from '../token.ts';
+import { lentMatter, lentPerson, lentPrice } from './matter.ts';
+import { hasRival, lacksSubject, lentAccounts, lentSubjects } from './names.ts';
+import { lentPeriods, withMonthOfStory } from './periods.ts';
+import { isElliptical, pointsFirmly, type Story } from './pointing.ts';
+
+interface Completed {
+  tokens: Token[];
+  /** Whether the story gave it a subject, an account or a period. */
+  borrows: boolean;
+  /** Whether it seems to mean something in the story that could not be taken from there with certainty. */
+  isLost: boolean;
+}
+
+/** Only a question that asks for a figure in its own words may borrow: "o que é bom pra azia?" does not. */
+const asksForFigure = (own: Tokens) =>
+  holds(own, 'howMuch', 'when', 'remaining', ...SHAPES, ...ABOUT_MONEY) ||
+  (!holds(own, 'unknown') &&
+    holds(own, ...INTERROGATIVES, 'tell', 'total', 'usual', 'high', 'have', 'comparative'));
+
+/** "Meu carro faz barulho. Será que é a gasolina?" only names a subject, which after a story asks for no sum. */
+const onlyRemarks = ({ tokens, story }: Question) =>
+  story.some((clause) => clause.length > 3) && !asksForFigure(tokens) && !tokens.some(isPeriod);
+
+/** The story rules something out or narrows the question, in words that could not be made part of it. */
+function narrowsInVain({ tokens, story, trailsOff }: Question): boolean {
+  const told = story.flat();
+  const rulesOut = holds(told, 'except', 'setAside', 'rest') && told.some(isSubject);
+  return !tokens.some(isSubject) && (trailsOff || rulesOut);
+}
+
+const isUnknownObject = (token: Token, index: number, clause: Tokens) =>
+  is(token, 'unknown') && is(leadTo(clause, index), 'preposition', 'spend', 'story', 'filler');
+
+/** It wants a subject from a story that has an unknown one or several, or that is about another figure. */
+function losesSubject(own: Tokens, asked: Tokens, story: Story): boolean {
+  if (own.some((token) => isSubject(token) || isAccount(token))) return false;
+  const periods = own.filter(isPeriod).length;
+  const isWhole = holds(own, 'all') || periods > (holds(own, 'total') ? 0 : 1);
+  const meansSomething = pointsFirmly(own) || (isElliptical(asked) && !isWhole);
+  const mayBeMeant = (clause: Tokens) =>
+    clause.some(isUnknownObject) ||
+    clause.filter(isSubject).length > 1 ||
+    holds(clause, 'willRemain', 'save', 'owe');
+  return meansSomething && story.some(mayBeMeant);
+}
+
+/** Adds what the question leaves to the story around it, and nothing else from that story. */
+export function withStory(question: Question): Completed {
+  const { tokens: own } = question;
+  const story = asksForFigure(own) ? question.story : [];
+  const asked = [...withMonthOfStory(own, story), ...lentMatter(own, story)];
+  const accounts = lentAccounts(own, story);
+  const wantsSubject = lacksSubject(asked, story);
+  const subjects = wantsSubject ? lentSubjects(own, story, accounts) : [];
+  const leans = subjects.length + accounts.length > 0;
+  const periods = lentPeriods(asked, story, leans || !own.some(isSlot));
+  const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
+  const parts = [kept, subjects, accounts, periods, lentPrice(own, story), lentPerson(own, story)];
+  const isUnsure = leans
+    ? subjects.length > 0 && !pointsFirmly(own) && hasRival(subjects, story)
+    : wantsSubject && losesSubject(own, asked, story);
+  return {
+    tokens: parts.flatMap((part) => (part.length > 0 ? [...part, FULL_STOP] : [])),
+    borrows: leans || periods.length > 0,
+    isLost: isUnsure || onlyRemarks(question) || narrowsInVain(question),
+  };
+}

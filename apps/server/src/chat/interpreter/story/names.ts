@@ -1,0 +1,101 @@
+import { CARD_MATTERS, MATTERS, VERBS } from '../cueGroups.ts';
+import {
+  holds,
+  is,
+  isAccount,
+  isAccountName,
+  isPeriod,
+  isSlot,
+  isSubject,
+  type Token,
+  type Tokens,
+} from '../token.ts';
+import { asOneClause, isElliptical, nearest, pointsBack, type Story } from './pointing.ts';
+
+const isPayee = (token: Token) => token.subject?.merchants !== undefined && !is(token, 'pix');
+
+const isHeading = (clause: Tokens) =>
+  clause.some(isSubject) &&
+  clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and'));
+
+/** In "meu contador quer saber" and "sou diarista", the trade is no expense. */
+const withoutSpeakers = (clause: Token[]) =>
+  clause.filter((token, index) => {
+    const speaks = is(clause[index - 1], 'mine') && is(clause[index + 1], 'story', 'spend');
+    return !token.subject?.kinds || !(speaks || is(clause[index - 1], 'copula'));
+  });
+
+export function lentAccounts(own: Tokens, story: Story): Token[] {
+  const isTyped = own.some(({ accountWord }) => accountWord === 'current' || accountWord === 'savings');
+  if (own.some(isAccountName) || isTyped || holds(own, 'all')) return [];
+  const pointsAtAccount = own.some((token, index) => isAccount(token) && is(own[index - 1], 'pointing'));
+  const asksWhatItHolds = holds(own, 'have') && !holds(own, 'mine') && !own.some(isAccount);
+  const lacksOne =
+    pointsAtAccount ||
+    asksWhatItHolds ||
+    pointsBack(own) ||
+    holds(own, ...CARD_MATTERS) ||
+    (isElliptical(own) && !own.some(isSubject));
+  // A bare "conta" is too often a bill or a sum, but "a conta do Ipê" is an account.
+  const named = story.filter((clause) =>
+    clause.some((token) => isAccount(token) && token.accountWord !== 'cash'),
+  );
+  const [clause = []] = named;
+  const isWanted = (token: Token) =>
+    isAccount(token) && (token.accountWord !== 'cash' || isAccountName(clause[clause.indexOf(token) + 2]));
+  return lacksOne ? nearest(named, isWanted) : [];
+}
+
+export function lacksSubject(asked: Tokens, story: Story): boolean {
+  const told = story.flat();
+  const subjects = asked.filter(isSubject);
+  if (subjects.length > 0) {
+    const namesOnlyPix = subjects.every((token) => is(token, 'pix')) && !holds(asked, 'all');
+    return namesOnlyPix && told.some((token) => isPayee(token) && !token.within);
+  }
+  if (holds(asked, 'both')) return told.filter(isPeriod).length < 2;
+  if (holds(asked, 'instalment', 'budget')) return !holds(asked, 'whole');
+  if (holds(asked, ...MATTERS, 'have', 'byCategory', 'share'))
+    return (
+      holds(asked, 'owe', 'limit') &&
+      (pointsBack(asked) || holds(asked, 'iOwe')) &&
+      !told.some(isAccountName) &&
+      !asked.some(isAccount)
+    );
+  if (pointsBack(asked)) return true;
+  if (asked.some(isAccount)) return false;
+  if (isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
+  // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.
+  const isAboutHabit =
+    holds(asked, 'howMuch') && story.some((clause) => clause.some(isSubject) && holds(clause, 'overdoes'));
+  const isOpen = holds(asked, 'wantsObject') || !(asked.some(isSlot) || holds(asked, 'thatTime'));
+  return !holds(asked, 'all', 'total') && (isOpen || isAboutHabit || story.some(isHeading));
+}
+
+/** "Fui à padaria e depois abasteci" tells of two things, where "Uber e iFood" lists them. */
+const tellsOfSeveral = (clause: Tokens) => {
+  const stretch = clause.slice(clause.findIndex(isSubject), clause.findLastIndex(isSubject));
+  return holds(stretch, 'and') && holds(stretch, ...VERBS) && !holds(stretch, 'or', 'than');
+};
+
+/** A named shop or person is likelier meant than a kind, and a named card likelier than either's kind. */
+export function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
+  if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
+  const naming = story.filter((clause) => clause.some(isPayee));
+  if (naming.length > 0) return nearest(naming, isSubject);
+  if (pointsBack(own) && accounts.some(isAccountName)) return [];
+  const clause = story.map(withoutSpeakers).find((tokens) => tokens.some(isSubject)) ?? [];
+  const named = tellsOfSeveral(clause) ? [] : nearest([clause], isSubject);
+  // Of "um café na padaria", only the place is in the bank's rows.
+  const place = named.findLastIndex((token, index) => is(token, 'at') && isSubject(named[index - 1]));
+  return named.slice(Math.max(0, place));
+}
+
+const categoryOf = ({ within, subject }: Token) => within ?? subject?.categories?.at(-1);
+
+/** Whether the story also speaks of another kind of spending than the one that it lent. */
+export function hasRival(lent: Tokens, story: Story): boolean {
+  const categories = lent.filter(isSubject).map(categoryOf);
+  const others = story.flatMap(withoutSpeakers).filter((token) => categoryOf(token) && !lent.includes(token));
+  return !categories.includes(undefined) && others.some((token) => !categories.includes(categoryOf(token)));
+}

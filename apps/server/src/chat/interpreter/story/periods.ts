@@ -1,0 +1,45 @@
+import { CARD_MATTERS } from '../cueGroups.ts';
+import type { Cue } from '../lexicon.ts';
+import { holds, is, isPeriod, isSlot, isSubject, type Token, type Tokens } from '../token.ts';
+import { asOneClause, nearest, type Story } from './pointing.ts';
+
+// prettier-ignore
+const UNDATED: Cue[] = [
+  ...CARD_MATTERS, 'balance', 'have', 'remaining', 'instalment', 'can', 'budget', 'latest', 'average', 'forecast',
+];
+
+const isNamedMonth = (token: Token) => token.when?.unit === 'month' && !is(token, 'vagueTime', 'thisMonth');
+
+/** After "em abril mal saí de casa", "nesse mês" and "no mês todo" are April. */
+export function withMonthOfStory(own: Tokens, story: Story): Tokens {
+  const month = story.flat().find(isNamedMonth);
+  const mayPointBack = ({ text }: Token) => /^([nd]esse )?mes$/.test(text);
+  const isByName = month && !month.text.startsWith('mes ');
+  return isByName && holds(own, 'past') ? own.map((token) => (mayPointBack(token) ? month : token)) : own;
+}
+
+/** "Do dia 1 ao 5" and "caiu em relação a abril?" each want one more month. */
+function lacksMonth(asked: Tokens): boolean {
+  const [only, ...others] = asked.filter(isPeriod);
+  if (!only?.when || others.length > 0) return false;
+  if (only.when.inMonth) return !only.when.isEnd && !holds(asked, ...UNDATED);
+  return isNamedMonth(only) && holds(asked, 'compare') && asked.filter(isSubject).length < 2;
+}
+
+/** A story's single day ("ontem levei um susto") dates the question only when the question leans on the story. */
+export function lentPeriods(asked: Tokens, story: Story, leans: boolean): Token[] {
+  const asksWhatWasLeft =
+    holds(asked, 'leftOver') && !asked.some(isSlot) && !holds(asked, 'still', 'budget', 'future');
+  if (lacksMonth(asked) || (asksWhatWasLeft && !holds(asked, 'thatTime')))
+    return nearest(story, isNamedMonth);
+  if (asked.some(isPeriod) || holds(asked, 'allTime')) return [];
+  const pointer = asked.find((token) => is(token, 'thatTime'));
+  if (pointer)
+    return nearest(story, pointer.text.endsWith(' mes') ? ({ when }) => when?.unit === 'month' : isPeriod);
+  if (asked.some(({ text }) => /^ate (agora|aqui)$/.test(text)))
+    return nearest(story, ({ when }) => when?.unit !== undefined);
+  const isUsable = ({ when, cues }: Token) =>
+    when !== undefined && !when.isEnd && !is({ cues }, 'vagueTime') && (leans || when.unit !== undefined);
+  const isUndated = holds(asked, ...UNDATED) || (holds(asked, 'future') && !holds(asked, 'past'));
+  return isUndated ? [] : nearest(holds(asked, 'both') ? asOneClause(story) : story, isUsable);
+}
