@@ -10,7 +10,7 @@ import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 // prettier-ignore
 const ONLY_OF_MONEY: Cue[] = [
   ...SPENDING, 'money', 'currency', 'income', 'toReceive', 'net', 'leftOver', 'willRemain', 'red', 'balance', 'bill',
-  'owe', 'budget', 'instalment', 'subscription', 'fixedBills', 'upcoming', 'overview', 'byCategory', 'toSpend', 'pay',
+  'owe', 'budget', 'instalment', 'subscription', 'fixedBills', 'upcoming', 'overview', 'toSpend', 'pay',
 ];
 /** Speed has a limit too, the weather a forecast, and an exam an average. */
 const ALSO_OF_OTHER_THINGS: Cue[] = ['limit', 'due', 'forecast', 'average', 'save', 'item'];
@@ -26,6 +26,7 @@ function namesOwnMoney(ask: Ask): boolean {
     ask.has(...ONLY_OF_MONEY) ||
     hasAccount(ask) ||
     isOwned ||
+    (ask.has('byCategory') && (hasPeriod(ask) || ask.has(...DEGREES, 'share'))) ||
     (ask.has('item') && ask.has('largest', 'latest', 'iWent')) ||
     measuresSomething ||
     subjects.some(({ merchants, categories }) => merchants ?? categories?.[0] === 'assinaturas') ||
@@ -101,7 +102,7 @@ const ANSWERS: Partial<Record<ToolName, Cue[]>> = {
   count: [...ROWS, 'howMany', 'times', 'have', 'latest'],
   find: [...ROWS, ...DEGREES, 'latest', 'when', 'times', 'list', 'where', 'share', 'high', 'have', 'future'],
   breakdown: [...ROWS, ...RANKING, 'byCategory', 'future', 'when', 'perMonth', 'budget', 'list', 'can'],
-  average: [...ROWS, 'average', 'usual', 'perMonth', 'perWeek', 'perDay', 'perItem', 'future', 'have', 'more', 'less', 'high', 'compare', 'change', 'can'],
+  average: [...ROWS, 'average', 'usual', 'perMonth', 'perWeek', 'perDay', 'perItem', 'byMonth', 'future', 'have', 'more', 'less', 'high', 'compare', 'change', 'can'],
   compare: [...ROWS, ...RANKING, 'compare', 'change', 'save', 'net', 'perMonth'],
   balance: ['balance', 'have', 'remaining', 'leftOver', 'red', 'where', 'buy'],
   projection: [...CARD, 'forecast', 'finish', 'balance', 'red', 'leftOver', 'remaining', 'can', 'upcoming', 'closing', 'spend', 'when', 'income', 'net'],

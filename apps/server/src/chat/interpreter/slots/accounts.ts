@@ -11,8 +11,9 @@ export interface Mention {
 
 export const isAnyAccount = ({ word, ids }: Mention): boolean => word === 'cash' && !ids;
 
-/** "A conta do restaurante" and "faz a conta" name no account. */
-function isOtherConta(tokens: Tokens, index: number): boolean {
+/** "A conta do restaurante", "faz a conta" and "o último débito" name no account. */
+function namesNoAccount(tokens: Tokens, index: number): boolean {
+  if (tokens[index]?.text === 'debito') return index > 0 && !followsPreposition(tokens, index);
   if (tokens[index]?.text !== 'conta' || tokens.some(isAccountName)) return false;
   const isSum = is(tokens[index - 2], 'without', 'except', 'not') && is(tokens[index - 1], 'at');
   if (isSum || (is(tokens[index + 1], 'of') && isSubject(tokens[index + 2]))) return true;
@@ -27,7 +28,7 @@ export function mentionsIn(tokens: Tokens): Mention[] {
     const specifies =
       open?.word === 'cash' && is(tokens[index + 1], 'article') && is(tokens[index + 3], 'pause');
     if (is(token, 'and', 'or', 'than', 'more') || (is(token, 'pause') && !specifies)) open = undefined;
-    if (!isAccount(token) || isOtherConta(tokens, index)) return;
+    if (!isAccount(token) || namesNoAccount(tokens, index)) return;
     const { accountWord: word, accountIds: ids } = token;
     const shared = open?.ids && ids ? ids.filter((id) => open?.ids?.includes(id)) : ids;
     const isOtherType = word && open?.word && open.word !== 'cash' && open.word !== word;

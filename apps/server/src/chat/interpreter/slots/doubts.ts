@@ -124,8 +124,9 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
   return tokens.filter((token, index) => {
     if (excluded.has(token) && (isPeriod(token) || (is(token, ...CANNOT_BE_EXCLUDED) && !excludesSubject)))
       return true;
-    // "Tirando" with nothing after it, or "o resto" with nothing taken away.
-    if (is(token, 'except', 'setAside', 'rest')) return excluded.size === 0;
+    // "Tirando" with no name after it, or "o resto" with nothing taken away.
+    if (is(token, 'except', 'setAside', 'rest'))
+      return excluded.size === 0 || holds([...excluded], 'usual', 'compare');
     // "Durante a viagem" and "quando estava doente" date it by something other than the calendar.
     const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
     if (is(token, 'during') && is(tokens[index - 1], ...SPENDING))

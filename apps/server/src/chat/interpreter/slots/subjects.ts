@@ -22,7 +22,8 @@ function namesCategory(tokens: Tokens, index: number): boolean {
   const [before, after] = [tokens[index - 1], tokens[index + 1]];
   if (is(after, 'instalment')) return false;
   const hasOthers = tokens.some(isSubject);
-  if (is(after, 'and', 'or') || (is(before, 'and', 'or') && hasOthers)) return true;
+  if (is(after, 'and', 'or') || (is(is(before, 'of') ? tokens[index - 2] : before, 'and', 'or') && hasOthers))
+    return true;
   if (
     is(leadTo(tokens, index), 'with') ||
     is(before, 'idiom') ||

@@ -52,9 +52,7 @@ function losesSubject(own: Tokens, asked: Tokens, story: Story): boolean {
   const isWhole = holds(own, 'all') || periods > (holds(own, 'total') ? 0 : 1);
   const meansSomething = pointsFirmly(own) || (isElliptical(asked) && !isWhole);
   const mayBeMeant = (clause: Tokens) =>
-    clause.some(isUnknownObject) ||
-    clause.filter(isSubject).length > 1 ||
-    holds(clause, 'willRemain', 'save', 'owe');
+    clause.some(isUnknownObject) || clause.filter(isSubject).length > 1 || holds(clause, 'willRemain', 'owe');
   return meansSomething && story.some(mayBeMeant);
 }
 

@@ -18,7 +18,7 @@ export const pointsFirmly = (tokens: Tokens): boolean =>
 
 /** "Quanto deu?" says neither what is summed nor that it is spending. */
 export const isElliptical = (tokens: Tokens): boolean =>
-  !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money');
+  !holds(tokens, ...SPENDING, ...MATTERS, 'have', 'money', 'willRemain');
 
 /** The wanted tokens of the nearest clause that has any, with the words that link them. */
 export function nearest(story: Story, isWanted: (token: Token) => boolean): Token[] {

@@ -21,14 +21,14 @@ export const MARKS = {
   /** A bill "is" or "comes"; what was spent on a card "was". */
   comes: 'esta estao veio vem vir valor',
   fell: 'caiu cairam entrou',
-  willRemain: 'sobrar sobrara restar terei',
+  willRemain: 'sobrar sobrara restar terei deve_sobrar deve_restar',
   lasts: 'sobra chega dura',
   ends: 'acaba acabam termina terminam',
   toSpend: 'gastar',
   charges: `pago pagando cobram cobra cobrado debitado sai desconta descontam descontado cobrada cobrando
     cobrados cobradas debitada debitados debitam saem saindo descontada descontados pagos pagas`,
   costs: 'pago valor mensalidade custa',
-  should: 'deveria devia devo ideal custa',
+  should: 'deveria devia devo ideal',
   /** Verbs that want to be told what was paid. */
   wantsObject: 'paguei pago deixei pedi mandei custou cobraram cobrou',
   habit: 'costumo costuma normalmente geralmente',

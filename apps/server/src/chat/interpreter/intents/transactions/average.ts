@@ -16,7 +16,7 @@ function rateOf(ask: Ask): CallOf<'average'>['per'] {
 }
 
 export const average: Shape = (ask, base) => {
-  if (ask.has('byMonth', 'byDay')) return undefined;
+  if (ask.has('byMonth', 'byDay') && !ask.has('average')) return undefined;
   const per = rateOf(ask);
   const isAgainstUsual =
     ask.has('usual', 'average') &&
