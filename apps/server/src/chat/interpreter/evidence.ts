@@ -1,53 +1,18 @@
 import type { ToolCall, ToolName } from '../calls.ts';
-import { hasAccount, hasPeriod, hasSubject, type Ask } from './ask.ts';
+import type { Ask } from './ask.ts';
 import { DEGREES, FLOWS, INTERROGATIVES, SHAPES, SPENDING } from './cueGroups.ts';
 import type { Cue } from './lexicon.ts';
-import { is, type Token } from './token.ts';
+import { is } from './token.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
+import { SHAPE_CUES } from './vocabulary/shapeCues.ts';
 
-// An intent takes a question on a few of its words. These two checks look at the rest.
-
-// prettier-ignore
-const ONLY_OF_MONEY: Cue[] = [
-  ...SPENDING, 'money', 'currency', 'income', 'toReceive', 'net', 'leftOver', 'willRemain', 'red', 'balance', 'bill',
-  'owe', 'budget', 'instalment', 'subscription', 'fixedBills', 'upcoming', 'overview', 'toSpend', 'pay',
-];
-/** Speed has a limit too, the weather a forecast, and an exam an average. */
-const ALSO_OF_OTHER_THINGS: Cue[] = ['limit', 'due', 'forecast', 'average', 'save', 'item'];
-
-function namesOwnMoney(ask: Ask): boolean {
-  const { tokens, subjects, periods, price } = ask;
-  const isOwned = tokens.some(
-    (token, index) => is(token, ...ALSO_OF_OTHER_THINGS) && is(tokens[index - 1], 'mine'),
-  );
-  const measuresSomething =
-    ask.has('howMuch', 'total') && (hasSubject(ask) || hasPeriod(ask) || ask.has('limit', 'iHave'));
-  return (
-    ask.has(...ONLY_OF_MONEY) ||
-    hasAccount(ask) ||
-    isOwned ||
-    (ask.has('byCategory') && (hasPeriod(ask) || ask.has(...DEGREES, 'share'))) ||
-    (ask.has('item') && ask.has('largest', 'latest', 'iWent')) ||
-    measuresSomething ||
-    subjects.some(({ merchants, categories }) => merchants ?? categories?.[0] === 'assinaturas') ||
-    (hasSubject(ask) && (hasPeriod(ask) || ask.has(...SHAPES, 'save', 'whichOnes', 'what'))) ||
-    (periods.some(({ unit }) => unit === 'month') &&
-      ask.has('forecast', 'finish', 'save', 'comparative', 'than', 'largest')) ||
-    (hasPeriod(ask) && ask.has('compare')) ||
-    (ask.has('howMuch') && ask.has('have') && ask.has('all')) ||
-    periods.some(({ isEnd }) => isEnd) ||
-    (ask.has('can', 'buy') && price.cents !== undefined) ||
-    (ask.has('can') && ask.has('buy')) ||
-    (ask.has('save') && ask.has('where', 'what'))
-  );
-}
-
-/** It has a noun that nobody knows, and no word that could only be about the user's money. */
-export const isAboutSomethingElse = (ask: Ask): boolean => ask.has('unknown') && !namesOwnMoney(ask);
+// An intent takes a question on a few of its words. These checks look at the rest.
 
 /** Words that change what is asked. Those of sums and of money go with any question. */
 const TELLING = [
-  ...(Object.keys(MONEY_CUES) as Cue[]).filter((cue) => !['total', 'money', 'than', 'still'].includes(cue)),
+  ...(Object.keys({ ...MONEY_CUES, ...SHAPE_CUES }) as Cue[]).filter(
+    (cue) => !['total', 'money', 'than', 'still'].includes(cue),
+  ),
   ...(['howMany', 'when', 'where', 'why'] satisfies Cue[]),
 ];
 
@@ -55,44 +20,17 @@ const TELLING = [
 const IDLE: Cue[] = ['filler', 'idiom', 'tell', 'request', 'be'];
 
 const ROWS: Cue[] = [...SPENDING, 'income', 'item', 'instalment', 'buy', 'used'];
+// prettier-ignore
 const RESULT: Cue[] = [
-  'net',
-  'leftOver',
-  'red',
-  'closed',
-  'balance',
-  'remaining',
-  'owe',
-  'save',
-  'compare',
-  'forecast',
-  'lastClosed',
-  'more',
-  'less',
+  'net', 'leftOver', 'red', 'closed', 'balance', 'remaining', 'owe', 'save', 'compare', 'forecast', 'lastClosed', 'more', 'less',
 ];
+// prettier-ignore
 const CARD: Cue[] = [
-  'bill',
-  'owe',
-  'pay',
-  'have',
-  'future',
-  'due',
-  'wasDue',
-  'open',
-  'next',
-  'lastClosed',
-  'toReceive',
+  'bill', 'owe', 'pay', 'have', 'future', 'due', 'wasDue', 'open', 'next', 'lastClosed', 'toReceive',
 ];
+// prettier-ignore
 const RANKING: Cue[] = [
-  ...DEGREES,
-  'share',
-  'high',
-  'where',
-  'byMerchant',
-  'byAccount',
-  'byMonth',
-  'byDay',
-  'have',
+  ...DEGREES, 'share', 'high', 'where', 'byMerchant', 'byAccount', 'byMonth', 'byDay', 'have',
 ];
 
 /** The telling words that each tool answers. Any other one asks for more than the call gives. */
@@ -118,7 +56,7 @@ function answersOf(call: ToolCall): Cue[] {
   return 'measure' in call && call.measure === 'net' ? [...cues, ...RESULT] : cues;
 }
 
-/** The words that ask for a tool outright. Without one the tool was only implied, and an unknown word may be the real question. */
+/** The words that ask for a tool outright. Without one, an unknown word may be the real question. */
 const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
   total: [...FLOWS, 'be', 'red', 'willRemain', 'total', 'iActed'],
   average: [...FLOWS, 'be', 'average', 'usual', 'future'],
@@ -129,24 +67,31 @@ const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
   instalments: ['instalment', 'owe', 'remaining'],
 };
 
-/** Whether the calls answer every word that asks for something, and were not chosen past a word that nobody knows. */
-export function areWarranted(calls: ToolCall[], ask: Ask): boolean {
+type Flaw = (ask: Ask, calls: ToolCall[]) => boolean;
+
+const leavesWordUnanswered: Flaw = ({ tokens }, calls) => {
   const answered = calls.flatMap(answersOf);
-  const isUnanswered = (token: Token) => is(token, ...TELLING) && !is(token, ...answered, ...IDLE);
-  const isOnlyImplied = ({ tool }: ToolCall) => NAMED_BY[tool]?.every((cue) => !ask.has(cue));
-  // An amount that no question is about may be part of an order too: "tira 100 da poupança".
+  return tokens.some((token) => is(token, ...TELLING) && !is(token, ...answered, ...IDLE));
+};
+
+const guessesPastUnknownWord: Flaw = (ask, calls) =>
+  ask.has('unknown', 'unknownVerb') &&
+  calls.some(({ tool }) => NAMED_BY[tool]?.every((cue) => !ask.has(cue)));
+
+/** Nothing asks, and there is a verb of moving money or an amount beside an account: "tira 100 da poupança". */
+const mayBeOrder: Flaw = (ask, calls) => {
   const hasIdleAmount = ask.price.cents !== undefined && calls.some(({ tool }) => tool === 'balance');
-  const mayBeOrder =
-    (ask.has('move', 'order') || (ask.has('act') && ask.has('you')) || hasIdleAmount) &&
-    !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget', 'iHave');
-  const weighsTwo =
-    ask.has('comparative') &&
-    ask.has('or') &&
-    calls.every((call) => call.tool === 'total' && call.measure !== 'net');
-  return (
-    !mayBeOrder &&
-    !weighsTwo &&
-    !ask.tokens.some(isUnanswered) &&
-    !(ask.has('unknown', 'unknownVerb') && calls.some(isOnlyImplied))
+  const commands = ask.has('move', 'order') || (ask.has('act') && ask.has('you')) || hasIdleAmount;
+  return commands && !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget', 'iHave');
+};
+
+/** "Gastei mais nele ou no Gold?" is not answered by one sum. */
+const lacksOtherSide: Flaw = (ask, calls) =>
+  ask.has('comparative') &&
+  ask.has('or') &&
+  calls.every((call) => call.tool === 'total' && call.measure !== 'net');
+
+export const areWarranted = (calls: ToolCall[], ask: Ask): boolean =>
+  ![leavesWordUnanswered, guessesPastUnknownWord, mayBeOrder, lacksOtherSide].some((flaw) =>
+    flaw(ask, calls),
   );
-}

@@ -11,11 +11,12 @@ import { GRAMMAR_CUES } from './vocabulary/grammarCues.ts';
 import { MARKS } from './vocabulary/marks.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 import { OTHER_CUES } from './vocabulary/otherCues.ts';
+import { SHAPE_CUES } from './vocabulary/shapeCues.ts';
 import * as subjects from './vocabulary/subjects.ts';
 import { OTHER_TIME_WORDS, PERIOD_OPENERS } from './vocabulary/timeWords.ts';
 import { EXPLAINED_WORDS, TOPIC_WORDS } from './vocabulary/topics.ts';
 
-const CUES = { ...GRAMMAR_CUES, ...MONEY_CUES, ...OTHER_CUES, idiom: IDIOMS };
+const CUES = { ...GRAMMAR_CUES, ...MONEY_CUES, ...SHAPE_CUES, ...OTHER_CUES, idiom: IDIOMS };
 
 type Mark = keyof typeof MARKS;
 export type Cue = keyof typeof CUES | Mark | 'filler' | 'story' | 'unknown' | 'unknownVerb' | 'iActed';

@@ -12,7 +12,7 @@ import {
 } from './ask.ts';
 import { ABOUT_MONEY } from './cueGroups.ts';
 import { isSame } from './distinct.ts';
-import { areWarranted, isAboutSomethingElse } from './evidence.ts';
+import { areWarranted } from './evidence.ts';
 import { budget, canSpend, whereToSave } from './intents/advice.ts';
 import { balance, projection } from './intents/balance.ts';
 import { bill, instalments, limit } from './intents/cards.ts';
@@ -25,6 +25,7 @@ import { isElliptical, pointsFirmly } from './story/pointing.ts';
 import { followUp, withUnit } from './thread/followUp.ts';
 import type { Recalled } from './thread/recall.ts';
 import { holds } from './token.ts';
+import { isAboutSomethingElse } from './topic.ts';
 import { vet } from './vetting.ts';
 
 /** Questions that need none of the user's figures. */

@@ -76,7 +76,9 @@ function whichBill(ask: Ask): CallOf<'bill'>['which'] {
 }
 
 function partOfBill(ask: Ask): CallOf<'bill'>['about'] {
-  if (ask.has('howMuch', 'total') || !ask.has('when', 'due', 'closing')) return 'amount';
+  // "Com vencimento em março" only says which bill.
+  const asksDate = ask.has('when', 'closing') || (ask.has('due') && !dueMonthOf(ask));
+  if (ask.has('howMuch', 'total') || !asksDate) return 'amount';
   return ask.has('closing') ? 'closing-date' : 'due-date';
 }
 

@@ -18,9 +18,10 @@ const isHeading = (clause: Tokens) =>
   clause.some(isSubject) &&
   clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and'));
 
-/** In "meu contador quer saber" and "sou diarista", the trade is no expense. */
+/** "Meu contador quer saber", "sou diarista" and "um amigo do futebol" name people, not expenses. */
 const withoutSpeakers = (clause: Token[]) =>
   clause.filter((token, index) => {
+    if (is(clause[index - 2], 'person') && is(clause[index - 1], 'of')) return !isSubject(token);
     const speaks = is(clause[index - 1], 'mine') && is(clause[index + 1], 'story', 'spend');
     return !token.subject?.kinds || !(speaks || is(clause[index - 1], 'copula'));
   });
@@ -81,9 +82,9 @@ const tellsOfSeveral = (clause: Tokens) => {
 /** A named shop or person is likelier meant than a kind, and a named card likelier than either's kind. */
 export function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
   if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
-  const naming = story.filter((clause) => clause.some(isPayee));
-  if (naming.length > 0) return nearest(naming, isSubject);
   if (pointsBack(own) && accounts.some(isAccountName)) return [];
+  const naming = story.map(withoutSpeakers).filter((clause) => clause.some(isPayee));
+  if (naming.length > 0) return nearest(naming, isSubject);
   const clause = story.map(withoutSpeakers).find((tokens) => tokens.some(isSubject)) ?? [];
   const named = tellsOfSeveral(clause) ? [] : nearest([clause], isSubject);
   // Of "um café na padaria", only the place is in the bank's rows.
