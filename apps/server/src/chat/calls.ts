@@ -21,8 +21,13 @@ export type Filter = z.infer<typeof filter>;
 export const measure = z.enum(['spending', 'income', 'net']);
 export type Measure = z.infer<typeof measure>;
 
+/** How the question was put, which changes a reply's wording and none of its figures. */
+const framing = z
+  .enum(['whether-any', 'whether-over', 'whether-positive', 'whether-negative', 'as-savings'])
+  .optional();
+
 export const toolCall = z.discriminatedUnion('tool', [
-  tool('total', { measure, ...filter.shape }),
+  tool('total', { measure, ...filter.shape, framing }),
   tool('count', { measure, ...filter.shape }),
   /** Single transactions. `limit` is 1 unless told; "list my purchases" is `latest` with a period and 10. */
   tool('find', {
@@ -49,7 +54,7 @@ export const toolCall = z.discriminatedUnion('tool', [
   tool('compare', { measure, sides: z.array(filter).min(2).max(6) }),
   tool('balance', { accountIds }),
   /** The month's end, unless `day` names another day. */
-  tool('projection', { day: period.shape.to.optional() }),
+  tool('projection', { day: period.shape.to.optional(), framing }),
   /** Without `which` or `dueMonth`: the closed bill still to pay, else the open one. */
   tool('bill', {
     about: z.enum(['amount', 'due-date', 'closing-date', 'limit', 'limit-used', 'limit-total']),
@@ -58,7 +63,11 @@ export const toolCall = z.discriminatedUnion('tool', [
     accountIds,
   }),
   tool('bill-vs-usual', { accountIds }),
-  tool('budget', { categories: z.array(categoryId).min(1).max(20).optional(), month: month.optional() }),
+  tool('budget', {
+    categories: z.array(categoryId).min(1).max(20).optional(),
+    month: month.optional(),
+    framing,
+  }),
   /** `upcoming` is what is still to be paid this month, or in `period`, and `income` what is still to come in. */
   tool('recurring', {
     show: z.enum(['subscriptions', 'fixed', 'upcoming', 'income']),
@@ -78,7 +87,16 @@ export const toolCall = z.discriminatedUnion('tool', [
   tool('talk', { about: z.enum(['greeting', 'help', 'thanks', 'privacy']) }),
   /** `words` are the user's own, as typed. */
   tool('clarify', {
-    reason: z.enum(['unknown-words', 'no-such-filter', 'period', 'account', 'amount', 'subject', 'unclear']),
+    reason: z.enum([
+      'unknown-words',
+      'no-such-filter',
+      'period',
+      'account',
+      'amount',
+      'subject',
+      'choice',
+      'unclear',
+    ]),
     words: z.array(z.string().max(100)).max(10).optional(),
   }),
   tool('not-in-data', {

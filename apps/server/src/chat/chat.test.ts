@@ -56,6 +56,31 @@ describe('wording', () => {
   });
 
   test.each([
+    ['já gastei com restaurante?', /^Sim\. Você gastou R\$ 412,30/],
+    ['paguei alguma tarifa ou juros?', /Tarifas bancárias, Juros e encargos/],
+    ['já paguei a gasolina este mês?', /^Não\. Não há/],
+    ['já gastei muito com restaurante?', /^(?!Sim|Não\.)/],
+    ['quanto guardei em maio?', /não o que foi para a poupança/],
+    [
+      'Em março exagerei, em abril me segurei. Quanto foi de bar?',
+      /^Você quer saber de “abril” ou de “março”\?/,
+    ],
+  ])('"%s" is answered in kind', async (question, wording) => {
+    expect((await ask(bia, question)).text).toMatch(wording);
+  });
+
+  test('an overrun is confirmed for the categories that have one', async () => {
+    await bia.put('/budgets/2026-06', {
+      lines: [
+        { categoryId: 'restaurantes', limitCents: 10_000 },
+        { categoryId: 'transporte', limitCents: 90_000 },
+      ],
+    });
+    expect((await ask(bia, 'estourei o orçamento de alguma coisa?')).text).toMatch(/^Sim, em Restaurantes\./);
+    expect((await ask(bia, 'estourei o orçamento de transporte?')).text).toMatch(/^Não\. Ainda restam/);
+  });
+
+  test.each([
     [span('06-17', '06-17'), 'R$ 12,30 ontem'],
     [span('06-08', '06-14'), 'R$ 400,00 na semana passada (8–14 jun)'],
     [span('06-15', '06-21'), 'R$ 13,30 nesta semana (15–18 jun)'],

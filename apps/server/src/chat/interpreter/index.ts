@@ -4,6 +4,7 @@ import type { Cents } from '@pfa/core/money';
 import type { QuestionContext, Reading } from '../calls.ts';
 import { accountGroups, askOf, clarify, periodsOf } from './ask.ts';
 import { distinct } from './distinct.ts';
+import { framed } from './framing.ts';
 import { canSpend } from './intents/advice.ts';
 import { givesOrder, resemblesOrder } from './intents/orders.ts';
 import { questionsIn, type Question } from './message/questions.ts';
@@ -48,7 +49,7 @@ export function interpret(message: string, context: QuestionContext): Reading {
     .map((question) => {
       const reading = readQuestion(question, recall(called, context), context);
       called.push(...reading.calls);
-      return reading;
+      return { ...reading, calls: reading.calls.map((call) => framed(call, question.tokens)) };
     });
   if (readings.some(({ understood }) => understood)) return combined(readings);
   if (resemblesOrder(tokens)) return READ_ONLY;

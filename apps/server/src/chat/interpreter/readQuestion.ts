@@ -84,13 +84,14 @@ export function readQuestion(
   earlier: Recalled | undefined,
   context: QuestionContext,
 ): Reading {
-  const { tokens, borrows, isLost } = withStory(question);
+  const { tokens, borrows, isLost, doubt } = withStory(question, context.today);
   const own = askOf(
     earlier || holds(tokens, 'average') ? withUnit(tokens, earlier?.periods[0], context.today) : tokens,
     context,
   );
   const talk = holds(question.story.flat(), ...ABOUT_MONEY) ? undefined : smallTalk(own);
   if (talk) return { calls: [talk].flat(), understood: true };
+  if (doubt && !firstReading(OUTSIDE, own)) return guess(doubt);
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
   if (ask !== own) return missesPoint(own, reading, earlier) ? guess(clarify('unclear')) : reading;

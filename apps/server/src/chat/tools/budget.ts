@@ -6,7 +6,7 @@ import { joinList } from '@pfa/core/text';
 import { readBudget } from '../../budgets/queries.ts';
 import { periodCaveats } from '../facts/caveats.ts';
 import { monthWords } from '../wording/periods.ts';
-import { bullets, lines, say, type Said } from '../wording/say.ts';
+import { bullets, lines, say, sentences, yesOrNo, type Said } from '../wording/say.ts';
 import { NoData, type Tool } from './tool.ts';
 
 interface Standing {
@@ -42,7 +42,13 @@ function headline(standing: Standing, where: string, period: Period): Said {
   return say`${verdict} ${where}: você gastou ${spent} de um limite de ${limit}${percent !== null && ` (${percent}%)`}.`;
 }
 
-export const budget: Tool<'budget'> = async ({ categories, month: askedMonth }, facts) => {
+function whetherOver(budgetLines: BudgetLine[]): string {
+  const over = budgetLines.filter(({ spentCents, limitCents }) => (spentCents ?? 0) > (limitCents ?? 0));
+  if (over.length === 0 || budgetLines.length === 1) return yesOrNo(over.length > 0);
+  return `Sim, em ${joinList(over.map(({ categoryId }) => categoryName(categoryId)))}.`;
+}
+
+export const budget: Tool<'budget'> = async ({ categories, month: askedMonth, framing }, facts) => {
   const { today } = facts;
   const month = askedMonth ?? monthOf(today);
   const when = `em ${monthWords(month, today)}`;
@@ -69,7 +75,10 @@ export const budget: Tool<'budget'> = async ({ categories, month: askedMonth }, 
   });
   return {
     said: lines(
-      headline(standing, categories ? `de ${standing.name} ${when}` : when, period),
+      sentences(
+        framing === 'whether-over' && whetherOver(limited),
+        headline(standing, categories ? `de ${standing.name} ${when}` : when, period),
+      ),
       limited.length > 1 && bullets(perCategory),
     ),
     caveats: [...(unlimited.length > 0 ? [noLimit] : []), ...periodCaveats(facts, facts.accounts, period)],

@@ -19,9 +19,11 @@ const TALK: Record<CallOf<'talk'>['about'], string> = {
 export const talk: Tool<'talk'> = ({ about }) => ({ said: say`${TALK[about]}`, followUps: STARTERS });
 
 export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) => {
-  const quoted = joinList(words.slice(0, 3).map((word) => `“${word}”`));
-  const unknown =
-    quoted && `${reason === 'no-such-filter' ? 'Não sei filtrar por' : 'Não entendi'} ${quoted}. `;
+  const quoted = words.slice(0, 3).map((word) => `“${word}”`);
+  const doubt =
+    reason === 'choice'
+      ? `Você quer saber de ${quoted.join(' ou de ')}${words.length === 1 ? ' ou de tudo' : ''}? `
+      : `${reason === 'no-such-filter' ? 'Não sei filtrar por' : 'Não entendi'} ${joinList(quoted)}. `;
   const request = {
     'unknown-words': 'Se for uma loja, escreva como aparece no extrato; se não, tente dizer de outro jeito.',
     'no-such-filter': 'Posso separar por período, categoria, loja, conta ou cartão.',
@@ -29,9 +31,10 @@ export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) =
     account: `De qual conta ou cartão você fala? Eu vejo ${joinList(accounts.map(accountName))}.`,
     amount: 'Qual é o valor? Pergunte, por exemplo, “posso gastar 300?”.',
     subject: 'Sobre o que você quer saber? Pode ser uma categoria, como Restaurantes, ou uma loja.',
+    choice: 'Repita a pergunta dizendo qual, que eu faço a conta.',
     unclear: 'Prefiro perguntar a responder errado: pode dizer de outro jeito o que você quer saber?',
   }[reason];
-  return { kind: 'clarify', said: say`${unknown}${request}`, followUps: STARTERS };
+  return { kind: 'clarify', said: say`${words.length > 0 && doubt}${request}`, followUps: STARTERS };
 };
 
 const NOT_IN_DATA: Record<CallOf<'not-in-data'>['about'], string> = {

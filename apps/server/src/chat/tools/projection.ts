@@ -4,7 +4,7 @@ import { sumCents } from '@pfa/core/money';
 import { presentCaveats } from '../facts/caveats.ts';
 import type { Facts } from '../facts/index.ts';
 import { dayWords, onDay, oneDay } from '../wording/periods.ts';
-import { joinSaid, paragraphs, say, sentences, type Said } from '../wording/say.ts';
+import { joinSaid, paragraphs, say, sentences, yesOrNo, type Said } from '../wording/say.ts';
 import { NoData, type Tool } from './tool.ts';
 
 export async function knownProjection(facts: Facts): Promise<Projection> {
@@ -79,13 +79,26 @@ function balanceOn(day: Day, projection: Projection, today: Day): Said {
   return say`A estimativa é ter ${estimate} ${onDay(day, today)}, sem contar os gastos do dia a dia.`;
 }
 
-export const projection: Tool<'projection'> = async ({ day }, facts) => {
+/** A plain "sim" or "não" only when the estimate, the likely range and the lowest point are on one side of zero. */
+function whetherPositive(
+  { cents, likely, lowest, warning }: Projection,
+  asksPositive: boolean,
+): string | null {
+  const outcomes = [cents, lowest.cents, likely?.lowCents ?? cents, likely?.highCents ?? cents];
+  if (outcomes.every((outcome) => outcome < 0)) return yesOrNo(!asksPositive);
+  return likely && !warning && outcomes.every((outcome) => outcome > 0) ? yesOrNo(asksPositive) : null;
+}
+
+export const projection: Tool<'projection'> = async ({ day, framing }, facts) => {
   const known = await knownProjection(facts);
   return {
     said:
       day && day !== known.monthEnd
         ? balanceOn(day, known, facts.today)
-        : monthEndOutlook(known, facts.today),
+        : sentences(
+            framing && whetherPositive(known, framing === 'whether-positive'),
+            monthEndOutlook(known, facts.today),
+          ),
     caveats: projectionCaveats(known, facts),
     followUps: ['O que ainda falta pagar este mês?', 'Quanto ainda posso gastar?'],
   };

@@ -6,7 +6,7 @@ import { caveatsOf, describe, heldPeriod, nothingIn, sliceOf, sumFigure } from '
 import { followUpsOn } from '../wording/followUps.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
 import { onDay } from '../wording/periods.ts';
-import { capitalised, say, sentences, type Said } from '../wording/say.ts';
+import { capitalised, say, sentences, yesOrNo, type Said } from '../wording/say.ts';
 import { rowFigure } from './find.ts';
 import type { Answer, Tool } from './tool.ts';
 
@@ -27,6 +27,8 @@ async function netResult(call: CallOf<'total'>, facts: Facts): Promise<Answer> {
       say`O resultado ${describe(net)} ${net.period.to === facts.today ? 'está' : 'ficou'} ${outcome}: ${result}.`,
       say`Entraram ${{ ...sumFigure(income, received.cents), bar: true }}`,
       say`e saíram ${{ ...sumFigure(spending, spent.cents), bar: true }}.`,
+      call.framing === 'as-savings' &&
+        'Isso é o que entrou menos o que você gastou, e não o que foi para a poupança ou para investimentos.',
     ),
     caveats: await caveatsOf(facts, net, received.count + spent.count === 0),
     followUps: ['Onde posso economizar?', 'Quanto vou ter no fim do mês?'],
@@ -48,12 +50,14 @@ export const total: Tool<'total'> = async (call, facts) => {
   const { verb } = MEASURE_WORDS[call.measure];
   const figure = sumFigure(slice, cents);
   return {
-    said:
+    said: sentences(
+      call.framing === 'whether-any' && yesOrNo(count > 0),
       count === 0
         ? sentences(nothingIn(slice), await latestBefore(call, facts))
         : capitalised(
             say`${verb} ${figure} ${describe(slice)}, em ${countOf(count, 'transação', 'transações')}.`,
           ),
+    ),
     caveats: await caveatsOf(facts, slice, count === 0),
     followUps: followUpsOn(slice, facts.today),
   };

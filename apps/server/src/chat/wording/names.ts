@@ -19,7 +19,8 @@ export function merchantName(text: string): string {
 export function subjectNames({ categories = [], kinds = [], merchants = [] }: Subject = {}): string[] {
   return [
     ...categories.map(categoryName),
-    ...kinds.map((kind) => MERCHANT_KINDS[kind].name),
+    // A double name counts as two, so that a list has one "e": "Tarifas bancárias, Juros e encargos".
+    ...kinds.flatMap((kind) => MERCHANT_KINDS[kind].name.split(' e ')),
     ...merchants.map(merchantName),
   ];
 }

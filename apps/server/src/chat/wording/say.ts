@@ -56,3 +56,5 @@ export function shortList(items: readonly Said[]): Said {
   const hidden = items.length - LONGEST_LIST;
   return bullets(hidden > 0 ? [...items.slice(0, LONGEST_LIST), `e mais ${hidden}`] : items);
 }
+
+export const yesOrNo = (isSo: boolean): string => (isSo ? 'Sim.' : 'Não.');

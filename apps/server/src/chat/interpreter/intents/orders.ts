@@ -84,7 +84,7 @@ export function givesOrder(tokens: Tokens): boolean {
   if (tokens.some(asksAppToAct)) return true;
   const at = tokens.findIndex(isOrderAt);
   if (at < 0) return false;
-  if (is(tokens[at], 'order') && !is(tokens[at - 1], 'than')) return true;
+  if (is(tokens[at], 'order') && !is(tokens[at - 1], 'than', 'person')) return true;
   // "Preciso pagar o aluguel, quanto tenho?" tells a plan and asks something else.
   const rest = tokens.slice(at);
   const hintsAtQuestion =

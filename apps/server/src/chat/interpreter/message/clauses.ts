@@ -38,6 +38,7 @@ function asksAnew(interrogative: Token, clause: Tokens): boolean {
   const last = clause.at(-1);
   if (
     is(last, 'reason') ||
+    (interrogative.text === 'quanto' && /^(em|com)$/.test(last?.text ?? '')) ||
     holds(clause.slice(-2), 'wonders') ||
     (is(interrogative, 'relative') && !is(last, 'and'))
   )

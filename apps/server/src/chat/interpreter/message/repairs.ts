@@ -21,8 +21,10 @@ function withoutRetractions(tokens: Tokens): Token[] {
 
 /** The names that a pronoun stands for: the last one named, or the last list of them. */
 function antecedents(pronoun: Token, said: Tokens): Token[] {
-  const isName = (token: Token) => isSubject(token) || isAccount(token);
-  const end = said.findLastIndex(isName) + 1;
+  const isName = (token: Token) => isSubject(token) || (isAccount(token) && token.accountWord !== 'cash');
+  // In "compro na Amazon pro salão", the salon is only what the purchases are for.
+  const isPurpose = (index: number) => is(said[index - 1], 'to') && isSubject(said[index - 2]);
+  const end = said.findLastIndex((token, index) => isName(token) && !isPurpose(index)) + 1;
   const isListed = (token: Token) => isName(token) || is(token, 'and', 'article');
   const isPlural = is(pronoun, 'both') || pronoun.text.endsWith('s');
   const start = isPlural ? said.slice(0, end).findLastIndex((token) => !isListed(token)) + 1 : end - 1;

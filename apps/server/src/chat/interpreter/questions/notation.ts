@@ -38,7 +38,7 @@ function filterNotes({ period, include, exclude, accountIds = [] }: Filter, toda
   ];
 }
 
-const FILTER_KEYS = ['period', 'include', 'exclude', 'accountIds', 'sides', 'words', 'reason'];
+const FILTER_KEYS = ['period', 'include', 'exclude', 'accountIds', 'sides', 'words', 'reason', 'framing'];
 const UNSAID = ['spending', 'amount'];
 
 function callNote(call: ToolCall, today: string): string {

@@ -1,3 +1,6 @@
+import type { Day } from '@pfa/core/calendar';
+import type { ToolCall } from '../../calls.ts';
+import { clarify } from '../ask.ts';
 import { ABOUT_MONEY, INTERROGATIVES, SHAPES } from '../cueGroups.ts';
 import type { Question } from '../message/questions.ts';
 import {
@@ -5,6 +8,7 @@ import {
   holds,
   is,
   isAccount,
+  isAccountName,
   isPeriod,
   isSlot,
   isSubject,
@@ -13,9 +17,11 @@ import {
   type Tokens,
 } from '../token.ts';
 import { lentMatter, lentPerson, lentPrice } from './matter.ts';
-import { hasRival, lacksSubject, lentAccounts, lentSubjects } from './names.ts';
+import { lacksSubject, lentAccounts, lentSubjects } from './names.ts';
 import { lentPeriods, withMonthOfStory } from './periods.ts';
 import { isElliptical, pointsFirmly, type Story } from './pointing.ts';
+import { rivalsIn } from './rivals.ts';
+import { withoutSetting } from './setting.ts';
 
 interface Completed {
   tokens: Token[];
@@ -23,6 +29,8 @@ interface Completed {
   borrows: boolean;
   /** Whether it seems to mean something in the story that could not be taken from there with certainty. */
   isLost: boolean;
+  /** What to ask back, when the story offers more than one reading. */
+  doubt: ToolCall | undefined;
 }
 
 /** Only a question that asks for a figure in its own words may borrow: "o que é bom pra azia?" does not. */
@@ -39,7 +47,11 @@ const onlyRemarks = ({ tokens, story }: Question) =>
 function narrowsInVain({ tokens, story, trailsOff }: Question): boolean {
   const told = story.flat();
   const rulesOut = holds(told, 'except', 'setAside', 'rest') && told.some(isSubject);
-  return !tokens.some(isSubject) && (trailsOff || rulesOut);
+  // "A gasolina a firma paga, deixa ela fora" narrows even a question with a subject of its own.
+  const leavesItOut = story.some(
+    (clause) => holds(clause, 'that') && is(clause.at(-1), 'without', 'setAside'),
+  );
+  return (leavesItOut && told.some(isSubject)) || (!tokens.some(isSubject) && (trailsOff || rulesOut));
 }
 
 const isUnknownObject = (token: Token, index: number, clause: Tokens) =>
@@ -56,24 +68,31 @@ function losesSubject(own: Tokens, asked: Tokens, story: Story): boolean {
   return meansSomething && story.some(mayBeMeant);
 }
 
+function doubtOf(own: Tokens, rivals: Tokens, story: Story): ToolCall | undefined {
+  if (rivals.length > 0) return clarify('choice', rivals);
+  // "Já paguei a do Aurora. E a outra, vence quando?"
+  const meansAnother = holds(own, 'other') && !own.some(isSubject) && !own.some(isAccountName);
+  return meansAnother && story.flat().some(isAccountName) ? clarify('account') : undefined;
+}
+
 /** Adds what the question leaves to the story around it, and nothing else from that story. */
-export function withStory(question: Question): Completed {
+export function withStory(question: Question, today: Day): Completed {
   const { tokens: own } = question;
-  const story = asksForFigure(own) ? question.story : [];
-  const asked = [...withMonthOfStory(own, story), ...lentMatter(own, story)];
-  const accounts = lentAccounts(own, story);
+  const story = asksForFigure(own) ? withoutSetting(question.story, own, today) : [];
+  const matter = lentMatter(own, story);
+  const asked = [...withMonthOfStory(own, story), ...matter];
+  const accounts = lentAccounts([...own, ...matter.filter((token) => is(token, 'limit'))], story);
   const wantsSubject = lacksSubject(asked, story);
   const subjects = wantsSubject ? lentSubjects(own, story, accounts) : [];
   const leans = subjects.length + accounts.length > 0;
   const periods = lentPeriods(asked, story, leans || !own.some(isSlot));
   const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
   const parts = [kept, subjects, accounts, periods, lentPrice(own, story), lentPerson(own, story)];
-  const isUnsure = leans
-    ? subjects.length > 0 && !pointsFirmly(own) && hasRival(subjects, story)
-    : wantsSubject && losesSubject(own, asked, story);
+  const isUnsure = !leans && wantsSubject && losesSubject(own, asked, story);
   return {
     tokens: parts.flatMap((part) => (part.length > 0 ? [...part, FULL_STOP] : [])),
     borrows: leans || periods.length > 0,
     isLost: isUnsure || onlyRemarks(question) || narrowsInVain(question),
+    doubt: doubtOf(own, rivalsIn(own, { matter, subjects, accounts, periods }, story), story),
   };
 }

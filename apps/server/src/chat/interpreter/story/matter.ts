@@ -1,3 +1,4 @@
+import { foldText } from '@pfa/core/text';
 import { INTERROGATIVES, MATTERS } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
 import {
@@ -21,7 +22,13 @@ const LENT_MATTERS: Cue[] = [
 /** A question that is nearly whole, and the one kind of word that a story may add to it. */
 const COMPLETIONS: [lacks: (own: Tokens) => boolean, ...lent: Cue[]][] = [
   // "É o limite. Quanto tem livre no Ipê?"
-  [(own) => holds(own, 'remaining') && own.some(isAccountName) && !holds(own, ...MATTERS, 'conta'), 'limit'],
+  [
+    (own) =>
+      holds(own, 'remaining') &&
+      (own.some(isAccountName) || holds(own, 'iHave')) &&
+      !holds(own, ...MATTERS, 'conta'),
+    'limit',
+  ],
   // "Essa fatura tá certa? Tá muito alta."
   [(own) => holds(own, 'bill') && !holds(own, ...INTERROGATIVES, 'total', 'due', 'closing'), 'high', 'usual'],
   // "Parcelei tudo. Quanto falta pagar?"
@@ -34,6 +41,9 @@ const isBare = (own: Tokens) =>
   !own.some((token) => is(token, ...MATTERS) && !(is(token, 'leftOver') && pointsBack(own))) &&
   (!holds(own, ...INTERROGATIVES) || holds(own, 'still', 'remaining', 'leftOver'));
 
+/** A story has many everyday words, and "nem entro" is no typo for "entrou". */
+const isGuessed = ({ text, typed }: Token) => text === `${foldText(typed)}u`;
+
 /** What the question is about, when only its story says so. */
 export function lentMatter(own: Tokens, story: Story): Token[] {
   const [, ...lent] = COMPLETIONS.find(([lacks]) => lacks(own)) ?? [];
@@ -41,7 +51,8 @@ export function lentMatter(own: Tokens, story: Story): Token[] {
   if (!(isElliptical(own) || isBare(own)) || own.some(isSubject) || holds(own, 'item')) return [];
   // What was last spoken of wins: "recebo pouco e saí gastando. Quanto deu?" is about spending.
   const countsVisits = holds(own, 'times') && story.flat().some(({ within }) => within);
-  const isMatter = (token: Token) => is(token, ...LENT_MATTERS) && !(countsVisits && is(token, 'income'));
+  const isMatter = (token: Token) =>
+    is(token, ...LENT_MATTERS) && !isGuessed(token) && !(countsVisits && is(token, 'income'));
   const named = nearest(story, (token) => isMatter(token) || is(token, 'overdoes')).filter(isMatter);
   return holds(named, 'latest') ? named : named.slice(-1);
 }

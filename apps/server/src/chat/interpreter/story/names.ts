@@ -1,4 +1,4 @@
-import { CARD_MATTERS, MATTERS, VERBS } from '../cueGroups.ts';
+import { CARD_MATTERS, MATTERS } from '../cueGroups.ts';
 import {
   holds,
   is,
@@ -10,19 +10,23 @@ import {
   type Token,
   type Tokens,
 } from '../token.ts';
-import { asOneClause, isElliptical, nearest, pointsBack, type Story } from './pointing.ts';
+import { areToldApart, asOneClause, isElliptical, nearest, pointsBack, type Story } from './pointing.ts';
 
 const isPayee = (token: Token) => token.subject?.merchants !== undefined && !is(token, 'pix');
 
-const isHeading = (clause: Tokens) =>
+export const isHeading = (clause: Tokens) =>
   clause.some(isSubject) &&
   clause.every((token) => isSlot(token) || is(token, 'preposition', 'determiner', 'and'));
 
+const SAYS = /^(pediu|quer|disse|falou|perguntou)\b/;
+
 /** "Meu contador quer saber", "sou diarista" and "um amigo do futebol" name people, not expenses. */
-const withoutSpeakers = (clause: Token[]) =>
+export const withoutSpeakers = (clause: Token[]) =>
   clause.filter((token, index) => {
     if (is(clause[index - 2], 'person') && is(clause[index - 1], 'of')) return !isSubject(token);
-    const speaks = is(clause[index - 1], 'mine') && is(clause[index + 1], 'story', 'spend');
+    const next = clause[index + 1];
+    const speaks =
+      SAYS.test(next?.text ?? '') || (is(clause[index - 1], 'mine') && is(next, 'story', 'spend'));
     return !token.subject?.kinds || !(speaks || is(clause[index - 1], 'copula'));
   });
 
@@ -64,6 +68,7 @@ export function lacksSubject(asked: Tokens, story: Story): boolean {
       !asked.some(isAccount)
     );
   if (pointsBack(asked)) return true;
+  if (asked.some(({ text }) => /\bgeral(zao)?$/.test(text))) return false;
   if (asked.some(isAccount)) return false;
   if (isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
   // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.
@@ -73,12 +78,6 @@ export function lacksSubject(asked: Tokens, story: Story): boolean {
   return !holds(asked, 'all', 'total') && (isOpen || isAboutHabit || story.some(isHeading));
 }
 
-/** "Fui à padaria e depois abasteci" tells of two things, where "Uber e iFood" lists them. */
-const tellsOfSeveral = (clause: Tokens) => {
-  const stretch = clause.slice(clause.findIndex(isSubject), clause.findLastIndex(isSubject));
-  return holds(stretch, 'and') && holds(stretch, ...VERBS) && !holds(stretch, 'or', 'than');
-};
-
 /** A named shop or person is likelier meant than a kind, and a named card likelier than either's kind. */
 export function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token[] {
   if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
@@ -86,17 +85,9 @@ export function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token
   const naming = story.map(withoutSpeakers).filter((clause) => clause.some(isPayee));
   if (naming.length > 0) return nearest(naming, isSubject);
   const clause = story.map(withoutSpeakers).find((tokens) => tokens.some(isSubject)) ?? [];
-  const named = tellsOfSeveral(clause) ? [] : nearest([clause], isSubject);
+  const named = nearest([clause], isSubject);
+  if (holds(own, 'all') && areToldApart(named.filter(isSubject), [clause])) return [];
   // Of "um café na padaria", only the place is in the bank's rows.
   const place = named.findLastIndex((token, index) => is(token, 'at') && isSubject(named[index - 1]));
   return named.slice(Math.max(0, place));
-}
-
-const categoryOf = ({ within, subject }: Token) => within ?? subject?.categories?.at(-1);
-
-/** Whether the story also speaks of another kind of spending than the one that it lent. */
-export function hasRival(lent: Tokens, story: Story): boolean {
-  const categories = lent.filter(isSubject).map(categoryOf);
-  const others = story.flatMap(withoutSpeakers).filter((token) => categoryOf(token) && !lent.includes(token));
-  return !categories.includes(undefined) && others.some((token) => !categories.includes(categoryOf(token)));
 }

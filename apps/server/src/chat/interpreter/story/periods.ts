@@ -1,21 +1,32 @@
 import { CARD_MATTERS } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
+import { neighbour } from '../periods/arithmetic.ts';
 import { holds, is, isPeriod, isSlot, isSubject, type Token, type Tokens } from '../token.ts';
 import { asOneClause, nearest, type Story } from './pointing.ts';
 
 // prettier-ignore
 const UNDATED: Cue[] = [
   ...CARD_MATTERS, 'balance', 'have', 'remaining', 'instalment', 'can', 'budget', 'latest', 'average', 'forecast',
+  'perMonth', 'habit',
 ];
 
 const isNamedMonth = (token: Token) => token.when?.unit === 'month' && !is(token, 'vagueTime', 'thisMonth');
+
+/** After a story about May, "no mês anterior" is April. */
+function besideMonth(token: Token, month: Token): Token | undefined {
+  const told = month.when?.period;
+  if (!told || !token.text.startsWith('mes ') || !is(token, 'before', 'after')) return undefined;
+  const period = neighbour(told, 'month', is(token, 'before') ? -1 : 1);
+  return { ...token, cues: [], when: { period, ahead: period, unit: 'month' } };
+}
 
 /** After "em abril mal saí de casa", "nesse mês" and "no mês todo" are April. */
 export function withMonthOfStory(own: Tokens, story: Story): Tokens {
   const month = story.flat().find(isNamedMonth);
   const mayPointBack = ({ text }: Token) => /^([nd]esse )?mes$/.test(text);
   const isByName = month && !month.text.startsWith('mes ');
-  return isByName && holds(own, 'past') ? own.map((token) => (mayPointBack(token) ? month : token)) : own;
+  if (!isByName || !holds(own, 'past')) return own;
+  return own.map((token) => (mayPointBack(token) ? month : (besideMonth(token, month) ?? token)));
 }
 
 /** "Do dia 1 ao 5" and "caiu em relação a abril?" each want one more month. */

@@ -1,4 +1,4 @@
-import { MATTERS, SPENDING } from '../cueGroups.ts';
+import { MATTERS, SPENDING, VERBS } from '../cueGroups.ts';
 import { COMMA, holds, is, isPeriod, type Token, type Tokens } from '../token.ts';
 
 /** The clauses around a question, nearest first. */
@@ -28,3 +28,13 @@ export function nearest(story: Story, isWanted: (token: Token) => boolean): Toke
 }
 
 export const asOneClause = (story: Story): Story => [story.flatMap((clause) => [...clause, COMMA])];
+
+/** "Fui à padaria e depois abasteci" tells of two things, where "Uber e iFood" lists them. */
+export function areToldApart(names: Tokens, story: Story): boolean {
+  const [first, last] = [names[0], names.at(-1)];
+  const clause = story.find((tokens) => first && tokens.includes(first)) ?? [];
+  const stretch = first && last ? clause.slice(clause.indexOf(first), clause.indexOf(last)) : [];
+  return holds(stretch, 'and') && holds(stretch, ...VERBS) && !holds(stretch, 'or', 'than');
+}
+
+export const isSingularPronoun = ({ text }: Token): boolean => /^[nd]?el[ea]$/.test(text);

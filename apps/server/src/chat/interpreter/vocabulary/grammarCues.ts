@@ -101,7 +101,7 @@ export const GRAMMAR_CUES = {
   thatTime: `(naquele|nesse|neste|aquele|desse|daquele|no mesmo|esse) (dia|periodo|intervalo|tempo),
     (naquele|aquele|daquele) (mes|ano|fim de semana), (naquela|aquela|daquela|nessa) (epoca|noite|data),
     (naquela|aquela|daquela) semana, de la pra ca, desde entao, depois disso, dai (pra frente|em diante),
-    nesse meio tempo`,
+    nesse meio tempo, (nesses|naqueles|nestes) (dias|meses)`,
   before: `(mes|semana|dia|ano) (anterior|de antes|antes), anterior, antes disso, (o|a) (passado|passada),
     (outra|outro) (semana|mes), (no|na) (passado|passada), mes que (o antecedeu|antecedeu|veio antes),
     (do|da) (passado|passada)`,

@@ -7,8 +7,8 @@ export const CATEGORY_WORDS: Record<CategoryId, string> = {
     (compra|compras|feira) de mes, comida (de|pra|em) casa`,
   restaurantes: `restaurante, restaurantes,
     (comer|comendo|comida|almoco|almocos|almocar|almocando|jantar|jantares|jantando|refeicao|refeicoes|comi|almocei|jantei|alimentacao) (fora|na rua) [de casa],
-    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao,
-    refeicoes, restauracao`,
+    bares e restaurantes, restaurantes e bares, almoco, almocos, jantar, jantares, janta, refeicao, refeicoes,
+    restauracao, (comida|rango|comilanca|boia) fora`,
   transporte:
     'transporte, transportes, locomocao, deslocamento, deslocamentos, mobilidade, me locomover, me deslocar',
   moradia: `moradia, habitacao, (conta|contas|despesas|gastos|custos) (de|da) casa,
