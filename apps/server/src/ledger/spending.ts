@@ -3,7 +3,7 @@ import type { CategoryId } from '@pfa/core/categories';
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import { wordsOf } from '@pfa/core/merchants';
 import type { Cents } from '@pfa/core/money';
-import { eq, gte, inArray, lte, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { eq, gte, inArray, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { prepared, THE_USER } from '../db/prepared.ts';
 import { dailyTotals, transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
@@ -19,6 +19,9 @@ const MEASURES: Record<Selection['measure'], SQL<Cents>> = {
 
 /** What one row adds to a selection's figure. */
 export const measureOf = ({ measure }: Pick<Selection, 'measure'>): SQL<Cents> => MEASURES[measure];
+
+/** Not a parameter: where all rows share one status, a kept plan would expect no row to pass, and sort them all. */
+const IS_NOT_SCHEDULED = sql`${transactions.status} <> 'scheduled'`;
 
 type Condition = SQL | undefined | false | '';
 
@@ -57,9 +60,7 @@ export function selectionWhere({ userId }: { userId: Slot }, selection: OpenSele
     [
       eq(transactions.userId, userId),
       // A scheduled row counts for nothing, and is seen only by asking for it.
-      measure === 'amount'
-        ? !rowIds && ne(transactions.status, 'scheduled')
-        : sql`${measureOf(selection)} <> 0`,
+      measure === 'amount' ? !rowIds && IS_NOT_SCHEDULED : sql`${measureOf(selection)} <> 0`,
       from && gte(transactions.postedAt, from),
       to && lte(transactions.postedAt, to),
       matchesSubject(selection.include),
