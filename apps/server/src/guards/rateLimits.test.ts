@@ -100,3 +100,10 @@ test('behind the proxy each client has a limit of its own, and browsers are kept
   expect(statusCode).toBe(400);
   expect(headers['strict-transport-security']).toMatch(/^max-age=\d{8}/);
 });
+
+test('counting a hit leaves later commits waiting for the disk', async () => {
+  const { unscoped } = world.services;
+  const { headers } = await post(direct, '/invites/check');
+  expect(headers['x-ratelimit-remaining']).toBeDefined();
+  expect((await unscoped.execute('show synchronous_commit')).rows).toEqual([{ synchronous_commit: 'on' }]);
+});

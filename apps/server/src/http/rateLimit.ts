@@ -31,6 +31,9 @@ export function perTarget(
   };
 }
 
+/** For this statement alone. Every process sees the count at once; a crash of the database may forget the last hits. */
+const WITHOUT_FLUSH = sql`set_config('synchronous_commit', 'off', true)`;
+
 const addHit = prepared((tx) => {
   const hasReset = sql`${rateLimits.resetsAt} <= ${sql.placeholder('moment')}`;
   return tx
@@ -43,7 +46,7 @@ const addHit = prepared((tx) => {
         resetsAt: sql`case when ${hasReset} then excluded.resets_at else ${rateLimits.resetsAt} end`,
       },
     })
-    .returning();
+    .returning({ hits: rateLimits.hits, resetsAt: rateLimits.resetsAt, unflushed: WITHOUT_FLUSH });
 });
 
 async function countHit({ unscoped, vault, now }: Services, key: string, windowMs: number) {
