@@ -5,7 +5,6 @@ import { errorBody } from '@pfa/core/contracts/common';
 import { LIMITS } from '@pfa/core/inputs';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
 import { accountRoutes } from './account/routes.ts';
 import { passkeyRoutes } from './auth/passkeyRoutes.ts';
 import { recoveryRoutes } from './auth/recoveryRoutes.ts';
@@ -21,7 +20,7 @@ import { refuseConnection, sendError } from './http/errors.ts';
 import { acceptOnlyStorableJson } from './http/jsonBody.ts';
 import { registerRateLimits } from './http/rateLimit.ts';
 import { statusRoutes } from './http/statusRoutes.ts';
-import { validateInput } from './http/validation.ts';
+import { serializeReply, validateInput } from './http/validation.ts';
 import { serveWebApp } from './http/webApp.ts';
 import { inviteRoutes } from './invites/routes.ts';
 import { projectionRoutes } from './projection/routes.ts';
@@ -77,12 +76,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validateInput);
-  // It drops the fields that a reply's schema does not name, in half the time of the library's own.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler(serializeReply);
   app.setErrorHandler(sendError);
   acceptOnlyStorableJson(app);
   app.addHook('onResponse', async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {

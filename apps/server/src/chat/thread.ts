@@ -2,6 +2,7 @@ import type { ChatAnswer, ChatMessage, Reply } from '@pfa/core/contracts/chat';
 import { LIMITS } from '@pfa/core/inputs';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { prepared, THE_USER } from '../db/prepared.ts';
 import { chatExchanges } from '../db/schema/chat.ts';
 import { accounts } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
@@ -18,21 +19,24 @@ const answerOf = ({
   createdAt,
   reply,
 }: Pick<Exchange, 'id' | 'questionId' | 'createdAt' | 'reply'>): ChatAnswer => ({
-  ...reply,
   id,
   questionId,
   role: 'assistant',
   createdAt: createdAt.toISOString(),
+  ...reply,
 });
 
-export async function readMessages({ tx, userId }: UserScope): Promise<ChatMessage[]> {
+const selectThread = prepared((tx) => {
   const { id, questionId, question, createdAt, reply, position } = chatExchanges;
-  const exchanges = await tx
+  return tx
     .select({ id, questionId, question, createdAt, reply })
     .from(chatExchanges)
-    .where(eq(chatExchanges.userId, userId))
+    .where(eq(chatExchanges.userId, THE_USER))
     .orderBy(position);
-  return exchanges.flatMap((exchange) => {
+});
+
+export async function readMessages(scope: UserScope): Promise<ChatMessage[]> {
+  return (await selectThread(scope)).flatMap((exchange) => {
     const answer = answerOf(exchange);
     return [
       { id: answer.questionId, role: 'user', text: exchange.question, createdAt: answer.createdAt },
@@ -41,26 +45,27 @@ export async function readMessages({ tx, userId }: UserScope): Promise<ChatMessa
   });
 }
 
-/** The last turns, oldest first, and the answer among them to a request that is being repeated. */
-export async function readRecent({ tx, userId }: UserScope, requestId: string | undefined) {
-  const recent = await tx
-    .select({
-      question: chatExchanges.question,
-      calls: chatExchanges.calls,
-      requestId: chatExchanges.requestId,
-    })
+const selectRecent = prepared((tx) => {
+  const { question, calls, requestId, position } = chatExchanges;
+  return tx
+    .select({ question, calls, requestId })
     .from(chatExchanges)
-    .where(eq(chatExchanges.userId, userId))
-    .orderBy(desc(chatExchanges.position))
+    .where(eq(chatExchanges.userId, THE_USER))
+    .orderBy(desc(position))
     .limit(REMEMBERED_TURNS);
+});
+
+/** The last turns, oldest first, and the answer among them to a request that is being repeated. */
+export async function readRecent(scope: UserScope, requestId: string | undefined) {
+  const recent = await selectRecent(scope);
   const isRepeat = requestId !== undefined && recent.some((exchange) => exchange.requestId === requestId);
   return {
     earlier: recent.map(({ question, calls }): Turn => ({ question, calls })).reverse(),
-    repeated: isRepeat ? await answerToRequest({ tx, userId }, requestId) : undefined,
+    repeated: isRepeat ? await answerToRequest(scope, requestId) : undefined,
   };
 }
 
-async function answerToRequest({ tx, userId }: Pick<UserScope, 'tx' | 'userId'>, requestId: string) {
+async function answerToRequest({ tx, userId }: UserScope, requestId: string) {
   const [exchange] = await tx
     .select()
     .from(chatExchanges)
@@ -76,35 +81,43 @@ interface NewExchange {
   accountIds: string[];
 }
 
+const insertExchange = prepared((tx) => {
+  const given = sql.placeholder;
+  const sources = sql`${given('accountIds')}::uuid[]`;
+  const added = tx.$with('added', { position: sql`position`.as('position') }).as(sql`
+    insert into ${chatExchanges}
+      (id, question_id, user_id, position, request_id, question, calls, reply, account_ids, created_at)
+    select ${given('id')}, ${given('questionId')}, ${THE_USER},
+      (select coalesce(max(position), 0) + 1 from ${chatExchanges} where user_id = ${THE_USER}),
+      ${given('requestId')}, ${given('question')}, ${given('calls')}::text::jsonb,
+      ${given('reply')}::text::jsonb, ${sources}, ${given('createdAt')}
+    where ${sources} <@ array(select id from ${accounts} where user_id = ${THE_USER})
+    on conflict (user_id, request_id) do nothing
+    returning position`);
+  const dropped = tx.$with('dropped', {}).as(sql`
+    delete from ${chatExchanges}
+    where user_id = ${THE_USER} and position <= (select position from added) - ${KEPT_EXCHANGES}`);
+  return tx.with(added, dropped).select().from(added);
+});
+
 /**
  * Adds an exchange and drops the oldest, in one statement. A repeated request gets its first answer.
  * Gives nothing, and stores nothing, when one of its accounts was revoked while the reply was being made.
  */
 export async function storeExchange(
   scope: UserScope,
-  exchange: NewExchange,
+  { requestId, question, calls, reply, accountIds }: NewExchange,
 ): Promise<ChatAnswer | undefined> {
-  const { tx, userId, now } = scope;
-  const { requestId, question, calls, reply, accountIds } = exchange;
-  const ids = { id: randomUUID(), questionId: randomUUID() };
-  const sources = sql`${`{${accountIds.join()}}`}::uuid[]`;
-  const result = await tx.execute(sql`
-    with added as (
-      insert into ${chatExchanges}
-        (id, question_id, user_id, position, request_id, question, calls, reply, account_ids, created_at)
-      select ${ids.id}, ${ids.questionId}, ${userId},
-        (select coalesce(max(position), 0) + 1 from ${chatExchanges} where user_id = ${userId}),
-        ${requestId ?? null}, ${question}, ${JSON.stringify(calls)}::text::jsonb,
-        ${JSON.stringify(reply)}::text::jsonb, ${sources}, ${now.toISOString()}
-      where ${sources} <@ array(select id from ${accounts} where user_id = ${userId})
-      on conflict (user_id, request_id) do nothing
-      returning position
-    ), dropped as (
-      delete from ${chatExchanges}
-      where user_id = ${userId} and position <= (select position from added) - ${KEPT_EXCHANGES}
-    )
-    select position from added`);
-  if ((result as { rows: unknown[] }).rows.length > 0) return answerOf({ ...ids, createdAt: now, reply });
+  const stamp = { id: randomUUID(), questionId: randomUUID(), createdAt: scope.now };
+  const added = await insertExchange(scope, {
+    ...stamp,
+    requestId: requestId ?? null,
+    question,
+    calls: JSON.stringify(calls),
+    reply: JSON.stringify(reply),
+    accountIds,
+  });
+  if (added.length > 0) return answerOf({ ...stamp, reply });
   return requestId === undefined ? undefined : answerToRequest(scope, requestId);
 }
 

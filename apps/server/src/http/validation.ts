@@ -1,5 +1,5 @@
-import type { FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
+import { z } from 'zod';
 import { ApiError } from './apiError.ts';
 
 const TOO_BIG: Record<string, string> = { string: 'Texto longo demais', array: 'Há itens demais na lista' };
@@ -20,3 +20,9 @@ export const validateInput: FastifySchemaCompiler<z.ZodType> =
     const { message = 'Dados inválidos', path = [] } = result.error.issues[0] ?? {};
     return { error: new ApiError(400, 'invalid_input', message, path.join('.') || undefined) };
   };
+
+/** Checks a reply and drops the fields that its schema does not name. Compiled on first use, to keep the start quick. */
+export const serializeReply: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  let compiled: z.ZodType | undefined;
+  return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+};
