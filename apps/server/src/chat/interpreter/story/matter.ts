@@ -28,6 +28,7 @@ const COMPLETIONS: [lacks: (own: Tokens) => boolean, ...lent: Cue[]][] = [
       (own.some(isAccountName) || holds(own, 'iHave')) &&
       !holds(own, ...MATTERS, 'conta'),
     'limit',
+    'budget',
   ],
   // "Essa fatura tá certa? Tá muito alta."
   [(own) => holds(own, 'bill') && !holds(own, ...INTERROGATIVES, 'total', 'due', 'closing'), 'high', 'usual'],
@@ -45,7 +46,11 @@ const isBare = (own: Tokens) =>
 const isGuessed = ({ text, typed }: Token) => text === `${foldText(typed)}u`;
 
 /** What the question is about, when only its story says so. */
-export function lentMatter(own: Tokens, story: Story): Token[] {
+export function lentMatter(own: Tokens, told: Story): Token[] {
+  // "Combinei um limite pra lazer" is a budget, and no card's limit.
+  const story = told.map((clause) =>
+    clause.filter((token) => !is(token, 'limit') || !holds(clause, 'budget')),
+  );
   const [, ...lent] = COMPLETIONS.find(([lacks]) => lacks(own)) ?? [];
   if (lent.length > 0) return nearest(story, (token) => is(token, ...lent));
   if (!(isElliptical(own) || isBare(own)) || own.some(isSubject) || holds(own, 'item')) return [];

@@ -34,9 +34,11 @@ const ofSubjects: Rivals = (own, { subjects }, story) => {
   const differ = categories.size > 1 || lent.filter(({ subject }) => subject?.merchants).length > 1;
   if (differ && (own.some(isSingularPronoun) || areToldApart(lent, story))) return lent;
   if (categories.has(undefined)) return [];
-  // Within one category, only a contrast tells of a second thing: "achei que era o Uber, mas é o posto".
+  // Within one category, only a list or a contrast tells of a second thing: "achei que era o Uber, mas é o posto".
+  const isListed = story.some(([item, next]) => !next && item?.subject?.kinds && lent.includes(item));
   const competes = (token: Token, clause: Tokens) =>
-    categoryOf(token) !== undefined && (!categories.has(categoryOf(token)) || clause[0]?.text === 'mas');
+    categoryOf(token) !== undefined &&
+    (!categories.has(categoryOf(token)) || isListed || clause[0]?.text === 'mas');
   const others = story
     .filter((clause) => !clause.some((token) => lent.includes(token)))
     .flatMap((clause) => withoutSpeakers(clause).filter((token) => competes(token, clause)));
@@ -60,6 +62,12 @@ const ofPeriods: Rivals = (own, { periods }, story) => {
 /** "Tirei da poupança e joguei na corrente. Quanto ficou lá?" */
 const ofAccounts: Rivals = (own, { accounts }, story) => {
   const lent = accounts.filter(isAccount);
+  // "Aurora Gold" may be two words for one card.
+  const names = lent.filter(isAccountName);
+  const areOne = names[0]?.accountIds?.some((id) =>
+    names.every(({ accountIds }) => accountIds?.includes(id)),
+  );
+  if (names.length > 1 && !areOne && own.some(isSingularPronoun)) return names;
   return lent.length > 1 && !holds(own, 'both', 'each') && areToldApart(lent, story) ? lent : [];
 };
 
@@ -74,7 +82,7 @@ const ofMatters: Rivals = (own, { matter }, story) => {
     clause.slice(...[token, lent].map((end) => clause.indexOf(end)).sort(ascending((at) => at)));
   const isSpent = (token: Token) =>
     isSubject(token)
-      ? !MAY_COME_IN.includes(categoryOf(token)) && !holds(between(token), 'and')
+      ? !MAY_COME_IN.includes(categoryOf(token)) && (is(lent, 'bill') || !holds(between(token), 'and'))
       : is(lent, 'income') && is(token, ...SPENDING);
   const rival = clause.find(isSpent);
   return rival ? [lent, rival] : [];

@@ -10,11 +10,17 @@ function leadUpTo(clause: Tokens, index: number): Tokens {
 }
 
 const TELLS_WHO_OR_WHERE =
-  /\b(sou|moro (do lado|perto|em cima|em frente)|trabalh[oa] (n[oa]s?|numa?|em)|estou (aqui|dentro|n[oa]|numa?))( \S+){0,3}$/;
+  /\b(sou|moro (do lado|perto|em cima|em frente)|trabalho( de \S+)? (n[oa]s?|numa?|em)|estou (aqui|dentro|n[oa]|numa?))( \S+){0,3}$/;
 
 /** "Sou caixa de supermercado" and "tô dentro do Uber" tell who and where the speaker is. */
 const isScenery = (lead: Tokens) =>
   TELLS_WHO_OR_WHERE.test(lead.map(({ text }) => text).join(' ')) && !holds(lead, ...SPENDING, 'than');
+
+/** "Compro tudo pela internet" is about no internet bill. */
+const isChannel = ({ text }: Token, lead: Tokens) =>
+  /^(internet|telefone|celular)$/.test(text) &&
+  /^(pel[oa]|por|n[oa]|meu)$/.test(lead.at(-1)?.text ?? '') &&
+  !holds(lead, ...SPENDING);
 
 /** "Vou casar em novembro" and "semana que vem tem festa" date a plan, and nothing that was spent. */
 const isPlanned = ({ when }: Token, lead: Tokens, today: Day) =>
@@ -33,6 +39,7 @@ export function withoutSetting(story: Story, own: Tokens, today: Day): Story {
   const isSetting = (token: Token, lead: Tokens) =>
     isPeriod(token)
       ? holds(own, 'past') && isPlanned(token, lead, today)
-      : isSubject(token) && (isScenery(lead) || (pronoun !== undefined && disagrees(pronoun, lead)));
+      : isSubject(token) &&
+        (isScenery(lead) || isChannel(token, lead) || (pronoun !== undefined && disagrees(pronoun, lead)));
   return story.map((clause) => clause.filter((token, index) => !isSetting(token, leadUpTo(clause, index))));
 }

@@ -1,7 +1,7 @@
 /** Words that shape a question. A phrase may stand under several cues; the longest phrase at a place wins. */
 export const GRAMMAR_CUES = {
   howMuch: `quanto, quanta, que tanto, qual tanto, que valor,
-    quantos (reais|conto|contos|pila|pilas|pau|paus|mangos), a quantas, qual o tamanho, quantos que`,
+    quantos (reais|real|conto|contos|pila|pilas|pau|paus|mangos), a quantas, qual o tamanho, quantos que`,
   howMany: `quantos, quantas, quantidade, numero de, [com] (que|qual) frequencia, qual a frequencia,
     (quanto|quanta|quantos|quantas) (vez|vezes), quantas (ocasioes|veiz), quantas oportunidades,
     quantas passadas, frequencia de, quantos tempos, contagem [de], muitas vezes, count [de], qtde de,
