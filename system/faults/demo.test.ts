@@ -27,8 +27,11 @@ test('demos run side by side, print their mail, and keep users, links and data a
   expect(await returning.get(`/transactions/${row.id}`)).toMatchObject({ amountCents: row.amountCents });
   expect(await returning.post('/sync')).toMatchObject({ status: 'started' });
   const synced = await eventually('the sync', async () =>
-    (await returning.get('/consents')).consents.find(({ lastSyncAt }) => lastSyncAt > linked.lastSyncAt),
+    (await returning.get('/consents')).consents.find(
+      ({ lastSyncAt, lastSyncError, status }) =>
+        lastSyncAt > linked.lastSyncAt || lastSyncError || status !== 'active',
+    ),
   );
-  expect(synced).toMatchObject({ id: linked.id, status: 'active', lastSyncError: null });
+  expect(synced, again.output()).toMatchObject({ id: linked.id, status: 'active', lastSyncError: null });
   expect(again.output()).not.toContain('Convite:');
 });

@@ -54,7 +54,7 @@ const DATA_CALLS: readonly [ApiFamily, string, ReadKind][] = [
 ];
 
 /** No escape, separator or leading dot, so that no server can read one segment as another path. */
-export const SAFE_ID = /^[a-z\d_][\w.:()+,=@$!*'~-]{0,255}$/i;
+export const SAFE_ID = /^[\w-][\w.:()+,=@$!*'~-]{0,255}$/;
 const SAFE_PATH = /^[\w./:~-]*$/;
 
 /** Banks and the directory choose their OAuth addresses and path prefixes. None may lie in an API that writes. */

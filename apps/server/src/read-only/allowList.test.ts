@@ -205,3 +205,9 @@ describe('planted violations', () => {
     expect(describeList(widened)).not.toEqual(reviewed.bankCalls);
   });
 });
+
+test('any base64url id is an id, whatever it starts with', () => {
+  const registrations = allow('PUT', `${BANK}/reg`, '/{id}');
+  const refused = ['-Xy9', '_Xy9', '9-_x'].filter((id) => !decide(registrations, 'PUT', `${BANK}/reg/${id}`));
+  expect(refused).toEqual([]);
+});
