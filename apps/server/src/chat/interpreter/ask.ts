@@ -23,8 +23,10 @@ const MOST_ACCOUNTS = 50;
 
 export function askOf(tokens: Tokens, { today, accounts }: QuestionContext): Ask {
   const slots = slotsOf(tokens, today, accounts);
-  const cues = new Set(slots.tokens.flatMap((token) => token.cues));
-  return { ...slots, today, linked: accounts, has: (...wanted) => wanted.some((cue) => cues.has(cue)) };
+  const cues = new Set<Cue>();
+  for (const token of slots.tokens) for (const cue of token.cues) cues.add(cue);
+  const isCued = (cue: Cue) => cues.has(cue);
+  return Object.assign(slots, { today, linked: accounts, has: (...wanted: Cue[]) => wanted.some(isCued) });
 }
 
 export function firstReading<Args extends unknown[]>(

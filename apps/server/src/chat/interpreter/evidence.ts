@@ -2,14 +2,13 @@ import type { ToolCall, ToolName } from '../calls.ts';
 import type { Ask } from './ask.ts';
 import { DEGREES, FLOWS, INTERROGATIVES, SHAPES, SPENDING } from './cueGroups.ts';
 import type { Cue } from './lexicon.ts';
-import { is } from './token.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 import { SHAPE_CUES } from './vocabulary/shapeCues.ts';
 
 // An intent takes a question on a few of its words. These checks look at the rest.
 
 /** Words that change what is asked. Those of sums and of money go with any question. */
-const TELLING = [
+const TELLING: Cue[] = [
   ...(Object.keys({ ...MONEY_CUES, ...SHAPE_CUES }) as Cue[]).filter(
     (cue) => !['total', 'money', 'than', 'still'].includes(cue),
   ),
@@ -70,8 +69,10 @@ const NAMED_BY: Partial<Record<ToolName, Cue[]>> = {
 type Flaw = (ask: Ask, calls: ToolCall[]) => boolean;
 
 const leavesWordUnanswered: Flaw = ({ tokens }, calls) => {
-  const answered = calls.flatMap(answersOf);
-  return tokens.some((token) => is(token, ...TELLING) && !is(token, ...answered, ...IDLE));
+  const answered = IDLE.concat(...calls.map(answersOf));
+  return tokens.some(
+    ({ cues }) => cues.some((cue) => TELLING.includes(cue)) && !cues.some((cue) => answered.includes(cue)),
+  );
 };
 
 const guessesPastUnknownWord: Flaw = (ask, calls) =>

@@ -40,7 +40,7 @@ export const LEXICON = new PhraseBook<Sense>();
 /** Names that are everyday words too ("claro", "sem parar"), and count only where a name is expected. */
 export const DOUBTFUL_NAMES = new PhraseBook<Sense>();
 
-export const sensesOf = (word: string): Sense[] => LEXICON.longestAt([word], 0)?.values ?? [];
+export const sensesOf = (word: string): Sense[] => LEXICON.valuesOf(word);
 
 const marked = entriesOf(MARKS).flatMap(([mark, table]) =>
   wordList(table).map((text) => ({ mark, text: text.replaceAll('_', ' ') })),
@@ -127,5 +127,5 @@ const ONLY_NAMES: (Cue | undefined)[] = ['person', 'offTopic', 'itemised'];
 /** Whether a word has a part to play by itself, so that it can't be the name of a shop, a person or a card. */
 export const hasOwnSense = (word: string): boolean =>
   /^[\d,.?]/.test(word) ||
-  PERIOD_OPENERS.includes(word) ||
+  PERIOD_OPENERS.has(word) ||
   sensesOf(word).some(({ cue }) => !ONLY_NAMES.includes(cue));

@@ -25,12 +25,18 @@ export type Tokens = readonly Token[];
 export const COMMA: Token = { text: ',', typed: ',', cues: ['pause'] };
 export const FULL_STOP: Token = { text: '.', typed: '.', cues: ['pause'] };
 
+/** A plain loop, since one question makes thousands of these checks. */
+function hasAny({ cues: own }: Pick<Token, 'cues'>, cues: readonly Cue[]): boolean {
+  for (let at = 0; at < own.length; at += 1) if (cues.includes(own[at] as Cue)) return true;
+  return false;
+}
+
 export const is = (token: Pick<Token, 'cues'> | undefined, ...cues: Cue[]): boolean =>
-  token?.cues.some((cue) => cues.includes(cue)) ?? false;
-export const holds = (tokens: Tokens, ...cues: Cue[]): boolean => tokens.some((token) => is(token, ...cues));
+  token !== undefined && hasAny(token, cues);
+export const holds = (tokens: Tokens, ...cues: Cue[]): boolean => tokens.some((token) => hasAny(token, cues));
 /** The first token that has none of these cues. */
 export const firstBeyond = (tokens: Tokens, ...cues: Cue[]): Token | undefined =>
-  tokens.find((token) => !is(token, ...cues));
+  tokens.find((token) => !hasAny(token, cues));
 
 export const isSubject = (token: Token | undefined): boolean => token?.subject !== undefined;
 export const isPeriod = (token: Token | undefined): boolean => token?.when !== undefined;

@@ -1,8 +1,10 @@
+import { minBy } from '@pfa/core/collections';
 import type { TopicId } from '../../glossary/topics.ts';
 import { hasAccount, hasPeriod, hasSubject, namesBank, type Ask, type Intent } from '../ask.ts';
 import { ABOUT_MONEY, INTERROGATIVES } from '../cueGroups.ts';
 import { entriesOf, wordsOfPhrase } from '../lexicon.ts';
 import { PhraseBook, phrasesOf } from '../text/phrases.ts';
+import { textsOf } from '../text/words.ts';
 import {
   followsPreposition,
   holds,
@@ -18,10 +20,11 @@ function topicFinder(table: Partial<Record<TopicId, string>>) {
   const book = new PhraseBook<TopicId>();
   for (const [topic, phrases] of entriesOf(table))
     for (const phrase of phrasesOf(phrases)) book.add(wordsOfPhrase(phrase), topic);
+  const inOrder = Object.keys(table);
   return ({ tokens }: Ask): TopicId | undefined => {
-    const words = tokens.flatMap(({ text }) => text.split(' '));
+    const words = textsOf(tokens).join(' ').split(' ');
     const named = words.flatMap((_, index) => book.longestAt(words, index)?.values ?? []);
-    return entriesOf(table).find(([topic]) => named.includes(topic))?.[0];
+    return minBy(named, (topic) => inOrder.indexOf(topic));
   };
 }
 const plainTopic = topicFinder(TOPIC_WORDS);

@@ -1,6 +1,6 @@
 import type { Cue } from '../lexicon.ts';
 import { neighbour } from '../periods/arithmetic.ts';
-import { firstBeyond, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
+import { firstBeyond, holds, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
 
 const REACH = 4;
 
@@ -8,7 +8,8 @@ const slotKind = ({ when, subject, accountIds, cents }: Token) =>
   [when, subject, accountIds, cents].findIndex(Boolean);
 
 /** "Em abril, quer dizer, em maio" is May alone. */
-function withoutRetractions(tokens: Tokens): Token[] {
+function withoutRetractions(tokens: Token[]): Token[] {
+  if (!holds(tokens, 'correction')) return tokens;
   const retracted = tokens.map((token, index) => {
     const meant = is(token, 'correction')
       ? tokens.slice(index + 1, index + 1 + REACH).find((next) => slotKind(next) >= 0)
@@ -32,7 +33,8 @@ function antecedents(pronoun: Token, said: Tokens): Token[] {
 }
 
 /** "O aluguel é o que mais pesa, mas quero ver sem ele" leaves out the rent. */
-function withExcludedNamed(tokens: Tokens): Token[] {
+function withExcludedNamed(tokens: Token[]): Token[] {
+  if (!holds(tokens, 'that', 'both')) return tokens;
   return tokens.flatMap((token, index) => {
     const isRuledOut = is(tokens[index - 1], 'without', 'except') || is(tokens[index + 1], 'setAside');
     const isPronoun = is(token, 'that') || (is(token, 'both') && !isAccount(tokens[index + 1]));
@@ -53,24 +55,27 @@ function withEarlierPeriodNamed(tokens: Tokens): Token[] {
 
 /** The cues of a word whose place gives it another sense. */
 function senseByPlace({ text }: Token, index: number, tokens: Tokens): Cue[] | undefined {
-  const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'preposition');
-  const opensClause = index === 0 || is(tokens[index - 1], 'pause', 'and');
+  const next = () => firstBeyond(tokens.slice(index + 1), 'determiner', 'preposition');
+  const opensClause = () => index === 0 || is(tokens[index - 1], 'pause', 'and');
   // "Em relação a compras" compares nothing, and "descontado o aluguel" excludes.
-  if (opensClause && text === 'em relacao' && (isSubject(next) || is(next, 'shopping')))
+  if (text === 'em relacao' && opensClause() && (isSubject(next()) || is(next(), 'shopping')))
     return ['preposition', 'with'];
-  if (opensClause && /^(descontad|tirad|retirad|abatid)/.test(text)) return ['except'];
+  if (/^(descontad|tirad|retirad|abatid)/.test(text) && opensClause()) return ['except'];
   // "O número de maio" counts nothing, and "que roupa devo usar?" owes nothing.
-  if (text === 'numero de' && isPeriod(next)) return ['total'];
+  if (text === 'numero de' && isPeriod(next())) return ['total'];
   const advised = text === 'devo' ? tokens[index + 1] : undefined;
   return advised?.text.endsWith('r') && !is(advised, 'pay') ? ['story', 'should'] : undefined;
 }
 
 const withSensesByPlace = (tokens: Tokens): Token[] =>
-  tokens.map((token, index) => ({ ...token, cues: senseByPlace(token, index, tokens) ?? token.cues }));
+  tokens.map((token, index) => {
+    const cues = senseByPlace(token, index, tokens);
+    return cues ? { ...token, cues } : token;
+  });
 
 /** What the speaker meant, where they took a word back, left one out or used it loosely. */
-export const repaired = (tokens: Tokens): Token[] =>
+export const repaired = (tokens: Token[]): Token[] =>
   [withoutRetractions, withExcludedNamed, withEarlierPeriodNamed, withSensesByPlace].reduce(
     (said, repair) => repair(said),
-    [...tokens],
+    tokens,
   );

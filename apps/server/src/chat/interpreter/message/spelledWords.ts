@@ -50,6 +50,7 @@ const FIRST_PERSON: [RegExp, string][] = [
 
 /** "A gente deve" is read as "devo", so that the vocabulary needs one person only. */
 function inFirstPerson(words: readonly Word[], index: number): string | undefined {
+  if (words[index - 1]?.text !== 'gente' && words[index - 2]?.text !== 'gente') return undefined;
   const lead = textsOf(words.slice(Math.max(0, index - 3), index)).join(' ');
   if (!/\ba gente( (ja|ainda|nao))?$/.test(lead)) return undefined;
   const verb = words[index]?.text ?? '';
@@ -67,7 +68,7 @@ export function spelledWords(text: string, names?: UserNames): Word[] {
   };
   const words = joinBrands(splitWords(text)).flatMap((word, index, all) =>
     (isMisspeltMais(all, index) ? ['mais'] : spell(inFirstPerson(all, index) ?? word.text)).map(
-      (spelled) => ({ ...word, text: spelled }),
+      (spelled) => ({ text: spelled, typed: word.typed }),
     ),
   );
   return joinNumbers(words);

@@ -1,5 +1,6 @@
+import { minBy } from '@pfa/core/collections';
 import type { QuestionContext } from '../../calls.ts';
-import { DOUBTFUL_NAMES, hasOwnSense, LEXICON, marksOf, sensesOf, type Cue, type Sense } from '../lexicon.ts';
+import { DOUBTFUL_NAMES, hasOwnSense, LEXICON, marksOf, sensesOf, type Cue } from '../lexicon.ts';
 import { periodAt } from '../periods/grammar.ts';
 import { textsOf, type Word } from '../text/words.ts';
 import { followsPreposition, holds, is, isSubject, type Token } from '../token.ts';
@@ -17,6 +18,11 @@ const NOT_A_NAME =
 function verbCues(text: string): Cue[] {
   if (text.endsWith('mente')) return ['story'];
   return text.endsWith('ei') ? ['story', 'unknownVerb', 'iActed'] : ['story', 'unknownVerb'];
+}
+
+function asOneWord(words: readonly Word[]): Word {
+  if (words[0] && words.length === 1) return words[0];
+  return { text: textsOf(words).join(' '), typed: [...new Set(words.map(({ typed }) => typed))].join(' ') };
 }
 
 class Tokeniser {
@@ -40,17 +46,26 @@ class Tokeniser {
 
   /** Adds the token that starts at a word, and gives the place of the next. */
   private readAt(index: number): number {
-    const { length, cues, ...meaning } = this.meaningAt(index);
-    const words = this.words.slice(index, index + length);
-    const text = textsOf(words).join(' ');
-    const typed = [...new Set(words.map((word) => word.typed))].join(' ');
-    this.tokens.push({ ...meaning, text, typed, cues: [...cues, ...marksOf(text)] });
+    const { length, cues, when, cents, subject, within, accountWord, accountIds } = this.meaningAt(index);
+    const { text, typed } = asOneWord(this.words.slice(index, index + length));
+    // Every token has the same keys, which keeps the many checks on them quick.
+    this.tokens.push({
+      text,
+      typed,
+      cues: cues.concat(marksOf(text)),
+      when,
+      cents,
+      subject,
+      within,
+      accountWord,
+      accountIds,
+    });
     // "Saldo do mês passado": a phrase's last word may also open a period.
     const last = index + length - 1;
     const overlaps =
       length > 1 &&
       !(length > 2 && cues.includes('both')) &&
-      !meaning.when &&
+      !when &&
       (periodAt(this.texts, last, this.today)?.length ?? 0) > 1;
     return overlaps ? last : last + 1;
   }
@@ -78,18 +93,16 @@ class Tokeniser {
       this.doubtfulNameAt(index, phrase),
       phrase,
     ].filter((meaning) => meaning !== undefined);
-    const longest = Math.max(...meanings.map(({ length }) => length));
-    return meanings.find(({ length }) => length === longest) ?? this.leftOver(index);
+    return minBy(meanings, ({ length }) => -length) ?? this.leftOver(index);
   }
 
   private fromBook(book: typeof LEXICON, index: number): Meaning | undefined {
     const match = book.longestAt(this.texts, index);
     if (!match) return undefined;
-    const { subject, within, accountWord, bank } = match.values.reduce<Sense>(
-      (all, sense) => ({ ...sense, ...all }),
-      {},
-    );
-    const cues = match.values.flatMap(({ cue }) => cue ?? []);
+    const { subject, within } = match.values.find((sense) => sense.subject) ?? {};
+    const accountWord = match.values.find((sense) => sense.accountWord)?.accountWord;
+    const bank = match.values.find((sense) => sense.bank)?.bank;
+    const cues = match.values.map(({ cue }) => cue).filter((cue) => cue !== undefined);
     const accountIds = bank ? this.names.accountsAt(bank) : undefined;
     return { length: match.length, cues, subject, within, accountWord, accountIds };
   }

@@ -1,5 +1,5 @@
 import { minBy } from '@pfa/core/collections';
-import { capitalise, foldText } from '@pfa/core/text';
+import { capitalise } from '@pfa/core/text';
 import type { AccountChoice, QuestionContext } from '../../calls.ts';
 import { hasOwnSense, LEXICON, sensesOf, wordsOfPhrase } from '../lexicon.ts';
 import { wordList } from '../text/phrases.ts';
@@ -34,19 +34,40 @@ function sharedRun(words: readonly string[], key: readonly string[]): Run {
   return run;
 }
 
+const MOST_ACCOUNT_NAMES = 1000;
+const accountWords = new Map<string, string[]>();
+
+/** Banks give their accounts few names, and every question meets them again. */
+function wordsOfAccount({ institutionName, name }: AccountChoice): string[] {
+  const title = `${institutionName} ${name}`;
+  const words = accountWords.get(title) ?? wordsOfPhrase(title);
+  if (accountWords.size >= MOST_ACCOUNT_NAMES) accountWords.clear();
+  accountWords.set(title, words);
+  return words;
+}
+
 /** The words that only this user has: the names of their banks, cards, shops and payees. */
 export class UserNames {
   private readonly accounts: { account: AccountChoice; words: string[] }[];
-  /** The keys between bars, with a space on each side of every word. */
+  /** The keys, which come folded, between bars and with a space on each side of every word. */
   private readonly merchantText: string;
   private readonly lookupsLeft = { spelling: MOST_LOOKUPS, merchant: MOST_LOOKUPS };
 
   constructor({ accounts, merchants }: Pick<QuestionContext, 'accounts' | 'merchants'>) {
     this.accounts = accounts.map((account) => ({
       account,
-      words: wordsOfPhrase(`${account.institutionName} ${account.name}`),
+      words: wordsOfAccount(account),
     }));
-    this.merchantText = ` ${foldText(merchants.join(' | '))} `;
+    this.merchantText = ` ${merchants.join(' | ')} | `.toLowerCase();
+  }
+
+  /** Each stretch of a merchant's key from a word that starts with `opening` up to the next `end`. */
+  private stretches(opening: string, end: string): string[] {
+    const [text, sought] = [this.merchantText, ` ${opening}`];
+    const found: string[] = [];
+    for (let at = text.indexOf(sought); at >= 0; at = text.indexOf(sought, at + 1))
+      found.push(text.slice(at + 1, text.indexOf(end, at + 1)));
+    return found;
   }
 
   knows(word: string): boolean {
@@ -55,17 +76,17 @@ export class UserNames {
 
   correctSpelling(word: string): string | undefined {
     if (!/^[a-z]{3,20}$/.test(word) || this.lookupsLeft.spelling-- <= 0) return undefined;
-    const alike = new RegExp(`(?<= )${word.charAt(0)}[a-z]{${word.length - 2},${word.length}}(?= )`, 'g');
-    const names = [
-      ...this.accounts.flatMap(({ words }) => words),
-      ...new Set(this.merchantText.match(alike)),
-    ];
+    const alike = this.stretches(word.charAt(0), ' ').filter(
+      (name) => Math.abs(name.length - word.length) < 2 && /^[a-z]+$/.test(name),
+    );
+    const names = [...this.accounts.flatMap(({ words }) => words), ...new Set(alike)];
+    const letters = [...word];
     const near = names.filter(
-      (name) => name[0] === word[0] && [...word].filter((letter) => !name.includes(letter)).length < 2,
+      (name) => name[0] === word[0] && letters.filter((letter) => !name.includes(letter)).length < 2,
     );
     const keywords = near.filter(namesSomething);
     const commonest = keywords.filter((name) => this.accountsNamed(name).length > 0);
-    return near.length > 0 ? spellerOf({ commonest, keywords, others: [] })(word) : undefined;
+    return keywords.length > 0 ? spellerOf({ commonest, keywords, others: [] })(word) : undefined;
   }
 
   accountsNamed(word: string): string[] {
@@ -87,8 +108,12 @@ export class UserNames {
     if (!(isKind || namesSomething(first)) || !this.merchantText.includes(` ${first} `)) return undefined;
     if (this.lookupsLeft.merchant-- <= 0) return undefined;
     const asked = words.slice(start, start + LONGEST_NAME);
-    const keys = this.merchantText.match(new RegExp(`(?<= )${first} [^|]*`, 'g')) ?? [];
-    const runs = keys.map((key) => sharedRun(asked, key.trim().split(' ')));
+    const keys = this.stretches(`${first} `, ' |');
+    // Of the hundreds of bakeries, only those with the question's next word can share more than "padaria".
+    const second = asked.slice(1).find((word) => !LINKS.has(word)) ?? '|';
+    const runs = keys
+      .filter((key, at) => at === 0 || key.includes(second))
+      .map((key) => sharedRun(asked, key.split(' ')));
     const best = minBy(runs, (run) => -run.asked);
     const shared = best?.key.slice(0, best.known) ?? [];
     return best && shared.some(namesSomething) ? { name: titleOf(shared), length: best.asked } : undefined;

@@ -20,7 +20,6 @@ export interface When extends Pick<Span, 'months' | 'isEnd' | 'isUntil' | 'unit'
   inMonth?: (month: Month) => Period | null;
 }
 
-const OPENERS = new Set(PERIOD_OPENERS);
 const LONGEST_PERIOD = 20;
 const HOLDERS = { week: ['week'], month: ['month'], year: ['year'] };
 
@@ -39,13 +38,10 @@ function nested(text: string, today: Day): Found | undefined {
 }
 
 /** In a range a bare number is a day: "de 10 a 20 de maio". */
-function rangeEnd(text: string, today: Day): Found | undefined {
+function rangeEnd(text: string, named: Found | undefined): Found | undefined {
   const [bare, day] = /^(\d\d?o?|primeiro) (?!reais|mil|vezes|x )/.exec(text) ?? [];
   const number = parseInt(day ?? '', 10) || 1;
-  return (
-    nested(text, today) ??
-    (bare ? { span: daysOfMonth(number, number), rest: text.slice(bare.length) } : undefined)
-  );
+  return named ?? (bare ? { span: daysOfMonth(number, number), rest: text.slice(bare.length) } : undefined);
 }
 
 function between(first: Span, last: Span): Span {
@@ -90,9 +86,10 @@ function dayBefore(span: Span, today: Day): Span {
 const TO_NOW =
   /^(?:pra (?:ca|frente|hoje)|em diante|ate (?:agora|aqui|entao|o (?:presente )?momento|a (?:presente data|data de hoje|data atual))) /;
 
-function range(text: string, today: Day): Found | undefined {
+/** `named` is the name that the text starts with, if any. */
+function range(text: string, named: Found | undefined, today: Day): Found | undefined {
   const listed = after(text, /^entre (?:os? |a )?/);
-  const first = rangeEnd(listed ?? text, today);
+  const first = rangeEnd(listed ?? text, listed === undefined ? named : nested(listed, today));
   if (!first) return undefined;
   const toNow = first.span.months ? undefined : after(first.rest, TO_NOW);
   if (toNow !== undefined) return { span: since(first.span, today), rest: toNow };
@@ -105,10 +102,11 @@ function range(text: string, today: Day): Found | undefined {
   const second = isHyphenated
     ? first.rest
     : after(first.rest, listed ? /^(?:e|a|ate) (?:[oa] )?/ : /^(?:ao?|ate) (?:[oa] )?/);
-  const last = second === undefined ? undefined : rangeEnd(second, today);
-  const areBareNumbers = /^\d+ \w+ \d+ $/.test(text.slice(0, text.length - (last?.rest.length ?? 0)));
+  const last = second === undefined ? undefined : rangeEnd(second, nested(second, today));
+  if (!last) return undefined;
+  const areBareNumbers = /^\d+ \w+ \d+ $/.test(text.slice(0, text.length - last.rest.length));
   // "Entre esta semana e a passada" runs backwards, and so names two periods.
-  if (!last || areBareNumbers || (listed && !between(first.span, last.span).at(today))) return undefined;
+  if (areBareNumbers || (listed && !between(first.span, last.span).at(today))) return undefined;
   return {
     span: { ...between(first.span, last.span), months: first.span.months, isEnd: last.span.isEnd },
     rest: last.rest,
@@ -119,10 +117,11 @@ function opened(text: string, today: Day, opener: RegExp, close: (span: Span) =>
   const rest = after(text, opener);
   if (rest === undefined) return undefined;
   const found = nested(rest, today);
-  return range(rest, today) ?? (found && { span: close(found.span), rest: found.rest });
+  return range(rest, found, today) ?? (found && { span: close(found.span), rest: found.rest });
 }
 
 function anyPeriod(text: string, today: Day): Found | undefined {
+  const named = nested(text, today);
   return (
     opened(
       text,
@@ -133,8 +132,8 @@ function anyPeriod(text: string, today: Day): Found | undefined {
     opened(text, today, /^(?:depois d[eoa]|apos(?: [oa])?) (?!amanha)/, (span) => since(span, today, true)) ??
     opened(text, today, /^ate (?:[oa] )?/, (span) => until(span, today)) ??
     opened(text, today, /^antes d[eoa] (?!ontem)/, (span) => until(dayBefore(span, today), today)) ??
-    range(text, today) ??
-    nested(text, today)
+    range(text, named, today) ??
+    named
   );
 }
 
@@ -148,16 +147,16 @@ export function periodAt(
   today: Day,
 ): { when: When; length: number } | undefined {
   const first = words[start] ?? '';
-  if (words[start - 1] === 'r$' || !(OPENERS.has(first) || /^\d/.test(first))) return undefined;
+  if (words[start - 1] === 'r$' || !(PERIOD_OPENERS.has(first) || /^\d/.test(first))) return undefined;
   const text = `${words.slice(start, start + LONGEST_PERIOD).join(' ')} `;
   const found = anyPeriod(text, today);
   if (!found) return undefined;
-  const { at, cycle, ...traits } = found.span;
+  const { at, cycle, unit, months, isEnd, isUntil, endsUnit } = found.span;
   const period = plausible(at(today));
   const ahead = cycle && (!period || period.to < today) ? plausible(at(shift(today, cycle, 1))) : period;
   const length = text.slice(0, text.length - found.rest.length).split(' ').length - 1;
   const inMonth = cycle === 'month' ? (month: Month) => at(lastDayOf(month)) : undefined;
-  return { when: { period, ahead, inMonth, ...traits }, length };
+  return { when: { period, ahead, inMonth, unit, months, isEnd, isUntil, endsUnit }, length };
 }
 
 /** "Do dia 1 ao 5", said of May. Undefined when the days name their own month, or `frame` spans several. */

@@ -172,9 +172,14 @@ const TABLE: [string, Build][] = [
   [`(${UNITS.weekend}|semana|quinzena|mes|bimestre|trimestre|semestre|ano)`, offsetBy(0)],
 ];
 
-const NAMES = TABLE.map(([pattern, build]) => ({ pattern: new RegExp(`^(?:${pattern}) `), build }));
+/** One pattern for the whole table, with a group around each row. */
+const ANY_NAME = new RegExp(`^(?:${TABLE.map(([pattern]) => `(${pattern})`).join('|')}) `);
 
-const ANY_NAME = new RegExp(`^(?:${TABLE.map(([pattern]) => pattern).join('|')}) `);
+/** Each row's builder, at the number of its group in that pattern. */
+const BUILD_AT = TABLE.flatMap(([pattern, build]) => {
+  const innerGroups = pattern.match(/\((?!\?)/g) ?? [];
+  return [build, ...innerGroups.map(() => undefined)];
+});
 
 export interface Found {
   span: Span;
@@ -183,10 +188,9 @@ export interface Found {
 }
 
 export function namedSpan(text: string, today: Day): Found | undefined {
-  if (!ANY_NAME.test(text)) return undefined;
-  for (const { pattern, build } of NAMES) {
-    const match = pattern.exec(text);
-    if (match) return { span: build(today, ...match.slice(1)), rest: text.slice(match[0].length) };
-  }
-  return undefined;
+  const match = ANY_NAME.exec(text);
+  if (!match) return undefined;
+  const group = match.indexOf(match[0].slice(0, -1));
+  const span = BUILD_AT[group - 1]?.(today, ...match.slice(group + 1));
+  return span && { span, rest: text.slice(match[0].length) };
 }

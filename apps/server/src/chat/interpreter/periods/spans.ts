@@ -22,7 +22,7 @@ export type Unit =
 /** A stretch of time as it was named, before it is placed on the calendar. */
 export interface Span {
   /** Its latest occurrence that starts by `reference`. Null for a day that doesn't exist. */
-  at(reference: Day): Period | null;
+  at: (reference: Day) => Period | null;
   /** How often the name comes round: "terça" each week, "dia 5" each month. "Ontem" never does. */
   cycle?: 'week' | 'month' | 'year';
   /** Set when it is a whole unit, which may then hold another span: "dia 5 *de maio*". */
@@ -78,6 +78,7 @@ export function shift(day: Day, unit: Unit, count: number): Day {
 /** The calendar unit that holds `today` (offset 0), an earlier one or a later one. */
 export function calendarUnit(today: Day, unit: Unit, offset: number): Period {
   const current = unitAround(today, unit);
+  if (offset === 0) return current;
   // On a weekday the latest weekend is already the "last" one.
   const steps = unit === 'weekend' && offset < 0 && current.to < today ? offset + 1 : offset;
   const inside = unit === 'fortnight' ? addDays(current.from, 7) : current.from;

@@ -54,6 +54,7 @@ export function resolveMentions(
   mentions: readonly Mention[],
   accounts: readonly AccountChoice[],
 ): string[][] {
+  if (mentions.length === 0) return [];
   const resolve = ({ word, ids }: Mention) =>
     accountsOfType(
       accounts.filter(({ id }) => !ids || ids.includes(id)),

@@ -9,6 +9,7 @@ import {
   isAccountName,
   isNumber,
   isPeriod,
+  isSlot,
   isSubject,
   leadTo,
   type Token,
@@ -64,10 +65,9 @@ function meansBills(index: number, tokens: Tokens): boolean {
 /** A known word that here names something bought: "com dinheiro", "no trabalho". */
 function isOutOfPlace(token: Token, index: number, tokens: Tokens): boolean {
   if (is(token, 'conta')) return meansBills(index, tokens);
+  if (isSlot(token) || isNumber(token)) return false;
   const lead = leadTo(tokens, index);
-  if (!is(lead, 'with', 'at') || isSubject(token) || isPeriod(token) || isAccount(token) || isNumber(token))
-    return false;
-  if (!holds(tokens, ...SPENDING)) return false;
+  if (!is(lead, 'with', 'at') || !holds(tokens, ...SPENDING)) return false;
   const asksSum =
     holds(tokens, 'howMuch', 'howMany') && !holds(tokens, 'compare', 'can', 'budget', 'future', 'forecast');
   if (is(lead, 'with') && asksSum) return !is(token, ...MAY_FOLLOW_COM);
@@ -100,22 +100,20 @@ const tellsManner = (token: Token, index: number, tokens: Tokens) =>
 /** Words that stand where a filter would, and name nothing that can be looked for. */
 export const strangersIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
-    if (isPreamble(index, tokens)) return false;
-    if (tellsManner(token, index, tokens)) return true;
     const isForeign = is(token, 'unknown') || (is(token, ...FOREIGN) && !isSubject(token));
-    return isForeign ? standsAsFilter(token, index, tokens) : isOutOfPlace(token, index, tokens);
+    const mayFilter = (isForeign ? standsAsFilter : isOutOfPlace)(token, index, tokens);
+    return (mayFilter || tellsManner(token, index, tokens)) && !isPreamble(index, tokens);
   });
 
 /** Unknown words that may be nouns. After "me", "já" or "vezes" comes a verb; after "gastei", perhaps a purchase. */
 export const straysIn = (tokens: Tokens): Token[] =>
   tokens.filter((token, index) => {
+    if (!is(token, 'unknown')) return false;
     const before = tokens[index - 1];
     const isImperative = (!before || is(before, 'pause')) && is(tokens[index + 1], 'determiner');
     const isParticiple = is(before, 'expense', 'item', 'be', 'total') && ADJECTIVE.test(token.text);
     const isVerb = isImperative || isParticiple || (is(before, 'howMuch') && /[ae]m$/.test(token.text));
-    return (
-      is(token, 'unknown') && !isVerb && (!before || isPeriod(before) || is(before, ...MAY_LEAD_TO_NOUN))
-    );
+    return !isVerb && (!before || isPeriod(before) || is(before, ...MAY_LEAD_TO_NOUN));
   });
 
 /** Filters that were understood, but that no tool applies: "à noite", "sem as parcelas", "não no cartão". */
@@ -128,9 +126,10 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
     if (is(token, 'except', 'setAside', 'rest'))
       return excluded.size === 0 || holds([...excluded], 'usual', 'compare');
     // "Durante a viagem" and "quando estava doente" date it by something other than the calendar.
-    const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
-    if (is(token, 'during') && is(tokens[index - 1], ...SPENDING))
+    if (is(token, 'during') && is(tokens[index - 1], ...SPENDING)) {
+      const next = firstBeyond(tokens.slice(index + 1), 'determiner', 'filler');
       return isSubject(next) || is(next, ...VERBS, 'unknown');
+    }
     // "Faz quanto tempo que não abasteço?" denies nothing.
     if (is(token, 'not') && holds(tokens, 'when')) return false;
     if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);

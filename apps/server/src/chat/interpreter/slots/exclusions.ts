@@ -1,6 +1,6 @@
 import { INTERROGATIVES } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
-import { firstBeyond, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
+import { firstBeyond, holds, is, isAccount, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
 
 /** "Fora *o que gastei no* mercado". */
 const RELATIVE_CLAUSE: Cue[] = ['what', 'filler', 'be', 'spend', 'preposition'];
@@ -57,6 +57,7 @@ function namesBefore(tokens: Tokens, index: number): Token[] {
 
 /** The tokens that "sem", "fora", "tirando" or "à parte" rule out. */
 export function excludedTokens(tokens: Tokens): Set<Token> {
+  if (!holds(tokens, 'except', 'without', 'setAside')) return new Set();
   const setAside = tokens.flatMap((_, index) => (setsAside(tokens, index) ? namesBefore(tokens, index) : []));
   return new Set(
     [...scopeOf(tokens, (index) => opensExclusion(tokens, index)), ...setAside].filter(
@@ -72,6 +73,7 @@ export function mereInclusions(tokens: Tokens): Token[] {
     (token, index) =>
       isSubject(token) && tokens[index - 1]?.text === 'tipo' && tokens.slice(0, index).some(isSubject),
   );
+  if (!holds(tokens, 'including')) return examples;
   const included = scopeOf(tokens, (index) => is(tokens[index], 'including'));
   const widens = tokens.some((token) => isSubject(token) && !included.includes(token));
   return [...examples, ...included.filter((token) => isAccount(token) || (isSubject(token) && !widens))];

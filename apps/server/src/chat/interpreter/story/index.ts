@@ -79,6 +79,9 @@ function doubtOf(own: Tokens, rivals: Tokens, story: Story): ToolCall | undefine
 export function withStory(question: Question, today: Day): Completed {
   const { tokens: own } = question;
   const story = asksForFigure(own) ? withoutSetting(question.story, own, today) : [];
+  const isAdrift = onlyRemarks(question) || narrowsInVain(question);
+  if (story.length === 0)
+    return { tokens: [...own, FULL_STOP], borrows: false, isLost: isAdrift, doubt: undefined };
   const matter = lentMatter(own, story);
   const asked = [...withMonthOfStory(own, story), ...matter];
   const accounts = lentAccounts([...own, ...matter.filter((token) => is(token, 'limit'))], story);
@@ -92,7 +95,7 @@ export function withStory(question: Question, today: Day): Completed {
   return {
     tokens: parts.flatMap((part) => (part.length > 0 ? [...part, FULL_STOP] : [])),
     borrows: leans || periods.length > 0,
-    isLost: isUnsure || onlyRemarks(question) || narrowsInVain(question),
+    isLost: isUnsure || isAdrift,
     doubt: doubtOf(own, rivalsIn(own, { matter, subjects, accounts, periods }, story), story),
   };
 }

@@ -28,6 +28,11 @@ export class PhraseBook<T> {
     branch.add(others, value);
   }
 
+  /** The values of a phrase of one word. */
+  valuesOf(word: string): T[] {
+    return this.next.get(word)?.values ?? [];
+  }
+
   longestAt(words: readonly string[], start: number, depth = 0): Match<T> | undefined {
     const longer = this.next.get(words[start + depth] ?? '')?.longestAt(words, start, depth + 1);
     return longer ?? (this.values.length > 0 ? { length: depth, values: this.values } : undefined);

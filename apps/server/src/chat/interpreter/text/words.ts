@@ -17,6 +17,8 @@ const STANDARD = new Map(
   ),
 );
 
+const standardOf = (word: string) => STANDARD.get(word) ?? [word];
+
 const DATE = String.raw`\d{4}-\d\d-\d\d|\d{1,2}[/-]\d{1,2}[/-]\d{2,4}|\d{1,2}\.\d{1,2}\.\d{4}|\d{1,2}/\d{1,4}`;
 const PIECE = new RegExp(
   String.raw`r\$|${DATE}|\d{1,2}[ºª°]|\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\d]*|[.!?…]+|[,;:()—–]|\s-\s|[+%$]`,
@@ -26,7 +28,11 @@ const ABBREVIATION_DOT =
   /(?<!\p{L})([uú]lt|pr[oó]x|ref|qtde?|vlr?|venc|pgto|fat|aprox|m[eé]d|sld|sra?|dra?)\./giu;
 const LAUGHTER = /^(?:k{2,}|(?:rs)+|(?:h[aeiu]){2,}h?|(?:ks){2,}k?|(?:hua)+)$/;
 
+/** Most words: no accent, no laughter and no stretched letter. */
+const PLAIN = /^(?![hkr])(?!.*(.)\1\1)[a-z]+$/i;
+
 function standardise(piece: string): string[] {
+  if (PLAIN.test(piece)) return standardOf(piece.toLowerCase());
   if (/^[.!?…]/.test(piece)) return [piece.includes('?') ? '?' : '.'];
   if (/^[,;:()—–\s]/.test(piece)) return [','];
   if (/^nº$/i.test(piece)) return ['numero'];
@@ -35,7 +41,7 @@ function standardise(piece: string): string[] {
   const unstretched = folded
     .replace(/(?<=[aeiou])([rs])\1{2,}(?=[aeiou])/g, '$1$1')
     .replace(/([a-z])\1{2,}/g, '$1');
-  return STANDARD.get(unstretched) ?? [unstretched];
+  return standardOf(unstretched);
 }
 
 /** Emoji and other symbols are dropped. */
@@ -50,7 +56,9 @@ export function splitWords(text: string): Word[] {
         (_, count: string, unit: string) => `${count} ${/d/i.test(unit) ? 'dias' : 'meses'}`,
       )
       .match(PIECE) ?? [];
-  return pieces.flatMap((typed) => standardise(typed).map((word) => ({ text: word, typed })));
+  const words: Word[] = [];
+  for (const typed of pieces) for (const word of standardise(typed)) words.push({ text: word, typed });
+  return words;
 }
 
 export const textsOf = (words: readonly Word[]): string[] => words.map((word) => word.text);

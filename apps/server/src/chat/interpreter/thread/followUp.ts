@@ -103,7 +103,7 @@ function inheritedCues(ask: Ask, { matter, shape, isAboutTransactions }: Recalle
 
 /** "E os dois juntos?" takes in what the last two questions differed by. */
 function withTurnBefore(last: Recalled, ask: Ask): Recalled {
-  const { before = last } = last;
+  const before = last.before() ?? last;
   const isAllCards = last.accounts[0]?.word === 'credit' && !ask.has('compare');
   return {
     ...last,
@@ -129,7 +129,7 @@ const withCues = (ask: Ask, cues: Cue[]): Ask => ({
 /** The earlier question with the new one's parts put in. A question that stands alone comes back as it is. */
 export function followUp(asked: Ask, last: Recalled): Ask {
   if (!leansOnEarlier(asked)) return asked;
-  const ask = last.before && weighsLastTwo(asked) ? withCues(asked, ['both', 'compare']) : asked;
+  const ask = weighsLastTwo(asked) && last.before() ? withCues(asked, ['both', 'compare']) : asked;
   const earlier = ask.has('both') ? withTurnBefore(last, ask) : last;
   const cues = inheritedCues(ask, earlier);
   const { has } = withCues(ask, cues);

@@ -1,4 +1,4 @@
-import { monthOf, periodOfMonth, type Day, type Period } from '@pfa/core/calendar';
+import { daysBetween, monthOf, periodOfMonth, type Day, type Period } from '@pfa/core/calendar';
 import type { Subject } from '@pfa/core/contracts/selection';
 import type { AccountChoice, Filter, QuestionContext, ToolCall } from '../../calls.ts';
 import { distinct } from '../distinct.ts';
@@ -17,7 +17,8 @@ export interface Recalled extends Pick<Slots, 'periods' | 'subjects' | 'excluded
   shape: Cue[];
   isAboutTransactions: boolean;
   call: ToolCall;
-  before?: Recalled;
+  /** The one before it, which few questions need. */
+  before: () => Recalled | undefined;
 }
 
 const MEASURES = { spending: 'spend', income: 'income', net: 'net' } as const;
@@ -43,7 +44,8 @@ const RECURRING = {
   upcoming: 'upcoming',
   income: 'toReceive',
 } as const;
-const UNITS: Unit[] = ['day', 'week', 'month', 'quarter', 'semester', 'year'];
+// prettier-ignore
+const MOST_DAYS: [Unit, number][] = [['day', 1], ['week', 7], ['month', 31], ['quarter', 92], ['semester', 184], ['year', 366]];
 
 function cuesOf(call: ToolCall): [matter: Cue[], shape: readonly Cue[]] | undefined {
   switch (call.tool) {
@@ -87,8 +89,14 @@ function cuesOf(call: ToolCall): [matter: Cue[], shape: readonly Cue[]] | undefi
 }
 
 function whenOf(period: Period): When {
-  const fills = (unit: Unit) => JSON.stringify(calendarUnit(period.from, unit, 0)) === JSON.stringify(period);
-  return { period, ahead: period, unit: UNITS.find(fills) };
+  const days = daysBetween(period.from, period.to) + 1;
+  const [unit] = MOST_DAYS.find(([, most]) => days <= most) ?? [];
+  const whole = unit && calendarUnit(period.from, unit, 0);
+  return {
+    period,
+    ahead: period,
+    unit: whole?.from === period.from && whole.to === period.to ? unit : undefined,
+  };
 }
 
 function mentionOf(ids: string[], linked: readonly AccountChoice[]): Mention {
@@ -126,7 +134,7 @@ export function recall(calls: readonly ToolCall[], context: QuestionContext): Re
   const averaged = months ? [{ ...whenOf({ from: shift(today, 'month', -months), to: today }), months }] : [];
   return {
     call,
-    before: recall(calls.slice(0, at), context),
+    before: () => recall(calls.slice(0, at), context),
     matter: cues[0],
     shape: [...cues[1]],
     isAboutTransactions: 'measure' in call,
