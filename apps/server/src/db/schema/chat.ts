@@ -1,5 +1,5 @@
 import type { Reply } from '@pfa/core/contracts/chat';
-import { bigint, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { ToolCall } from '../../chat/calls.ts';
 import { instant, ownedBy, primaryId } from './columns.ts';
 import { ownerId } from './users.ts';
@@ -14,8 +14,8 @@ export const chatExchanges = pgTable(
     questionId: uuid().notNull().defaultRandom(),
     requestId: text(),
     question: text().notNull(),
-    calls: jsonb().$type<ToolCall[]>().notNull(),
-    reply: jsonb().$type<Reply>().notNull(),
+    calls: json().$type<ToolCall[]>().notNull(),
+    reply: json().$type<Reply>().notNull(),
     /** The accounts whose data the reply may hold. */
     accountIds: uuid().array().notNull(),
     createdAt: instant().notNull(),

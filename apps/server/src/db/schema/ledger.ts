@@ -7,6 +7,7 @@ import {
   date,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -37,7 +38,7 @@ export const accounts = pgTable(
     firstRowAt: date(),
     unlinkedBillDays: jsonb().$type<string[]>().notNull().default([]),
     /** The distinct merchants of its rows, so that the chat need not scan them. */
-    merchants: jsonb().$type<string[]>().notNull().default([]),
+    merchants: json().$type<string[]>().notNull().default([]),
     /** The bank says that it is closed for good. */
     withdrawn: boolean().notNull().default(false),
     syncedAt: instant().notNull(),
