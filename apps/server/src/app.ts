@@ -107,6 +107,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     threshold: 8192,
     syncThreshold: 131_072,
     globalDecompression: false,
+    zlibOptions: { level: 1 },
   });
   await registerRateLimits(app, services);
   await app.register(swagger, {

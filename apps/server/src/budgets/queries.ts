@@ -6,6 +6,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { prepared, THE_USER } from '../db/prepared.ts';
 import { budgetLines, budgets } from '../db/schema/index.ts';
 import type { UserScope } from '../db/scope.ts';
+import { together } from '../db/together.ts';
 import { loadAccounts, spendingByCategory } from '../ledger/index.ts';
 
 const selectLimits = prepared((tx) =>
@@ -22,7 +23,7 @@ async function spendingIn(scope: UserScope, month: Month) {
 }
 
 export const readBudget = async (scope: UserScope, month: Month): Promise<Budget> =>
-  buildBudget(month, await selectLimits(scope, { month }), await spendingIn(scope, month));
+  buildBudget(month, ...(await together([selectLimits(scope, { month }), spendingIn(scope, month)])));
 
 /** Home's bar, which needs no spending while the month has no limit. */
 export async function readBudgetTotal(scope: UserScope, month: Month): Promise<Budget['total']> {
@@ -59,7 +60,6 @@ export async function editBudget(scope: UserScope, month: Month, { lines }: Budg
 export async function suggestBudget(scope: UserScope, month: Month): Promise<BudgetSuggestion> {
   const before = earlierOf(month, monthOf(scope.today));
   const months = coveredFullMonths(await loadAccounts(scope), before, SUGGESTION_MONTHS).toSorted();
-  const spending = [];
-  for (const covered of months) spending.push(await spendingByCategory(scope, periodOfMonth(covered)));
+  const spending = await together(months.map((covered) => spendingByCategory(scope, periodOfMonth(covered))));
   return { months, lines: suggestLimits(spending) };
 }

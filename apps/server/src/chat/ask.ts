@@ -1,10 +1,10 @@
 import type { ChatAnswer, ChatQuestion } from '@pfa/core/contracts/chat';
 import type { UserScope } from '../db/scope.ts';
-import { ApiError } from '../http/apiError.ts';
-import { merchantNames } from '../ledger/load.ts';
+import { together } from '../db/together.ts';
+import { loadAccountsAndMerchants } from '../ledger/load.ts';
 import type { Services } from '../services.ts';
-import type { QuestionContext, Reading, ToolCall } from './calls.ts';
-import { readFacts, type Facts } from './facts/index.ts';
+import type { QuestionContext, ToolCall } from './calls.ts';
+import { factsOf } from './facts/index.ts';
 import { interpret } from './interpreter/index.ts';
 import { readWithModel } from './model/index.ts';
 import { readRecent, storeExchange } from './thread.ts';
@@ -12,57 +12,52 @@ import { accountsBehind, replyTo } from './tools/index.ts';
 
 const ASK_AGAIN: ToolCall[] = [{ tool: 'clarify', reason: 'unclear' }];
 
-/** Most questions name no merchant, so the user's merchants are loaded only for a second reading. */
-async function readQuestion(question: string, context: QuestionContext, scope: UserScope): Promise<Reading> {
-  const reading = interpret(question, context);
-  // A trade word or a brand may be part of a longer name on the statement: "bar" in "Bar do Zeca".
-  const mayNameMerchant = !reading.understood || /"(kinds|merchants)":/.test(JSON.stringify(reading.calls));
-  return mayNameMerchant
-    ? interpret(question, { ...context, merchants: await merchantNames(scope) })
-    : reading;
+/** A question that is left to the model, with the calls to make if it has none. */
+interface Referral {
+  model: NonNullable<Services['settings']['model']>;
+  context: QuestionContext;
+  fallback: ToolCall[];
 }
 
-const compose = async (calls: ToolCall[], facts: Facts) => ({
-  calls,
-  reply: await replyTo(calls, facts),
-  accountIds: accountsBehind(calls, facts),
-});
+/**
+ * Runs the chosen calls and stores their reply in one turn of the user's, so that no revocation comes between.
+ * A request that was already served gets its stored answer.
+ */
+function answer<Otherwise extends Referral>(
+  { readThenWrite }: Services,
+  userId: string,
+  question: ChatQuestion,
+  choose: (context: QuestionContext) => ToolCall[] | Otherwise,
+): Promise<ChatAnswer | Otherwise> {
+  async function compose(scope: UserScope) {
+    const [{ earlier, nextPosition, repeated }, { accounts, merchants }] = await together([
+      readRecent(scope, question.requestId),
+      loadAccountsAndMerchants(scope),
+    ]);
+    if (repeated) return { outcome: repeated };
+    const calls = choose({ today: scope.today, accounts, merchants, earlier });
+    if (!Array.isArray(calls)) return { outcome: calls };
+    const facts = factsOf(scope, accounts);
+    const [reply, accountIds] = [await replyTo(calls, facts), accountsBehind(calls, facts)];
+    return { exchange: { ...question, position: nextPosition, calls, reply, accountIds } };
+  }
+  return readThenWrite(userId, compose, async (scope, { exchange, outcome }) =>
+    exchange ? storeExchange(scope, exchange) : outcome,
+  );
+}
 
-/** The reply to a question, or the stored answer to a request that was already served. */
-async function respond(services: Services, userId: string, question: string, requestId: string | undefined) {
+export async function ask(services: Services, userId: string, question: ChatQuestion): Promise<ChatAnswer> {
   const { model } = services.settings;
-  const first = await services.read(userId, async (scope) => {
-    const { earlier, repeated } = await readRecent(scope, requestId);
-    if (repeated) return repeated;
-    const facts = await readFacts(scope);
-    const context = { today: scope.today, accounts: facts.accounts, merchants: [], earlier };
-    if (model?.alone) return { model, context, fallback: ASK_AGAIN };
-    const { calls, understood } = await readQuestion(question, context, scope);
-    return model && !understood ? { model, context, fallback: calls } : compose(calls, facts);
+  const first = await answer<Referral>(services, userId, question, (context) => {
+    const { calls, understood } = model?.alone
+      ? { calls: ASK_AGAIN, understood: false }
+      : interpret(question.text, context);
+    return model && !understood ? { model, context: { ...context, merchants: [] }, fallback: calls } : calls;
   });
   if (!('fallback' in first)) return first;
 
   // Outside any transaction: a model can take seconds.
-  const calls = await readWithModel(first.model, { question, context: first.context }, services.log);
-  return services.read(userId, async (scope) => compose(calls ?? first.fallback, await readFacts(scope)));
-}
-
-export async function ask(
-  services: Services,
-  userId: string,
-  { text: question, requestId }: ChatQuestion,
-): Promise<ChatAnswer> {
-  const response = await respond(services, userId, question, requestId);
-  if ('questionId' in response) return response;
-
-  const answer = await services.write(userId, (scope) =>
-    storeExchange(scope, { ...response, question, requestId }),
-  );
-  if (!answer)
-    throw new ApiError(
-      409,
-      'accounts_changed',
-      'Suas conexões mudaram enquanto eu respondia. Tente novamente',
-    );
-  return answer;
+  const asked = { question: question.text, context: first.context };
+  const calls = await readWithModel(first.model, asked, services.log);
+  return answer<never>(services, userId, question, () => calls ?? first.fallback);
 }

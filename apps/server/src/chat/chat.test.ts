@@ -1,10 +1,10 @@
 import { accountItem, balanceItem, billItem, cardItem, cardLineItem, limitItem } from '@pfa/stand-in-bank';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { loadAccounts } from '../ledger/load.ts';
 import { HOUSEHOLD } from '../testing/household.ts';
 import { bankWithStatement } from '../testing/statement.ts';
 import { startWorld } from '../testing/world.ts';
-import { readFacts } from './facts/index.ts';
-import { storeExchange } from './thread.ts';
+import { factsOf } from './facts/index.ts';
 import { replyTo } from './tools/index.ts';
 
 const NOW = '2026-06-18T15:00:00-03:00';
@@ -19,7 +19,9 @@ async function memberOf(setup, scopes) {
 const memberWith = (rows, scopes) => memberOf(bankWithStatement('aurora', 70_000, rows), scopes);
 const ask = (member, text, requestId) => member.post('/chat', { text, requestId });
 const run = (call, member = ana) =>
-  world.services.read(member.user.id, async (scope) => replyTo([call], await readFacts(scope)));
+  world.services.read(member.user.id, async (scope) =>
+    replyTo([call], factsOf(scope, await loadAccounts(scope))),
+  );
 const spending = (tool, rest) => ({ tool, measure: 'spending', ...rest });
 const span = (from, to) => ({ from: `2026-${from}`, to: `2026-${to}` });
 
@@ -281,12 +283,12 @@ describe('the thread', () => {
 
   test('revoking removes the answers made from that bank, even one still being made', async () => {
     const member = await memberWith([['2026-06-10', 'POSTO SHELL', -5000]]);
-    const [account] = (await member.get('/accounts')).accounts;
     await ask(member, 'Bom dia');
-    const reply = await ask(member, 'Quanto gastei este mês?');
-    await member.delete(`/consents/${member.consent.id}`);
-    const late = { question: 'saldo', calls: [], reply, accountIds: [account.id] };
-    expect(await world.services.write(member.user.id, (scope) => storeExchange(scope, late))).toBeUndefined();
-    expect((await member.get('/chat')).messages).toMatchObject([{ text: 'Bom dia' }, { figures: [] }]);
+    await ask(member, 'Quanto gastei este mês?');
+    const revoked = member.delete(`/consents/${member.consent.id}`);
+    await Promise.all([revoked, ...Array.from({ length: 8 }, () => ask(member, 'Quanto gastei este mês?'))]);
+    const { messages } = await member.get('/chat');
+    expect(messages[0].text).toBe('Bom dia');
+    expect(messages.flatMap(({ figures = [] }) => figures)).toEqual([]);
   });
 });

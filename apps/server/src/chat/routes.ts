@@ -1,9 +1,11 @@
 import { chatAnswer, chatQuestion, chatThread } from '@pfa/core/contracts/chat';
 import { noContent } from '@pfa/core/contracts/common';
+import { together } from '../db/together.ts';
 import type { Routes } from '../http/api.ts';
 import { perUser } from '../http/rateLimit.ts';
+import { loadAccounts } from '../ledger/load.ts';
 import { ask } from './ask.ts';
-import { readFacts } from './facts/index.ts';
+import { factsOf } from './facts/index.ts';
 import { suggestQuestions } from './suggestions.ts';
 import { clearThread, readMessages } from './thread.ts';
 
@@ -26,12 +28,9 @@ export const chatRoutes: Routes = (api, services) => {
     { schema: { summary: 'The last 200 messages and suggested questions', response: { 200: chatThread } } },
     ({ userId }) =>
       services.read(userId, async (scope) => {
-        const facts = await readFacts(scope);
-        return {
-          messages: await readMessages(scope),
-          suggestions: await suggestQuestions(facts),
-          hasAccounts: facts.accounts.length > 0,
-        };
+        const [accounts, messages] = await together([loadAccounts(scope), readMessages(scope)]);
+        const suggestions = await suggestQuestions(factsOf(scope, accounts));
+        return { messages, suggestions, hasAccounts: accounts.length > 0 };
       }),
   );
 

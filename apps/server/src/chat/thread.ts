@@ -1,10 +1,9 @@
-import type { ChatAnswer, ChatMessage, Reply } from '@pfa/core/contracts/chat';
+import type { ChatAnswer, ChatMessage, ChatQuestion, Reply } from '@pfa/core/contracts/chat';
 import { LIMITS } from '@pfa/core/inputs';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { prepared, THE_USER } from '../db/prepared.ts';
+import { fixedLimit, prepared, THE_USER } from '../db/prepared.ts';
 import { chatExchanges } from '../db/schema/chat.ts';
-import { accounts } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 import type { ToolCall, Turn } from './calls.ts';
 
@@ -48,11 +47,11 @@ export async function readMessages(scope: UserScope): Promise<ChatMessage[]> {
 const selectRecent = prepared((tx) => {
   const { question, calls, requestId, position } = chatExchanges;
   return tx
-    .select({ question, calls, requestId })
+    .select({ question, calls, requestId, position })
     .from(chatExchanges)
     .where(eq(chatExchanges.userId, THE_USER))
     .orderBy(desc(position))
-    .limit(REMEMBERED_TURNS);
+    .limit(fixedLimit(REMEMBERED_TURNS));
 });
 
 /** The last turns, oldest first, and the answer among them to a request that is being repeated. */
@@ -61,6 +60,7 @@ export async function readRecent(scope: UserScope, requestId: string | undefined
   const isRepeat = requestId !== undefined && recent.some((exchange) => exchange.requestId === requestId);
   return {
     earlier: recent.map(({ question, calls }): Turn => ({ question, calls })).reverse(),
+    nextPosition: (recent[0]?.position ?? 0) + 1,
     repeated: isRepeat ? await answerToRequest(scope, requestId) : undefined,
   };
 }
@@ -73,9 +73,8 @@ async function answerToRequest({ tx, userId }: UserScope, requestId: string) {
   return exchange && answerOf(exchange);
 }
 
-interface NewExchange {
-  requestId: string | undefined;
-  question: string;
+interface NewExchange extends ChatQuestion {
+  position: number;
   calls: ToolCall[];
   reply: Reply;
   accountIds: string[];
@@ -83,42 +82,32 @@ interface NewExchange {
 
 const insertExchange = prepared((tx) => {
   const given = sql.placeholder;
-  const sources = sql`${given('accountIds')}::uuid[]`;
   const added = tx.$with('added', { position: sql`position`.as('position') }).as(sql`
     insert into ${chatExchanges}
       (id, question_id, user_id, position, request_id, question, calls, reply, account_ids, created_at)
-    select ${given('id')}, ${given('questionId')}, ${THE_USER},
-      (select coalesce(max(position), 0) + 1 from ${chatExchanges} where user_id = ${THE_USER}),
-      ${given('requestId')}, ${given('question')}, ${given('calls')}::text::jsonb,
-      ${given('reply')}::text::jsonb, ${sources}, ${given('createdAt')}
-    where ${sources} <@ array(select id from ${accounts} where user_id = ${THE_USER})
+    values (${given('id')}, ${given('questionId')}, ${THE_USER}, ${given('position')}, ${given('requestId')},
+      ${given('text')}, ${given('calls')}, ${given('reply')}, ${given('accountIds')}, ${given('createdAt')})
     on conflict (user_id, request_id) do nothing
     returning position`);
   const dropped = tx.$with('dropped', {}).as(sql`
     delete from ${chatExchanges}
-    where user_id = ${THE_USER} and position <= (select position from added) - ${KEPT_EXCHANGES}`);
+    where user_id = ${THE_USER} and position = (select position - ${KEPT_EXCHANGES} from added)`);
   return tx.with(added, dropped).select().from(added);
 });
 
-/**
- * Adds an exchange and drops the oldest, in one statement. A repeated request gets its first answer.
- * Gives nothing, and stores nothing, when one of its accounts was revoked while the reply was being made.
- */
-export async function storeExchange(
-  scope: UserScope,
-  { requestId, question, calls, reply, accountIds }: NewExchange,
-): Promise<ChatAnswer | undefined> {
+/** Adds an exchange and drops the one that it pushes out, in one statement. A repeated request gets its first answer. */
+export async function storeExchange(scope: UserScope, exchange: NewExchange): Promise<ChatAnswer> {
+  const { requestId, calls, reply } = exchange;
   const stamp = { id: randomUUID(), questionId: randomUUID(), createdAt: scope.now };
   const added = await insertExchange(scope, {
+    ...exchange,
     ...stamp,
     requestId: requestId ?? null,
-    question,
     calls: JSON.stringify(calls),
     reply: JSON.stringify(reply),
-    accountIds,
   });
-  if (added.length > 0) return answerOf({ ...stamp, reply });
-  return requestId === undefined ? undefined : answerToRequest(scope, requestId);
+  const first = added.length === 0 && requestId && (await answerToRequest(scope, requestId));
+  return first || answerOf({ ...stamp, reply });
 }
 
 export async function clearThread({ tx, userId }: UserScope): Promise<void> {

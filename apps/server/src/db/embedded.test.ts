@@ -18,7 +18,7 @@ test('a data folder has one owner at a time', () => {
 test('every commit is flushed to disk', async () => {
   const lite = await openOnDisk(dataDir);
   await lite.exec('create table probe (n int)');
-  const flush = vi.spyOn(fs, 'fsyncSync');
+  const flush = vi.spyOn(fs, 'fdatasyncSync');
   syncBuiltinESMExports();
   for (let n = 0; n < 5; n += 1) await lite.query('insert into probe values ($1)', [n]);
   expect(flush.mock.calls.length).toBeGreaterThanOrEqual(5);

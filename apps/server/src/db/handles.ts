@@ -1,14 +1,21 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Engine } from './engine.ts';
+import { together } from './together.ts';
 
-/** The part of a node-postgres client that Drizzle uses. A plain string may hold several statements. */
+/**
+ * The part of a node-postgres client that Drizzle uses. A plain string may hold several statements.
+ * Queries run in the order of the calls, which need not wait for each other.
+ */
 export interface Connection {
   query(statement: string | (pg.QueryConfig & { rowMode?: 'array' }), values?: unknown[]): Promise<unknown>;
 }
 
 /** Lends a connection that nothing else uses until `work` ends. */
 export type Lend = <T>(work: (connection: Connection) => Promise<T>) => Promise<T>;
+
+/** Marks a statement whose best plan depends on its values, such as what is in a list. */
+export const PLAN_EACH_TIME = '/* plan each time */';
 
 /** Each takes memory in the database for as long as its connection lives. */
 const MOST_NAMED_STATEMENTS = 200;
@@ -17,8 +24,7 @@ const MOST_NAMED_STATEMENTS = 200;
 function statementNamer(): (text: string) => string | undefined {
   const names = new Map<string, string>();
   return (text) => {
-    // The best plan for a list depends on what is in it.
-    const isWorthIt = /^\s*(select|with)/.test(text) && !text.includes('any(');
+    const isWorthIt = /^\s*(select|with)/.test(text) && !text.includes(PLAN_EACH_TIME);
     if (isWorthIt && !names.has(text) && names.size < MOST_NAMED_STATEMENTS)
       names.set(text, `s${names.size}`);
     return names.get(text);
@@ -30,7 +36,7 @@ export function handlesOn(lend: Lend): Pick<Engine, 'transaction'> & { db: NodeP
   const nameOf = statementNamer();
   function handleOn(connection: Connection): NodePgDatabase {
     const query = (statement: pg.QueryConfig, values: unknown[]) =>
-      connection.query({ ...statement, name: statement.name ?? nameOf(statement.text) }, values);
+      connection.query({ ...statement, name: statement.name || nameOf(statement.text) }, values);
     return drizzle({ client: { query } as unknown as pg.Client, casing: 'snake_case' });
   }
 
@@ -48,8 +54,9 @@ export function handlesOn(lend: Lend): Pick<Engine, 'transaction'> & { db: NodeP
     transaction: (opening, work) =>
       lend(async (connection) => {
         try {
-          await connection.query(`begin; ${opening}`);
-          const result = await work(handleOf(connection));
+          const opened = connection.query(`begin; ${opening}`);
+          const send = (statements: string) => connection.query(statements);
+          const [, result] = await together([opened, work({ tx: handleOf(connection), opened, send })]);
           await connection.query('commit');
           return result;
         } catch (error) {

@@ -46,7 +46,10 @@ function advisoryLocks(session: pg.Pool): Engine['tryExclusive'] {
 }
 
 export async function postgresEngine(connectionString: string, log: Logger): Promise<Engine> {
-  const pool = openPool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 }, log);
+  const pool = openPool(
+    { connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000, pipeline: true },
+    log,
+  );
   const lockSession = openPool({ connectionString, max: 1, idleTimeoutMillis: 0 }, log);
   const { db, transaction } = handlesOn(async (work) => {
     const client = await pool.connect();

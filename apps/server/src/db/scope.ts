@@ -2,6 +2,7 @@ import { saoPauloDay, type Day, type IsHoliday } from '@pfa/core/calendar';
 import pg from 'pg';
 import { isBankHoliday } from '../bankHolidays.ts';
 import type { Db, Engine } from './engine.ts';
+import { together } from './together.ts';
 
 /** One transaction under one user's row policy, at one moment. Never await a bank or a model inside it. */
 export interface UserScope {
@@ -19,6 +20,12 @@ export interface UserScopes {
   read: InScope;
   /** A user's writes take turns, across processes too. */
   write: InScope;
+  /** One turn to write, in which the database refuses any write until `read` has ended. */
+  readThenWrite<Found, T>(
+    userId: string,
+    read: (scope: UserScope) => Promise<Found>,
+    write: (scope: UserScope, found: Found) => Promise<T>,
+  ): Promise<T>;
 }
 
 // The id is written into these statements because several can be sent at once only without parameters.
@@ -29,13 +36,29 @@ const toRead = (userId: string) =>
 const toWrite = (userId: string) =>
   `${actAs(userId)}; select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(userId)}, 0))`;
 
+// A savepoint can be read-only in a transaction that is not, and cannot be made writable from inside.
+const START_READING = 'savepoint reading; set transaction read only';
+const END_READING = 'release savepoint reading';
+
 export function userScopes(engine: Engine, clock: () => Date): UserScopes {
-  const opening =
-    (statementsFor: (userId: string) => string): InScope =>
-    (userId, work) =>
-      engine.transaction(statementsFor(userId), (tx) => {
-        const now = clock();
-        return work({ tx, userId, now, today: saoPauloDay(now), isHoliday: isBankHoliday });
-      });
-  return { read: opening(toRead), write: opening(toWrite) };
+  function scopeOf(tx: Db, userId: string): UserScope {
+    const now = clock();
+    return { tx, userId, now, today: saoPauloDay(now), isHoliday: isBankHoliday };
+  }
+  return {
+    read: (userId, work) => engine.transaction(toRead(userId), async ({ tx }) => work(scopeOf(tx, userId))),
+    write: (userId, work) =>
+      engine.transaction(toWrite(userId), async ({ tx, opened }) => {
+        await opened;
+        return work(scopeOf(tx, userId));
+      }),
+    readThenWrite: (userId, read, write) =>
+      engine.transaction(`${toWrite(userId)}; ${START_READING}`, async ({ tx, opened, send }) => {
+        const scope = scopeOf(tx, userId);
+        const found = await read(scope);
+        await opened;
+        const [, result] = await together([send(END_READING), write(scope, found)]);
+        return result;
+      }),
+  };
 }

@@ -17,36 +17,54 @@ export const hasConsent = (condition: SQL): SQL<boolean> =>
 
 export const hasActiveConsent = hasConsent(sql`consents.status = 'active'`);
 
-const selectAccounts = prepared((tx) =>
-  tx
-    .select({
-      id: accounts.id,
-      institutionId: accounts.institutionId,
-      institutionName: accounts.institutionName,
-      type: accounts.type,
-      name: accounts.name,
-      active: sql<boolean>`not accounts.withdrawn and ${hasActiveConsent}`,
-      balanceCents: accounts.balanceCents,
-      creditLimitCents: accounts.creditLimitCents,
-      availableLimitCents: accounts.availableLimitCents,
-      from: accounts.coveredFrom,
-      to: accounts.coveredTo,
-      firstRowAt: accounts.firstRowAt,
-      unlinkedBillDays: accounts.unlinkedBillDays,
-      syncedAt: accounts.syncedAt,
-      problem: accounts.problem,
-    })
-    .from(accounts)
-    .where(eq(accounts.userId, THE_USER))
-    .orderBy(accounts.institutionName, accounts.name, accounts.id),
-);
+const ACCOUNT_FIELDS = {
+  id: accounts.id,
+  institutionId: accounts.institutionId,
+  institutionName: accounts.institutionName,
+  type: accounts.type,
+  name: accounts.name,
+  active: sql<boolean>`not accounts.withdrawn and ${hasActiveConsent}`,
+  balanceCents: accounts.balanceCents,
+  creditLimitCents: accounts.creditLimitCents,
+  availableLimitCents: accounts.availableLimitCents,
+  from: accounts.coveredFrom,
+  to: accounts.coveredTo,
+  firstRowAt: accounts.firstRowAt,
+  unlinkedBillDays: accounts.unlinkedBillDays,
+  syncedAt: accounts.syncedAt,
+  problem: accounts.problem,
+};
 
-export async function loadAccounts(scope: UserScope): Promise<LedgerAccount[]> {
-  return (await selectAccounts(scope)).map(({ from, to, syncedAt, ...account }) => ({
-    ...account,
-    coverage: from && to ? { from, to } : null,
-    syncedAt: syncedAt.toISOString(),
-  }));
+const accountsWith = (merchants: SQL<string[] | null>) =>
+  prepared((tx) =>
+    tx
+      .select({ ...ACCOUNT_FIELDS, merchants })
+      .from(accounts)
+      .where(eq(accounts.userId, THE_USER))
+      .orderBy(accounts.institutionName, accounts.name, accounts.id),
+  );
+
+const selectAccounts = accountsWith(sql`null`);
+const selectWithMerchants = accountsWith(sql`${accounts.merchants}`);
+
+type AccountRow = Awaited<ReturnType<typeof selectAccounts>>[number];
+
+const accountOf = ({ from, to, syncedAt, merchants: _, ...account }: AccountRow): LedgerAccount => ({
+  ...account,
+  coverage: from && to ? { from, to } : null,
+  syncedAt: syncedAt.toISOString(),
+});
+
+export const loadAccounts = async (scope: UserScope): Promise<LedgerAccount[]> =>
+  (await selectAccounts(scope)).map(accountOf);
+
+/** The accounts, and the distinct merchants of their rows. */
+export async function loadAccountsAndMerchants(scope: UserScope) {
+  const rows = await selectWithMerchants(scope);
+  return {
+    accounts: rows.map(accountOf),
+    merchants: [...new Set(rows.flatMap(({ merchants }) => merchants ?? []))],
+  };
 }
 
 export function loadBills({ tx, userId }: UserScope): Promise<LedgerBill[]> {
@@ -57,11 +75,3 @@ export function loadBills({ tx, userId }: UserScope): Promise<LedgerBill[]> {
 export async function loadLedger(scope: UserScope): Promise<StoredLedger> {
   return { accounts: await loadAccounts(scope), bills: await loadBills(scope), rows: await loadRows(scope) };
 }
-
-const selectMerchants = prepared((tx) =>
-  tx.select({ names: accounts.merchants }).from(accounts).where(eq(accounts.userId, THE_USER)),
-);
-
-export const merchantNames = async (scope: UserScope): Promise<string[]> => [
-  ...new Set((await selectMerchants(scope)).flatMap(({ names }) => names)),
-];

@@ -1,8 +1,9 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { onceBy, type LedgerRow } from '@pfa/core/ledger';
 import { searchTextOf } from '@pfa/core/merchants';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { PLAN_EACH_TIME } from '../db/handles.ts';
 import { transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 
@@ -26,9 +27,9 @@ const nameOf = (column: PgColumn) =>
 export const isSameRow = (a: StoredRow, b: StoredRow): boolean =>
   a === b || ROW_FIELDS.every((field) => a[field] === b[field]);
 
-/** One parameter, however many values there are. */
-export const isAnyOf = (column: PgColumn | SQL, values: string[]): SQL =>
-  sql`${column} = any(${sql.param([...new Set(values)])})`;
+/** One parameter, however many values there are. For a list that may pick few rows or most of them. */
+export const isAnyOf = (column: PgColumn | SQL, values: string[] | Placeholder): SQL =>
+  sql`${column} = any(${Array.isArray(values) ? sql.param([...new Set(values)]) : values}) ${sql.raw(PLAN_EACH_TIME)}`;
 
 async function inBatches<Item>(items: Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
   for (let start = 0; start < items.length; start += BATCH_ROWS) {

@@ -119,9 +119,9 @@ describe('our own side', () => {
     const [member, other] = [await customer(), await world.signUp()];
     await member.link('sol');
     const zero = ({ tx }) => tx.update(accounts).set({ balanceCents: 0 });
-    await expect(world.services.read(member.user.id, zero)).rejects.toMatchObject({
-      cause: { code: '25006' },
-    });
+    const { read, readThenWrite } = world.services;
+    for (const attempt of [read, (userId, work) => readThenWrite(userId, work, async () => {})])
+      await expect(attempt(member.user.id, zero)).rejects.toMatchObject({ cause: { code: '25006' } });
     expect(await rowsOf(other, accounts)).toEqual([]);
     expect(await rowsOf(member, accounts)).toMatchObject([{ balanceCents: 70_000 }]);
 

@@ -1,80 +1,75 @@
-import { periodOfMonth } from '@pfa/core/calendar';
 import { day, id } from '@pfa/core/contracts/common';
 import type { Selection } from '@pfa/core/contracts/selection';
-import type { SelectionSummary, TransactionPage, transactionQuery } from '@pfa/core/contracts/transactions';
-import { wordsOf } from '@pfa/core/merchants';
-import { parseTypedMoney, sumCents } from '@pfa/core/money';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { SelectionSummary, TransactionPage } from '@pfa/core/contracts/transactions';
+import { sumCents } from '@pfa/core/money';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { billAdjustments } from '../cards/adjustments.ts';
-import { descriptions, transactions } from '../db/schema/ledger.ts';
+import { fixedLimit, preparedByShape, type Slots } from '../db/prepared.ts';
+import { transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
+import { together } from '../db/together.ts';
 import { ApiError } from '../http/apiError.ts';
-import { measureOf, selectionWhere, sumsOf } from '../ledger/spending.ts';
-import { isDescribedAs } from '../ledger/summaries.ts';
+import {
+  MEASURES,
+  selectionWhere,
+  sumsOf,
+  valuesOf,
+  type Measure,
+  type SelectionSlots,
+} from '../ledger/spending.ts';
 import { transactionJson } from './columns.ts';
-
-type Query = z.output<typeof transactionQuery>;
+import { filtersWhere, filterValues, type FilterSlots, type ListQuery } from './filters.ts';
 
 const PAGE_ROWS = 50;
 const cursorParts = z.tuple([day, id]);
 
-function olderThan(cursor: string): SQL {
+function cursorValues(cursor: string) {
   const parts = cursorParts.safeParse(cursor.split('_'));
   if (!parts.success) throw new ApiError(400, 'invalid_input', 'Página inválida', 'cursor');
-  const [postedAt, rowId] = parts.data;
-  return sql`(${transactions.postedAt}, ${transactions.id}) < (${postedAt}::date, ${rowId}::uuid)`;
+  const [lastDay, lastId] = parts.data;
+  return { lastDay, lastId };
 }
 
-/** Every word typed, or the start of it, in any order; or the amount typed, in either direction. */
-async function matchesSearch({ tx, userId }: UserScope, typed: string): Promise<SQL | undefined> {
-  const { description, searchText } = descriptions;
-  const words = wordsOf(typed);
-  const hasText =
-    words.length > 0
-      ? words.map((word) => sql`strpos(${searchText}, ${word}) > 0`)
-      : [sql`strpos(${description}, ${typed}) > 0`];
-  const found = await tx
-    .select({ description })
-    .from(descriptions)
-    .where(and(eq(descriptions.userId, userId), ...hasText));
-  const cents = parseTypedMoney(typed.replace(/^-/, ''));
-  return or(
-    isDescribedAs(found),
-    cents === null ? undefined : sql`abs(${transactions.amountCents}) = ${cents}`,
-  );
-}
-
-async function filtersOf(scope: UserScope, { month, account, category, q }: Query): Promise<SQL | undefined> {
-  const period = month ? periodOfMonth(month) : undefined;
-  const typed = q?.trim();
-  return and(
-    period && sql`${transactions.postedAt} between ${period.from} and ${period.to}`,
-    account ? eq(transactions.accountId, account) : undefined,
-    category && eq(transactions.categoryId, category),
-    typed ? await matchesSearch(scope, typed) : undefined,
-  );
-}
+type ListSlots = SelectionSlots & FilterSlots & Slots<ReturnType<typeof cursorValues>>;
+type ListValues = Partial<Record<keyof ListSlots, unknown>>;
 
 /** On a bill, as on its total, positive is owed. */
-const countedIn = (selection: Selection): SQL =>
-  selection.billId && selection.measure === 'amount'
-    ? sql`(0 - ${measureOf(selection)})`
-    : measureOf(selection);
+const countedIn = (measure: Measure, { billId }: ListSlots): SQL =>
+  billId && measure === 'amount' ? sql`(0 - ${MEASURES[measure]})` : MEASURES[measure];
+
+const selectPage = preparedByShape((tx, measure: Measure | undefined, slots: ListSlots) => {
+  const { postedAt, id } = transactions;
+  const { lastDay, lastId } = slots;
+  const isOlder = lastDay && sql`(${postedAt}, ${id}) < (${lastDay}::date, ${lastId}::uuid)`;
+  return tx
+    .select({ row: transactionJson(measure && countedIn(measure, slots)) })
+    .from(transactions)
+    .where(and(selectionWhere(measure ?? 'amount', slots), filtersWhere(slots), isOlder))
+    .orderBy(desc(postedAt), desc(id))
+    .limit(fixedLimit(PAGE_ROWS + 1));
+});
+
+const selectSummary = preparedByShape((tx, measure: Measure, slots: ListSlots) => {
+  const filters = filtersWhere(slots);
+  const { source, count } = sumsOf(measure, slots, filters !== undefined);
+  return tx
+    .select({ cents: sql`coalesce(sum(${countedIn(measure, slots)}), 0)`.mapWith(Number), count })
+    .from(source)
+    .where(and(selectionWhere(measure, slots), filters));
+});
 
 async function summaryOf(
   scope: UserScope,
-  selection: Selection,
-  filters: SQL | undefined,
+  { measure, billId }: Selection,
+  values: ListValues,
 ): Promise<SelectionSummary> {
-  const { source, count } = sumsOf(selection, filters !== undefined);
-  const [rows = { cents: 0, count: 0 }] = await scope.tx
-    .select({ cents: sql`coalesce(sum(${countedIn(selection)}), 0)`.mapWith(Number), count })
-    .from(source)
-    .where(and(selectionWhere(scope, selection), filters));
-  const { measure, billId, ...narrowing } = selection;
-  const isWholeBill = billId && measure === 'amount' && !filters && Object.keys(narrowing).length === 0;
-  const adjustments = isWholeBill ? await billAdjustments(scope, billId) : [];
+  const isNarrowed = Object.entries(values).some(([name, value]) => name !== 'billId' && value !== undefined);
+  const isWholeBill = billId && measure === 'amount' && !isNarrowed;
+  const [[rows = { cents: 0, count: 0 }], adjustments] = await together([
+    selectSummary(scope, measure, values),
+    isWholeBill ? billAdjustments(scope, billId) : [],
+  ]);
   return {
     totalCents: rows.cents + sumCents(adjustments, ({ cents }) => cents),
     count: rows.count,
@@ -82,25 +77,22 @@ async function summaryOf(
   };
 }
 
-export async function listTransactions(scope: UserScope, query: Query): Promise<TransactionPage> {
+export async function listTransactions(scope: UserScope, query: ListQuery): Promise<TransactionPage> {
   const { selection, cursor } = query;
-  const filters = await filtersOf(scope, query);
-  const isListed = and(
-    selectionWhere(scope, selection ?? { measure: 'amount' }),
-    filters,
-    cursor ? olderThan(cursor) : undefined,
-  );
-  const found = await scope.tx
-    .select({ row: transactionJson(selection && countedIn(selection)) })
-    .from(transactions)
-    .where(isListed)
-    .orderBy(desc(transactions.postedAt), desc(transactions.id))
-    .limit(PAGE_ROWS + 1);
+  const values = {
+    ...(selection && valuesOf(selection)),
+    ...(cursor && cursorValues(cursor)),
+    ...(await filterValues(scope, query)),
+  };
+  const [found, summary] = await together([
+    selectPage(scope, selection?.measure, values),
+    selection && !cursor ? summaryOf(scope, selection, values) : undefined,
+  ]);
   const rows = found.map(({ row }) => row);
   const last = rows.length > PAGE_ROWS ? rows[PAGE_ROWS - 1] : undefined;
   return {
     transactions: rows.slice(0, PAGE_ROWS),
     nextCursor: last ? `${last.postedAt}_${last.id}` : null,
-    summary: selection && !cursor ? await summaryOf(scope, selection, filters) : undefined,
+    summary,
   };
 }

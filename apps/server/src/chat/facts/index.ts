@@ -2,7 +2,6 @@ import type { Day } from '@pfa/core/calendar';
 import type { LedgerAccount } from '@pfa/core/ledger';
 import type { Outlook } from '@pfa/core/projection';
 import type { UserScope } from '../../db/scope.ts';
-import { loadAccounts } from '../../ledger/load.ts';
 import { readOutlook } from '../../projection/outlook.ts';
 
 /** One user's data at one moment, for reading only. */
@@ -14,14 +13,9 @@ export interface Facts {
   outlook(): Promise<Outlook>;
 }
 
-export async function readFacts(scope: UserScope): Promise<Facts> {
+export function factsOf(scope: UserScope, accounts: LedgerAccount[]): Facts {
   let outlook: Promise<Outlook> | undefined;
-  return {
-    scope,
-    today: scope.today,
-    accounts: await loadAccounts(scope),
-    outlook: () => (outlook ??= readOutlook(scope)),
-  };
+  return { scope, today: scope.today, accounts, outlook: () => (outlook ??= readOutlook(scope)) };
 }
 
 export const chosenAccounts = ({ accounts }: Facts, ids: string[] | undefined): LedgerAccount[] =>

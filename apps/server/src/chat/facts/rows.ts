@@ -1,8 +1,16 @@
 import type { Selection, Subject } from '@pfa/core/contracts/selection';
 import type { Cents } from '@pfa/core/money';
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { fixedLimit, preparedByShape } from '../../db/prepared.ts';
 import { transactions } from '../../db/schema/ledger.ts';
-import { measureOf, selectionWhere, sumsOf } from '../../ledger/spending.ts';
+import {
+  MEASURES,
+  selectionWhere,
+  sumsOf,
+  valuesOf,
+  type Measure,
+  type SelectionSlots,
+} from '../../ledger/spending.ts';
 import type { Facts } from './index.ts';
 
 // Every query here takes its rows and amounts from the ledger's definition of a selection.
@@ -14,9 +22,13 @@ export interface Total {
   count: number;
 }
 
+const selectTotal = preparedByShape((tx, measure: Measure, slots: SelectionSlots) => {
+  const { source, ...sums } = sumsOf(measure, slots);
+  return tx.select(sums).from(source).where(selectionWhere(measure, slots));
+});
+
 export async function totalOf({ scope }: Facts, selection: Selection): Promise<Total> {
-  const { source, ...sums } = sumsOf(selection);
-  const [total] = await scope.tx.select(sums).from(source).where(selectionWhere(scope, selection));
+  const [total] = await selectTotal(scope, selection.measure, valuesOf(selection));
   return total ?? { cents: 0, count: 0 };
 }
 
@@ -36,46 +48,45 @@ export interface Group extends Total {
   rowIds: string[] | null;
 }
 
-/** Largest first. */
-export function groupsOf({ scope }: Facts, selection: Selection, by: Grouping): Promise<Group[]> {
+const selectGroups = preparedByShape((tx, [measure, by]: [Measure, Grouping], slots: SelectionSlots) => {
   const rowIds: SQL<string[] | null> =
     by === 'merchant'
       ? sql`case when count(*) <= ${MOST_ROW_IDS} then array_agg(${transactions.id}::text) end`
       : sql`null`;
-  const { source, ...sums } = sumsOf(selection, by === 'merchant');
-  return scope.tx
+  const { source, ...sums } = sumsOf(measure, slots, by === 'merchant');
+  return tx
     .select({ key: GROUP_KEYS[by], ...sums, rowIds })
     .from(source)
-    .where(selectionWhere(scope, selection))
+    .where(selectionWhere(measure, slots))
     .groupBy(sql`1`)
     .orderBy(sql`2 desc, 1`);
-}
+});
 
-export function findRows(
-  { scope }: Facts,
-  selection: Selection,
-  order: 'largest' | 'smallest' | 'latest',
-  limit: number,
-) {
-  const { id, postedAt, merchant, accountId, instalmentNumber, instalmentCount } = transactions;
-  const cents = sql`${measureOf(selection)}`.mapWith(Number);
-  const first = { largest: desc(cents), smallest: asc(cents), latest: desc(postedAt) }[order];
-  return scope.tx
-    .select({ id, postedAt, merchant, accountId, instalmentNumber, instalmentCount, cents })
-    .from(transactions)
-    .where(selectionWhere(scope, selection))
-    .orderBy(first, desc(postedAt), desc(id))
-    .limit(limit);
-}
+/** Largest first. */
+export const groupsOf = ({ scope }: Facts, selection: Selection, by: Grouping): Promise<Group[]> =>
+  selectGroups(scope, [selection.measure, by], valuesOf(selection));
 
-export async function hasRows({ scope }: Facts, selection: Selection): Promise<boolean> {
-  const rows = await scope.tx
-    .select({ id: transactions.id })
-    .from(transactions)
-    .where(selectionWhere(scope, selection))
-    .limit(1);
-  return rows.length > 0;
-}
+type Order = 'largest' | 'smallest' | 'latest';
+
+const selectRows = preparedByShape(
+  (tx, [measure, order, limit]: [Measure, Order, number], slots: SelectionSlots) => {
+    const { id, postedAt, merchant, accountId, instalmentNumber, instalmentCount } = transactions;
+    const cents = sql`${MEASURES[measure]}`.mapWith(Number);
+    const first = { largest: [desc(cents)], smallest: [asc(cents)], latest: [] }[order];
+    return tx
+      .select({ id, postedAt, merchant, accountId, instalmentNumber, instalmentCount, cents })
+      .from(transactions)
+      .where(selectionWhere(measure, slots))
+      .orderBy(...first, desc(postedAt), desc(id))
+      .limit(fixedLimit(limit));
+  },
+);
+
+export const findRows = ({ scope }: Facts, selection: Selection, order: Order, limit: number) =>
+  selectRows(scope, [selection.measure, order, limit], valuesOf(selection));
+
+export const hasRows = async (facts: Facts, selection: Selection): Promise<boolean> =>
+  (await findRows(facts, selection, 'latest', 1)).length > 0;
 
 export function scheduledRows({ scope: { tx, userId } }: Facts) {
   const { id, accountId, postedAt, amountCents, status } = transactions;
@@ -85,6 +96,10 @@ export function scheduledRows({ scope: { tx, userId } }: Facts) {
     .where(and(eq(transactions.userId, userId), eq(status, 'scheduled')));
 }
 
+const selectIds = preparedByShape((tx, measure: Measure, slots: SelectionSlots) =>
+  tx.select({ id: transactions.id }).from(transactions).where(selectionWhere(measure, slots)),
+);
+
 /** The items that have a row about the subject. */
 export async function keepAbout<Item>(
   { scope }: Facts,
@@ -93,11 +108,8 @@ export async function keepAbout<Item>(
   rowIdsOf: (item: Item) => string[] | undefined,
 ): Promise<Item[]> {
   if (!include) return items;
-  const candidates = items.flatMap((item) => rowIdsOf(item) ?? []);
-  const rows = await scope.tx
-    .select({ id: transactions.id })
-    .from(transactions)
-    .where(selectionWhere(scope, { measure: 'amount', include, rowIds: candidates }));
+  const rowIds = items.flatMap((item) => rowIdsOf(item) ?? []);
+  const rows = await selectIds(scope, 'amount', valuesOf({ measure: 'amount', include, rowIds }));
   const matching = new Set(rows.map(({ id }) => id));
   return items.filter((item) => rowIdsOf(item)?.some((id) => matching.has(id)));
 }

@@ -12,6 +12,7 @@ import {
 import { minBy } from '@pfa/core/collections';
 import type { Figure } from '@pfa/core/contracts/chat';
 import { capitalise } from '@pfa/core/text';
+import { together } from '../../db/together.ts';
 import { totalOf } from '../facts/rows.ts';
 import { caveatsOf, phrase, sliceOf, sumFigure, type Slice } from '../facts/slice.ts';
 import { MEASURE_WORDS } from '../wording/measures.ts';
@@ -54,6 +55,7 @@ interface Side {
   figure: Figure;
   /** What tells it from the other sides. */
   name: string;
+  caveats: string[];
 }
 
 const ASPECTS = ['subject', 'place', 'time'] as const;
@@ -85,14 +87,17 @@ export const compare: Tool<'compare'> = async ({ measure, sides: filters }, fact
     (aspect) => slices[0]?.words[aspect] ?? '',
   );
 
-  const sides: Side[] = [];
-  const caveats: string[] = [];
-  for (const slice of slices) {
-    const { cents, count } = await totalOf(facts, slice.selection);
-    const name = phrase(...differing.map((aspect) => slice.words[aspect])) || 'no total';
-    sides.push({ slice, name, figure: { ...sumFigure(slice, cents), bar: true } });
-    caveats.push(...(await caveatsOf(facts, slice, count === 0)));
-  }
+  const sides = await together(
+    slices.map(async (slice): Promise<Side> => {
+      const { cents, count } = await totalOf(facts, slice.selection);
+      return {
+        slice,
+        name: phrase(...differing.map((aspect) => slice.words[aspect])) || 'no total',
+        figure: { ...sumFigure(slice, cents), bar: true },
+        caveats: await caveatsOf(facts, slice, count === 0),
+      };
+    }),
+  );
 
   const listed = listSaid(sides.map(({ figure, name }) => say`${figure} ${name}`));
   const opening = joinSaid([capitalise(phrase(...shared)), MEASURE_WORDS[measure].verb], ', ');
@@ -103,7 +108,7 @@ export const compare: Tool<'compare'> = async ({ measure, sides: filters }, fact
       conclusion(sides),
       wasCut && 'Como o período atual ainda não acabou, comparei os mesmos dias.',
     ),
-    caveats,
+    caveats: sides.flatMap(({ caveats }) => caveats),
     followUps: ['Em qual categoria mais gastei este mês?', 'Onde posso economizar?'],
   };
 };

@@ -6,13 +6,16 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { HOUSEHOLD } from '../../testing/household.ts';
 import { startWorld } from '../../testing/world.ts';
-import { readFacts } from '../facts/index.ts';
+import { loadAccounts } from '../../ledger/load.ts';
+import { factsOf } from '../facts/index.ts';
 import { TOPIC_IDS } from '../glossary/topics.ts';
 import { replyTo } from './index.ts';
 
 let world, ana, accountIds;
 const run = (call) =>
-  world.services.read(ana.user.id, async (scope) => replyTo([call], await readFacts(scope)));
+  world.services.read(ana.user.id, async (scope) =>
+    replyTo([call], factsOf(scope, await loadAccounts(scope))),
+  );
 const spending = (tool, rest) => ({ tool, measure: 'spending', ...rest });
 
 beforeAll(async () => {
