@@ -85,7 +85,7 @@ export const toolCall = z.discriminatedUnion('tool', [
   tool('propose-budget', {}),
   tool('glossary', { topic: z.enum(TOPIC_IDS) }),
   tool('talk', { about: z.enum(['greeting', 'help', 'thanks', 'privacy']) }),
-  /** `words` are the user's own, as typed. */
+  /** `words` are the user's own, as typed. `accountIds` are the accounts to choose from. */
   tool('clarify', {
     reason: z.enum([
       'unknown-words',
@@ -98,6 +98,7 @@ export const toolCall = z.discriminatedUnion('tool', [
       'unclear',
     ]),
     words: z.array(z.string().max(100)).max(10).optional(),
+    accountIds,
   }),
   tool('not-in-data', {
     about: z.enum(['other-person', 'items', 'credit-score', 'investments', 'market', 'other']),

@@ -63,6 +63,11 @@ export function accountGroups(ask: Ask, among?: AccountWord): string[][] {
   return ask.excludedAccountIds.length > 0 ? [usable.map(({ id }) => id)] : [];
 }
 
+function whichAccount(offered: AccountChoice[]): ToolCall {
+  const accountIds = offered.slice(0, MOST_ACCOUNTS).map(({ id }) => id);
+  return accountIds.length > 0 ? { tool: 'clarify', reason: 'account', accountIds } : clarify('account');
+}
+
 /** Runs `build` with the named accounts, or asks back when a name fits none. "O cartão" alone names them all. */
 export function withAccounts(
   ask: Ask,
@@ -72,6 +77,6 @@ export function withAccounts(
   const isGeneral =
     ask.excludedAccountIds.length === 0 && ask.accounts.every(({ word, ids }) => word === among && !ids);
   const groups = isGeneral ? [] : accountGroups(ask, among);
-  if (groups.some((ids) => ids.length === 0)) return clarify('account');
+  if (groups.some((ids) => ids.length === 0)) return whichAccount(accountsOfType(ask.linked, among));
   return build(groups.length > 0 ? [...new Set(groups.flat())].slice(0, MOST_ACCOUNTS) : undefined);
 }

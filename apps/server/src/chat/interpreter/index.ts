@@ -12,8 +12,10 @@ import { spelledWords } from './message/spelledWords.ts';
 import { tokenise } from './message/tokenise.ts';
 import { readQuestion } from './readQuestion.ts';
 import { unionOf } from './slots/subjects.ts';
+import type { Answer } from './thread/answer.ts';
 import { recall } from './thread/recall.ts';
-import { holds, isPeriod } from './token.ts';
+import { pendingFor, withAnswer } from './thread/resume.ts';
+import { holds, isPeriod, type Tokens } from './token.ts';
 
 /** A follow-up reaches over one reply without a figure, and "os dois" needs two with one. */
 const TURNS_RECALLED = 2;
@@ -39,18 +41,40 @@ function combined(readings: Reading[]): Reading {
   };
 }
 
+const asksBack = ({ calls }: Reading) => calls.some(({ tool }) => tool === 'clarify');
+
+/** Reads each question in turn. Given answers, it keeps only those that the last one bears on. */
+function readAll(tokens: Tokens, context: QuestionContext, answers: Answer[] = []): Reading[] {
+  const called = context.earlier.slice(-TURNS_RECALLED).flatMap((turn) => turn.calls);
+  return questionsIn(tokens)
+    .map(withSharedPeriod)
+    .flatMap((asked) => {
+      const earlier = recall(called, context);
+      let question = asked;
+      let reading = readQuestion(question, earlier, context);
+      let taken = 0;
+      for (const answer of answers) {
+        if (!asksBack(reading)) break;
+        question = withAnswer(question, answer, context.today);
+        reading = readQuestion(question, earlier, context);
+        taken += 1;
+      }
+      called.push(...reading.calls);
+      const calls = reading.calls.map((call) => framed(call, question.tokens));
+      return taken === answers.length ? { calls, understood: reading.understood } : [];
+    });
+}
+
 /** Chooses the tool calls that answer a message. It never computes or words a figure. */
 export function interpret(message: string, context: QuestionContext): Reading {
+  const pending = pendingFor(message, context);
+  const resumed = pending
+    ? readAll(tokenise(pending.message, context), pending.context, pending.answers)
+    : [];
+  if (resumed.length > 0) return combined(resumed);
   const tokens = tokenise(message, context);
   if (givesOrder(tokens)) return READ_ONLY;
-  const called = context.earlier.slice(-TURNS_RECALLED).flatMap((turn) => turn.calls);
-  const readings = questionsIn(tokens)
-    .map(withSharedPeriod)
-    .map((question) => {
-      const reading = readQuestion(question, recall(called, context), context);
-      called.push(...reading.calls);
-      return { ...reading, calls: reading.calls.map((call) => framed(call, question.tokens)) };
-    });
+  const readings = readAll(tokens, context);
   if (readings.some(({ understood }) => understood)) return combined(readings);
   if (resemblesOrder(tokens)) return READ_ONLY;
   // "Vi um sofá de 2 mil e queria comprar. Que tal?" asks in no one clause.

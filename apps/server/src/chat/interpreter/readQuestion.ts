@@ -66,10 +66,9 @@ function upToToday(ask: Ask): Ask {
   return { ...ask, periods: periods.map((period) => ({ period, ahead: period })) };
 }
 
-/** "Quanto gastei com isso?" or "naquele mês", with nothing before it to point at. */
+/** "Quanto gastei com isso?", with nothing before it to point at. */
 const pointsAtNothing = (ask: Ask) =>
-  (pointsFirmly(ask.tokens) && ask.has('howMuch', 'howMany') && !hasSubject(ask) && !hasAccount(ask)) ||
-  (ask.has('thatTime') && !hasPeriod(ask));
+  pointsFirmly(ask.tokens) && ask.has('howMuch', 'howMany') && !hasSubject(ask) && !hasAccount(ask);
 
 /** A follow-up has few words and each one counts: none may be unknown, and together they must change something. */
 function missesPoint(own: Ask, { calls, understood }: Reading, earlier: Recalled | undefined): boolean {
@@ -95,6 +94,7 @@ export function readQuestion(
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
   if (ask !== own) return missesPoint(own, reading, earlier) ? guess(clarify('unclear')) : reading;
-  const sums = reading.calls.some((call) => 'measure' in call);
-  return sums && (isLost || pointsAtNothing(ask)) ? guess(clarify('subject')) : reading;
+  if (!reading.calls.some((call) => 'measure' in call)) return reading;
+  if (isLost || (!question.chosen.subjects && pointsAtNothing(ask))) return guess(clarify('subject'));
+  return ask.has('thatTime') && !hasPeriod(ask) ? guess(clarify('period')) : reading;
 }

@@ -1,5 +1,5 @@
-import { joinList } from '@pfa/core/text';
-import type { CallOf } from '../calls.ts';
+import { capitalise, joinList } from '@pfa/core/text';
+import type { AccountChoice, CallOf } from '../calls.ts';
 import { accountName } from '../wording/names.ts';
 import { say } from '../wording/say.ts';
 import type { Tool } from './tool.ts';
@@ -7,6 +7,7 @@ import type { Tool } from './tool.ts';
 // The replies that hold no figure.
 
 const STARTERS = ['Quanto gastei este mês?', 'Quanto vou ter no fim do mês?', 'Onde posso economizar?'];
+const PERIODS = ['Este mês', 'Mês passado', 'Este ano'];
 
 const TALK: Record<CallOf<'talk'>['about'], string> = {
   greeting: 'Olá! Pergunte sobre seus gastos, seu saldo, suas faturas ou seu orçamento.',
@@ -18,8 +19,25 @@ const TALK: Record<CallOf<'talk'>['about'], string> = {
 
 export const talk: Tool<'talk'> = ({ about }) => ({ said: say`${TALK[about]}`, followUps: STARTERS });
 
-export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) => {
-  const quoted = words.slice(0, 3).map((word) => `“${word}”`);
+type Doubt = CallOf<'clarify'>;
+
+const MOST_QUOTED = 3;
+
+export const accountsOffered = ({ accountIds }: Doubt, accounts: readonly AccountChoice[]): AccountChoice[] =>
+  accounts.filter(({ id }) => accountIds?.includes(id) ?? true);
+
+/** What the user is asked to choose from, in the order said, so that "o primeiro" can be read. */
+export function optionsOf(doubt: Doubt, accounts: readonly AccountChoice[]): string[] {
+  const { reason, words = [] } = doubt;
+  if (reason === 'account') return accountsOffered(doubt, accounts).map(accountName);
+  if (reason !== 'choice') return [];
+  return words.length === 1 ? [...words, 'tudo'] : words.slice(0, MOST_QUOTED);
+}
+
+export const clarify: Tool<'clarify'> = (call, { accounts }) => {
+  const { reason, words = [] } = call;
+  const options = optionsOf(call, accounts);
+  const quoted = words.slice(0, MOST_QUOTED).map((word) => `“${word}”`);
   const doubt =
     reason === 'choice'
       ? `Você quer saber de ${quoted.join(' ou de ')}${words.length === 1 ? ' ou de tudo' : ''}? `
@@ -28,13 +46,14 @@ export const clarify: Tool<'clarify'> = ({ reason, words = [] }, { accounts }) =
     'unknown-words': 'Se for uma loja, escreva como aparece no extrato; se não, tente dizer de outro jeito.',
     'no-such-filter': 'Posso separar por período, categoria, loja, conta ou cartão.',
     period: 'De qual período você fala? Pode ser “este mês”, “em maio” ou “de 10 a 20 de abril”.',
-    account: `De qual conta ou cartão você fala? Eu vejo ${joinList(accounts.map(accountName))}.`,
+    account: `De qual conta ou cartão você fala? Eu vejo ${joinList(options)}.`,
     amount: 'Qual é o valor? Pergunte, por exemplo, “posso gastar 300?”.',
     subject: 'Sobre o que você quer saber? Pode ser uma categoria, como Restaurantes, ou uma loja.',
-    choice: 'Repita a pergunta dizendo qual, que eu faço a conta.',
+    choice: 'Diga qual, que eu faço a conta.',
     unclear: 'Prefiro perguntar a responder errado: pode dizer de outro jeito o que você quer saber?',
   }[reason];
-  return { kind: 'clarify', said: say`${words.length > 0 && doubt}${request}`, followUps: STARTERS };
+  const followUps = options.length > 0 ? options.map(capitalise) : reason === 'period' ? PERIODS : STARTERS;
+  return { kind: 'clarify', said: say`${words.length > 0 && doubt}${request}`, followUps };
 };
 
 const NOT_IN_DATA: Record<CallOf<'not-in-data'>['about'], string> = {

@@ -73,6 +73,7 @@ function impliesBalance(ask: Ask): boolean {
   if (periodsOf(ask).some(({ from }) => from !== ask.today)) return false;
   if (hasAccount(ask))
     return (
+      (ask.tokens.some(({ text }) => text === 'ficou') && !namesCard(ask)) ||
       ask.has('leftOver', 'how', 'total', 'present') ||
       !ask.has('be', 'item', 'when', 'where', 'what', 'unknown', 'story')
     );

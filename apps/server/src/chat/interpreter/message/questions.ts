@@ -9,6 +9,7 @@ import {
   VERBS,
 } from '../cueGroups.ts';
 import { excludedTokens } from '../slots/exclusions.ts';
+import type { Loans } from '../story/rivals.ts';
 import { COMMA, firstBeyond, holds, is, isSlot, isSubject, type Token, type Tokens } from '../token.ts';
 import { addsFigure, clausesOf, givesReason, type Clause } from './clauses.ts';
 
@@ -19,6 +20,8 @@ export interface Question {
   sentence: number;
   /** Whether its own sentence goes on to name something, in words that could not be made part of it. */
   trailsOff: boolean;
+  /** What the user said when asked back, which no loan from the story may rival. */
+  chosen: Partial<Loans>;
 }
 
 const MOST_QUESTIONS = 3;
@@ -180,6 +183,7 @@ function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question 
       .sort(ascending(distance))
       .map(({ tokens }) => tokens),
     sentence,
+    chosen: {},
     trailsOff: others.some(
       (clause) =>
         !own.has(clause) &&

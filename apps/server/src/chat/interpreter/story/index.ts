@@ -75,27 +75,35 @@ function doubtOf(own: Tokens, rivals: Tokens, story: Story): ToolCall | undefine
   return meansAnother && story.flat().some(isAccountName) ? clarify('account') : undefined;
 }
 
+const joined = (parts: Tokens[]) => parts.flatMap((part) => (part.length > 0 ? [...part, FULL_STOP] : []));
+
 /** Adds what the question leaves to the story around it, and nothing else from that story. */
 export function withStory(question: Question, today: Day): Completed {
-  const { tokens: own } = question;
+  const { tokens: own, chosen } = question;
   const story = asksForFigure(own) ? withoutSetting(question.story, own, today) : [];
-  const isAdrift = onlyRemarks(question) || narrowsInVain(question);
+  const isAdrift = !chosen.subjects && (onlyRemarks(question) || narrowsInVain(question));
   if (story.length === 0)
-    return { tokens: [...own, FULL_STOP], borrows: false, isLost: isAdrift, doubt: undefined };
-  const matter = lentMatter(own, story);
+    return {
+      tokens: joined([own, ...Object.values(chosen)]),
+      borrows: false,
+      isLost: isAdrift,
+      doubt: undefined,
+    };
+  const matter = chosen.matter ?? lentMatter(own, story);
   const asked = [...withMonthOfStory(own, story), ...matter];
-  const accounts = lentAccounts([...own, ...matter.filter((token) => is(token, 'limit'))], story);
-  const wantsSubject = lacksSubject(asked, story);
-  const subjects = wantsSubject ? lentSubjects(own, story, accounts) : [];
+  const accounts =
+    chosen.accounts ?? lentAccounts([...own, ...matter.filter((token) => is(token, 'limit'))], story);
+  const wantsSubject = !chosen.subjects && lacksSubject(asked, story);
+  const subjects = chosen.subjects ?? (wantsSubject ? lentSubjects(own, story, accounts) : []);
   const leans = subjects.length + accounts.length > 0;
-  const periods = lentPeriods(asked, story, leans || !own.some(isSlot));
+  const periods = chosen.periods ?? lentPeriods(asked, story, leans || !own.some(isSlot));
+  const price = chosen.price ?? lentPrice(own, story);
   const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
-  const parts = [kept, subjects, accounts, periods, lentPrice(own, story), lentPerson(own, story)];
   const isUnsure = !leans && wantsSubject && losesSubject(own, asked, story);
   return {
-    tokens: parts.flatMap((part) => (part.length > 0 ? [...part, FULL_STOP] : [])),
+    tokens: joined([kept, subjects, accounts, periods, price, lentPerson(own, story)]),
     borrows: leans || periods.length > 0,
     isLost: isUnsure || isAdrift,
-    doubt: doubtOf(own, rivalsIn(own, { matter, subjects, accounts, periods }, story), story),
+    doubt: doubtOf(own, rivalsIn(question, { matter, subjects, accounts, periods, price }, story), story),
   };
 }

@@ -1,6 +1,7 @@
 import { ascending } from '@pfa/core/collections';
 import { ABOUT_MONEY, SPENDING } from '../cueGroups.ts';
 import { isSame } from '../distinct.ts';
+import type { Question } from '../message/questions.ts';
 import {
   holds,
   is,
@@ -21,6 +22,7 @@ export interface Loans {
   subjects: Tokens;
   accounts: Tokens;
   periods: Tokens;
+  price: Tokens;
 }
 
 type Rivals = (own: Tokens, lent: Loans, story: Story) => Tokens;
@@ -98,8 +100,16 @@ const ofWhole: Rivals = (own, { subjects }, story) => {
   return isUsed || lent.subject?.merchants || holds(own, 'wantsObject') ? [] : [lent];
 };
 
+const RIVALS: [keyof Loans, Rivals][] = [
+  ['subjects', ofMatters],
+  ['subjects', ofSubjects],
+  ['subjects', ofWhole],
+  ['accounts', ofAccounts],
+  ['periods', ofPeriods],
+];
+
 /** The words of the story that the question may equally mean, or none when one reading stands out. */
-export const rivalsIn: Rivals = (own, lent, story) =>
-  [ofMatters, ofSubjects, ofWhole, ofAccounts, ofPeriods]
-    .map((find) => find(own, lent, story))
-    .find(({ length }) => length > 0) ?? [];
+export const rivalsIn = ({ tokens, chosen }: Question, lent: Loans, story: Story): Tokens =>
+  RIVALS.map(([kind, find]) => (chosen[kind] ? [] : find(tokens, lent, story))).find(
+    ({ length }) => length > 0,
+  ) ?? [];
