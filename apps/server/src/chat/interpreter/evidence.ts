@@ -2,6 +2,7 @@ import type { ToolCall, ToolName } from '../calls.ts';
 import type { Ask } from './ask.ts';
 import { DEGREES, FLOWS, INTERROGATIVES, SHAPES, SPENDING } from './cueGroups.ts';
 import type { Cue } from './lexicon.ts';
+import { is } from './token.ts';
 import { MONEY_CUES } from './vocabulary/moneyCues.ts';
 import { SHAPE_CUES } from './vocabulary/shapeCues.ts';
 
@@ -86,13 +87,22 @@ const mayBeOrder: Flaw = (ask, calls) => {
   return commands && !ask.has(...INTERROGATIVES, ...SHAPES, 'tell', 'can', 'forecast', 'budget', 'iHave');
 };
 
-/** "Gastei mais nele ou no Gold?" is not answered by one sum. */
+/** "Gastei mais nele ou no Gold?" and "quanto foi em cada?" are not answered by one sum. */
 const lacksOtherSide: Flaw = (ask, calls) =>
-  ask.has('comparative') &&
-  ask.has('or') &&
+  ((ask.has('comparative') && ask.has('or')) || (ask.has('each') && calls.length === 1)) &&
   calls.every((call) => call.tool === 'total' && call.measure !== 'net');
 
+/** "Quanto não gastei?" and "quanto deixei de gastar?" ask about what never happened. */
+const deniesSpending: Flaw = ({ tokens, has }) =>
+  has('howMuch') &&
+  !has('budget') &&
+  tokens.some(
+    (token, at) =>
+      (is(token, 'not') && is(tokens[at + 1], 'iSpent')) ||
+      (token.text === 'deixei' && is(tokens[at + 2], 'toSpend')),
+  );
+
 export const areWarranted = (calls: ToolCall[], ask: Ask): boolean =>
-  ![leavesWordUnanswered, guessesPastUnknownWord, mayBeOrder, lacksOtherSide].some((flaw) =>
+  ![leavesWordUnanswered, guessesPastUnknownWord, mayBeOrder, lacksOtherSide, deniesSpending].some((flaw) =>
     flaw(ask, calls),
   );

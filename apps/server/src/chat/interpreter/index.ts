@@ -41,6 +41,8 @@ function combined(readings: Reading[]): Reading {
   };
 }
 
+const offersChoice = ({ calls }: Reading) =>
+  calls.some((call) => call.tool === 'clarify' && call.reason === 'choice');
 const asksBack = ({ calls }: Reading) => calls.some(({ tool }) => tool === 'clarify');
 
 /** Reads each question in turn. Given answers, it keeps only those that the last one bears on. */
@@ -75,10 +77,10 @@ export function interpret(message: string, context: QuestionContext): Reading {
   const tokens = tokenise(message, context);
   if (givesOrder(tokens)) return READ_ONLY;
   const readings = readAll(tokens, context);
-  if (readings.some(({ understood }) => understood)) return combined(readings);
+  if (readings.some((reading) => reading.understood || offersChoice(reading))) return combined(readings);
   if (resemblesOrder(tokens)) return READ_ONLY;
   // "Vi um sofá de 2 mil e queria comprar. Que tal?" asks in no one clause.
-  const purchase = canSpend(askOf(tokens, context));
+  const purchase = !holds(tokens, 'iSpent', 'budget') && canSpend(askOf(tokens, context));
   return combined(
     purchase
       ? [purchase].flat().map((call) => ({ calls: [call], understood: call.tool !== 'clarify' }))

@@ -83,7 +83,7 @@ export function readQuestion(
   earlier: Recalled | undefined,
   context: QuestionContext,
 ): Reading {
-  const { tokens, borrows, isLost, doubt } = withStory(question, context.today);
+  const { tokens, borrows, isLost, doubt, doubtAbout } = withStory(question, context.today);
   const own = askOf(
     earlier || holds(tokens, 'average') ? withUnit(tokens, earlier?.periods[0], context.today) : tokens,
     context,
@@ -94,7 +94,11 @@ export function readQuestion(
   const ask = earlier && !borrows && !isLost ? followUp(own, earlier) : own;
   const reading = readingOf(ask.has('sinceThen') ? upToToday(ask) : ask);
   if (ask !== own) return missesPoint(own, reading, earlier) ? guess(clarify('unclear')) : reading;
+  const [unheeded] =
+    reading.understood && !isLost ? reading.calls.flatMap((call) => doubtAbout?.(call) ?? []) : [];
+  if (unheeded) return guess(unheeded);
   if (!reading.calls.some((call) => 'measure' in call)) return reading;
+  if (question.isStatement) return guess(clarify('unclear'));
   if (isLost || (!question.chosen.subjects && pointsAtNothing(ask))) return guess(clarify('subject'));
   return ask.has('thatTime') && !hasPeriod(ask) ? guess(clarify('period')) : reading;
 }

@@ -23,6 +23,7 @@ export interface Token {
 export type Tokens = readonly Token[];
 
 export const COMMA: Token = { text: ',', typed: ',', cues: ['pause'] };
+export const ON: Token = { text: 'no', typed: 'no', cues: ['preposition', 'at'] };
 export const FULL_STOP: Token = { text: '.', typed: '.', cues: ['pause'] };
 
 /** A plain loop, since one question makes thousands of these checks. */
@@ -40,6 +41,8 @@ export const firstBeyond = (tokens: Tokens, ...cues: Cue[]): Token | undefined =
 
 export const isSubject = (token: Token | undefined): boolean => token?.subject !== undefined;
 export const isPeriod = (token: Token | undefined): boolean => token?.when !== undefined;
+export const isOneDay = ({ when }: Token): boolean =>
+  when?.period ? when.period.from === when.period.to : false;
 export const isNumber = (token: Token | undefined): boolean => token?.cents !== undefined;
 export const isAccountName = (token: Token | undefined): boolean => token?.accountIds !== undefined;
 export const isAccount = (token: Token | undefined): boolean =>

@@ -62,7 +62,10 @@ export const budget: Intent = (ask) => {
 
 export const canSpend: Intent = (ask) => {
   if (ask.has('save')) return undefined;
-  if (ask.price.cents && (ask.has('can') || (ask.has('buy') && !ask.has('howMuch', 'howMany', 'limit')))) {
+  if (
+    ask.price.cents &&
+    (ask.has('can') || (ask.has('buy') && !ask.has('howMuch', 'howMany', 'limit', 'budget', 'largest')))
+  ) {
     const call = { tool: 'can-spend' as const, ...ask.price };
     return namesCard(ask) ? withAccounts(ask, undefined, (accountIds) => ({ ...call, accountIds })) : call;
   }

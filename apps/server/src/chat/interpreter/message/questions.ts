@@ -17,9 +17,13 @@ import { addsFigure, clausesOf, givesReason, type Clause } from './clauses.ts';
 export interface Question {
   tokens: Token[];
   story: Token[][];
+  /** The part of the story that comes after the question, and so may amend it. */
+  added: Token[][];
   sentence: number;
   /** Whether its own sentence goes on to name something, in words that could not be made part of it. */
   trailsOff: boolean;
+  /** Whether it only tells something, and what the message then asks was not understood: "... Funcionou?". */
+  isStatement: boolean;
   /** What the user said when asked back, which no loan from the story may rival. */
   chosen: Partial<Loans>;
 }
@@ -182,8 +186,20 @@ function questionOf(heads: Clause[], others: Clause[], all: Clause[]): Question 
       .filter((clause) => !own.has(clause))
       .sort(ascending(distance))
       .map(({ tokens }) => tokens),
+    added: others
+      .filter((clause) => !own.has(clause) && all.indexOf(clause) > place)
+      .map(({ tokens }) => tokens),
     sentence,
     chosen: {},
+    isStatement:
+      heads.every(({ isAsked, tokens }) => !isAsked && forceOf(tokens) < FORCE.question) &&
+      others.some(
+        (clause) =>
+          clause.isAsked &&
+          !own.has(clause) &&
+          clause.sentence > sentence &&
+          holds(clause.tokens, 'story', 'unknown', 'offTopic', 'how'),
+      ),
     trailsOff: others.some(
       (clause) =>
         !own.has(clause) &&

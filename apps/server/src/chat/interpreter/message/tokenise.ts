@@ -44,6 +44,10 @@ class Tokeniser {
     return followsPreposition(this.tokens, this.tokens.length);
   }
 
+  private get weighsPurchase(): boolean {
+    return holds(this.tokens.slice(this.tokens.findLastIndex(({ text }) => text === '.') + 1), 'can', 'buy');
+  }
+
   /** Adds the token that starts at a word, and gives the place of the next. */
   private readAt(index: number): number {
     const { length, cues, when, cents, subject, within, accountWord, accountIds } = this.meaningAt(index);
@@ -122,7 +126,7 @@ class Tokeniser {
   /** "De 2030" is a price where something is to be bought, and a year elsewhere. */
   private priceAt(index: number): Meaning | undefined {
     const cents = this.words[index]?.cents;
-    const isPrice = cents !== undefined && this.texts[index - 1] !== 'em' && holds(this.tokens, 'can', 'buy');
+    const isPrice = cents !== undefined && this.texts[index - 1] !== 'em' && this.weighsPurchase;
     return isPrice ? { length: 1, cues: [], cents } : undefined;
   }
 
@@ -130,7 +134,7 @@ class Tokeniser {
     const countsInstalments =
       this.texts[index + 1] === 'meses' &&
       /^(em|por)$/.test(this.texts[index - 1] ?? '') &&
-      holds(this.tokens, 'can', 'buy');
+      this.weighsPurchase;
     const found = countsInstalments ? undefined : periodAt(this.texts, index, this.today);
     const twin = phrase?.length === found?.length ? phrase : undefined;
     return found && !is(twin, 'idiom') ? { ...found, cues: twin?.cues ?? [] } : undefined;

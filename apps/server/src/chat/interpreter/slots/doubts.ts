@@ -134,10 +134,6 @@ export function unusableIn(tokens: Tokens, excluded: ReadonlySet<Token>): Token[
     if (is(token, 'not') && holds(tokens, 'when')) return false;
     if (!is(token, 'not')) return is(token, 'unsupported') && !isPeriod(token);
     const denied = firstBeyond(tokens.slice(index + 1), 'preposition', 'determiner', 'be', 'filler');
-    return (
-      denied !== undefined &&
-      !excluded.has(denied) &&
-      (isSubject(denied) || isAccount(denied) || is(denied, 'bill'))
-    );
+    return denied !== undefined && !excluded.has(denied) && (isSlot(denied) || is(denied, 'bill'));
   });
 }

@@ -1,6 +1,6 @@
 import type { Subject } from '@pfa/core/contracts/selection';
 import { MERCHANT_KINDS, type MerchantKind } from '@pfa/core/merchants';
-import { distinct } from '../distinct.ts';
+import { distinct, isSame } from '../distinct.ts';
 import { holds, is, isAccount, isSubject, leadTo, type Token, type Tokens } from '../token.ts';
 
 const MOST_OF_EACH = 20;
@@ -60,7 +60,12 @@ function narrower(first: Token, second: Token, link: Token | undefined): Token |
   if (precisionOf(narrow) === PRECISION.channel) return first.subject?.merchants ? first : second;
   if (precisionOf(wide) === PRECISION.channel)
     return wide === first || isMerchant || !link ? narrow : undefined;
-  if (precisionOf(wide) === precisionOf(narrow) && !link) return undefined;
+  const areBrands =
+    precisionOf(wide) === PRECISION.merchant &&
+    wide.within &&
+    narrow.within &&
+    !isSame(wide.subject, narrow.subject);
+  if ((precisionOf(wide) === precisionOf(narrow) && !link) || areBrands) return undefined;
   const isInside = categoriesOf(narrow).every((category) => categoriesOf(wide).includes(category));
   const describesIt = categoriesOf(wide).includes('assinaturas') || (isMerchant && is(link, 'of'));
   return isInside || describesIt ? (precisionOf(wide) === precisionOf(narrow) ? second : narrow) : undefined;

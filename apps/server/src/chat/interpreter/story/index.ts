@@ -16,12 +16,14 @@ import {
   type Token,
   type Tokens,
 } from '../token.ts';
+import { choiceOf } from './choice.ts';
 import { lentMatter, lentPerson, lentPrice } from './matter.ts';
 import { lacksSubject, lentAccounts, lentSubjects } from './names.ts';
-import { lentPeriods, withMonthOfStory } from './periods.ts';
+import { isDatedVaguely, lentPeriods, withMonthOfStory } from './periods.ts';
 import { isElliptical, pointsFirmly, type Story } from './pointing.ts';
 import { rivalsIn } from './rivals.ts';
 import { withoutSetting } from './setting.ts';
+import { unheededBy } from './unheeded.ts';
 
 interface Completed {
   tokens: Token[];
@@ -31,6 +33,8 @@ interface Completed {
   isLost: boolean;
   /** What to ask back, when the story offers more than one reading. */
   doubt: ToolCall | undefined;
+  /** What to ask back about a call that leaves out something the story names. */
+  doubtAbout?: (call: ToolCall) => ToolCall | undefined;
 }
 
 /** Only a question that asks for a figure in its own words may borrow: "o que é bom pra azia?" does not. */
@@ -68,8 +72,21 @@ function losesSubject(own: Tokens, asked: Tokens, story: Story): boolean {
   return meansSomething && story.some(mayBeMeant);
 }
 
-function doubtOf(own: Tokens, rivals: Tokens, story: Story): ToolCall | undefined {
-  if (rivals.length > 0) return clarify('choice', rivals);
+/** What follows the question narrows it or takes it back: "Só ida pro trabalho", "Na verdade, o que entrou". */
+const isAmended = ({ added }: Question) =>
+  added.some(
+    (clause) =>
+      (/^(na verdade|ou melhor)$/.test(clause[0]?.text ?? '') && holds(clause, ...ABOUT_MONEY, ...SHAPES)) ||
+      (clause[0]?.text === 'mas' && holds(clause, ...SHAPES)) ||
+      (is(clause[0], 'only') && !clause.some(isSlot) && holds(clause, 'item', 'unknown')) ||
+      (holds(clause, 'except', 'setAside') && clause.some(isSlot)),
+  );
+
+function doubtOf(question: Question, rivals: Tokens, story: Story): ToolCall | undefined {
+  const { tokens: own } = question;
+  if (rivals.length > 0) return choiceOf(rivals, story);
+  if (isAmended(question)) return clarify('unclear');
+  if (isDatedVaguely(question, story)) return clarify('period');
   // "Já paguei a do Aurora. E a outra, vence quando?"
   const meansAnother = holds(own, 'other') && !own.some(isSubject) && !own.some(isAccountName);
   return meansAnother && story.flat().some(isAccountName) ? clarify('account') : undefined;
@@ -100,10 +117,12 @@ export function withStory(question: Question, today: Day): Completed {
   const price = chosen.price ?? lentPrice(own, story);
   const kept = subjects.length > 0 ? asked.filter((token) => !is(token, 'pix')) : asked;
   const isUnsure = !leans && wantsSubject && losesSubject(own, asked, story);
+  const lent = { matter, subjects, accounts, periods, price };
   return {
+    doubtAbout: (call) => choiceOf(unheededBy(call, { ...question, tokens: asked }, lent, story), story),
     tokens: joined([kept, subjects, accounts, periods, price, lentPerson(own, story)]),
     borrows: leans || periods.length > 0,
     isLost: isUnsure || isAdrift,
-    doubt: doubtOf(own, rivalsIn(question, { matter, subjects, accounts, periods, price }, story), story),
+    doubt: doubtOf(question, rivalsIn(question, lent, story), story),
   };
 }

@@ -45,11 +45,17 @@ const isBare = (own: Tokens) =>
 /** A story has many everyday words, and "nem entro" is no typo for "entrou". */
 const isGuessed = ({ text, typed }: Token) => text === `${foldText(typed)}u`;
 
+/** "Reservei hotel" sets no budget, and "não guardei o papel" tells of no savings. */
+const isLoose = ({ text }: Token, clause: Tokens) =>
+  /^(reservei|separei|defini|combinado|guardei|juntei|dividi)$/.test(text) &&
+  !clause.some(isNumber) &&
+  !holds(clause, 'limit', 'money');
+
 /** What the question is about, when only its story says so. */
 export function lentMatter(own: Tokens, told: Story): Token[] {
   // "Combinei um limite pra lazer" is a budget, and no card's limit.
   const story = told.map((clause) =>
-    clause.filter((token) => !is(token, 'limit') || !holds(clause, 'budget')),
+    clause.filter((token) => !isLoose(token, clause) && !(is(token, 'limit') && holds(clause, 'budget'))),
   );
   const [, ...lent] = COMPLETIONS.find(([lacks]) => lacks(own)) ?? [];
   if (lent.length > 0) return nearest(story, (token) => is(token, ...lent));

@@ -1,3 +1,4 @@
+import { BRANDS } from '@pfa/core/merchants';
 import { CARD_MATTERS, MATTERS } from '../cueGroups.ts';
 import {
   holds,
@@ -7,12 +8,20 @@ import {
   isPeriod,
   isSlot,
   isSubject,
+  leadTo,
+  ON,
   type Token,
   type Tokens,
 } from '../token.ts';
 import { areToldApart, asOneClause, isElliptical, nearest, pointsBack, type Story } from './pointing.ts';
 
 const isPayee = (token: Token) => token.subject?.merchants !== undefined && !is(token, 'pix');
+
+const KIND_OF_BRAND = new Map(BRANDS.map(({ name, kind }) => [name, kind]));
+
+/** "Posto" says again what "Ipiranga" is. */
+export const isKindOf = (kind: Token, brand: Token): boolean =>
+  kind.subject?.kinds?.some((id) => id === KIND_OF_BRAND.get(brand.subject?.merchants?.[0] ?? '')) ?? false;
 
 export const isHeading = (clause: Tokens) =>
   clause.some(isSubject) &&
@@ -30,11 +39,23 @@ export const withoutSpeakers = (clause: Token[]) =>
     return !token.subject?.kinds || !(speaks || is(clause[index - 1], 'copula'));
   });
 
+/** After "tenho o cartão do Aurora e o do Ipê", "o do Ipê" is a card. */
+function lentCardWord(own: Tokens, story: Story): Token[] {
+  const words = [...own, ...story.flat()].filter(({ accountWord }) => accountWord);
+  const isCard = own.some(
+    (token, at) => isAccountName(token) && is(own[at - 1], 'of') && own[at - 2]?.text === 'o',
+  );
+  return isCard && words.every((word) => word.accountWord === 'credit' && !own.includes(word))
+    ? words.slice(0, 1)
+    : [];
+}
+
 export function lentAccounts(own: Tokens, story: Story): Token[] {
   const isTyped = own.some(({ accountWord }) => accountWord === 'current' || accountWord === 'savings');
-  if (own.some(isAccountName) || isTyped || holds(own, 'all')) return [];
+  if (isTyped || holds(own, 'all')) return [];
+  if (own.some(isAccountName)) return lentCardWord(own, story);
   const pointsAtAccount = own.some((token, index) => isAccount(token) && is(own[index - 1], 'pointing'));
-  const asksWhatItHolds = holds(own, 'have') && !holds(own, 'mine') && !own.some(isAccount);
+  const asksWhatItHolds = holds(own, 'have') && !holds(own, 'mine', 'owe') && !own.some(isAccount);
   const lacksOne =
     pointsAtAccount ||
     asksWhatItHolds ||
@@ -48,7 +69,12 @@ export function lentAccounts(own: Tokens, story: Story): Token[] {
   const [clause = []] = named;
   const isWanted = (token: Token) =>
     isAccount(token) && (token.accountWord !== 'cash' || isAccountName(clause[clause.indexOf(token) + 2]));
-  return lacksOne ? nearest(named, isWanted) : [];
+  // "No cartão" tells of what was spent on it, where "o cartão" may be its bill.
+  const isUsed = is(leadTo(clause, clause.findIndex(isWanted)), 'at', 'with') || holds(clause, 'used');
+  const lent = nearest(named, isWanted).map((token) =>
+    is(token, 'byAccount') ? { ...token, cues: [] } : token,
+  );
+  return lacksOne && lent.length > 0 ? [...(isUsed ? [ON] : []), ...lent] : [];
 }
 
 export function lacksSubject(asked: Tokens, story: Story): boolean {
@@ -70,6 +96,7 @@ export function lacksSubject(asked: Tokens, story: Story): boolean {
   if (pointsBack(asked)) return true;
   if (asked.some(({ text }) => /\bgeral(zao)?$/.test(text))) return false;
   if (asked.some(isAccount)) return false;
+  if (holds(asked, 'latest') && holds(asked, 'outlay')) return false;
   if (isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
   // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.
   const isAboutHabit =
@@ -83,7 +110,11 @@ export function lentSubjects(own: Tokens, story: Story, accounts: Tokens): Token
   if (holds(own, 'both')) return nearest(asOneClause(story), isSubject);
   if (pointsBack(own) && accounts.some(isAccountName)) return [];
   const naming = story.map(withoutSpeakers).filter((clause) => clause.some(isPayee));
-  if (naming.length > 0) return nearest(naming, isSubject);
+  if (naming.length > 0) {
+    // "Lá" is the one place, and not every other of its kind.
+    const payees = pointsBack(own) ? (naming[0]?.filter(isPayee) ?? []) : [];
+    return nearest(naming, (token) => isSubject(token) && !payees.some((payee) => isKindOf(token, payee)));
+  }
   const clause = story.map(withoutSpeakers).find((tokens) => tokens.some(isSubject)) ?? [];
   const named = nearest([clause], isSubject);
   if (holds(own, 'all') && areToldApart(named.filter(isSubject), [clause])) return [];

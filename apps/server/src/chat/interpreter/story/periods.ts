@@ -1,7 +1,18 @@
 import { CARD_MATTERS } from '../cueGroups.ts';
 import type { Cue } from '../lexicon.ts';
+import type { Question } from '../message/questions.ts';
 import { neighbour } from '../periods/arithmetic.ts';
-import { holds, is, isPeriod, isSlot, isSubject, type Token, type Tokens } from '../token.ts';
+import {
+  holds,
+  is,
+  isOneDay,
+  isPeriod,
+  isSlot,
+  isSubject,
+  leadTo,
+  type Token,
+  type Tokens,
+} from '../token.ts';
 import { asOneClause, nearest, type Story } from './pointing.ts';
 
 // prettier-ignore
@@ -34,7 +45,32 @@ function lacksMonth(asked: Tokens): boolean {
   const [only, ...others] = asked.filter(isPeriod);
   if (!only?.when || others.length > 0) return false;
   if (only.when.inMonth) return !only.when.isEnd && !holds(asked, ...UNDATED);
-  return isNamedMonth(only) && holds(asked, 'compare') && asked.filter(isSubject).length < 2;
+  return (
+    isNamedMonth(only) &&
+    (holds(asked, 'compare') || (holds(asked, 'comparative') && holds(asked, 'than'))) &&
+    asked.filter(isSubject).length < 2
+  );
+}
+
+/** "Naquela semana" can't be the story's single day, nor "naquele mês". */
+const fits = ({ text }: Token, period: Token) =>
+  text.endsWith(' mes') ? period.when?.unit === 'month' : !(/ (semana|ano)$/.test(text) && isOneDay(period));
+
+const OCCASION = /\b(ferias|feriad\w+|ultim.s (dias|semanas)|esses dias|outro dia|verao|inverno)$/;
+
+/** "Quero ver o mês seguinte", "foi nas férias" and "depois disso desandou" date a question in a way that can't be lent. */
+export function isDatedVaguely({ tokens: own, chosen, added }: Question, story: Story): boolean {
+  if (chosen.periods || own.some(isPeriod)) return false;
+  if (holds(added.flat(), 'vagueTime') && holds(own, 'howMuch', 'howMany', 'average')) return true;
+  const dates = (token: Token, at: number, clause: Tokens) =>
+    !isPeriod(token) &&
+    (is(token, 'before', 'after', 'sinceThen') ||
+      (is(leadTo(clause, at), 'at') && OCCASION.test(token.text)));
+  return (
+    holds(own, 'howMuch', 'howMany') &&
+    !holds(own, 'present', ...UNDATED) &&
+    story.some((clause) => clause.some(dates))
+  );
 }
 
 /** A story's single day ("ontem levei um susto") dates the question only when the question leans on the story. */
@@ -45,8 +81,7 @@ export function lentPeriods(asked: Tokens, story: Story, leans: boolean): Token[
     return nearest(story, isNamedMonth);
   if (asked.some(isPeriod) || holds(asked, 'allTime')) return [];
   const pointer = asked.find((token) => is(token, 'thatTime'));
-  if (pointer)
-    return nearest(story, pointer.text.endsWith(' mes') ? ({ when }) => when?.unit === 'month' : isPeriod);
+  if (pointer) return nearest(story, (token) => isPeriod(token) && fits(pointer, token));
   if (asked.some(({ text }) => /^ate (agora|aqui)$/.test(text)))
     return nearest(story, ({ when }) => when?.unit !== undefined);
   const isUsable = ({ when, cues }: Token) =>

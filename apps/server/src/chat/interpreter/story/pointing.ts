@@ -29,12 +29,18 @@ export function nearest(story: Story, isWanted: (token: Token) => boolean): Toke
 
 export const asOneClause = (story: Story): Story => [story.flatMap((clause) => [...clause, COMMA])];
 
-/** "Fui à padaria e depois abasteci" tells of two things, where "Uber e iFood" lists them. */
+/** "Fui à padaria e depois abasteci" and "o bar depois do futebol" tell of two things, where "Uber e iFood" lists them. */
 export function areToldApart(names: Tokens, story: Story): boolean {
   const [first, last] = [names[0], names.at(-1)];
   const clause = story.find((tokens) => first && tokens.includes(first)) ?? [];
   const stretch = first && last ? clause.slice(clause.indexOf(first), clause.indexOf(last)) : [];
-  return holds(stretch, 'and') && holds(stretch, ...VERBS) && !holds(stretch, 'or', 'than');
+  const between = stretch.filter((token) => !names.includes(token));
+  const isTold = holds(between, ...VERBS, 'expense', 'without', 'theyDid');
+  return (
+    isTold &&
+    (holds(stretch, 'and') || stretch.some(({ text }) => text.startsWith('depois d'))) &&
+    !holds(stretch, 'or', 'than')
+  );
 }
 
 export const isSingularPronoun = ({ text }: Token): boolean => /^[nd]?el[ea]$/.test(text);

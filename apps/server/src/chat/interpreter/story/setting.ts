@@ -22,9 +22,17 @@ const isChannel = ({ text }: Token, lead: Tokens) =>
   /^(pel[oa]|por|n[oa]|meu)$/.test(lead.at(-1)?.text ?? '') &&
   !holds(lead, ...SPENDING);
 
+/** "Um plano de 99" is a price, and a day "no shopping" is spent on more than shopping. */
+const isLookalike = ({ text }: Token, lead: Tokens) =>
+  /^\d+$/.test(text)
+    ? lead.at(-1)?.text === 'de' && !holds(lead, ...SPENDING, 'iWent', 'item')
+    : text === 'shopping';
+
 /** "Vou casar em novembro" and "semana que vem tem festa" date a plan, and nothing that was spent. */
 const isPlanned = ({ when }: Token, lead: Tokens, today: Day) =>
-  (when?.period?.from ?? today) > today || lead.some(({ text }) => /^(vou|vamos|pretendo)$/.test(text));
+  (when?.period?.from ?? today) > today ||
+  lead.some(({ text }) => /^(vou|vamos|pretendo)$/.test(text)) ||
+  (is(lead.at(-1), 'to') && when?.ahead?.from !== when?.period?.from);
 
 const FEMININE_LEAD = /(^| )(a|na|da|pela|uma|numa|minha|essa|nessa)$/;
 const MASCULINE_LEAD = /(^| )(o|ao|no|do|pelo|um|num|meu|esse|nesse)$/;
@@ -38,8 +46,11 @@ export function withoutSetting(story: Story, own: Tokens, today: Day): Story {
   const pronoun = own.find(isSingularPronoun);
   const isSetting = (token: Token, lead: Tokens) =>
     isPeriod(token)
-      ? holds(own, 'past') && isPlanned(token, lead, today)
+      ? holds(own, 'past', 'spend') && isPlanned(token, lead, today)
       : isSubject(token) &&
-        (isScenery(lead) || isChannel(token, lead) || (pronoun !== undefined && disagrees(pronoun, lead)));
+        (isScenery(lead) ||
+          isLookalike(token, lead) ||
+          isChannel(token, lead) ||
+          (pronoun !== undefined && disagrees(pronoun, lead)));
   return story.map((clause) => clause.filter((token, index) => !isSetting(token, leadUpTo(clause, index))));
 }

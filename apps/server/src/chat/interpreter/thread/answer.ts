@@ -37,13 +37,15 @@ const PLACES = [/^(primeir[oa]|1[oa]?)$/, /^(segund[oa]|2[oa]?)$/, /^(terceir[oa
 const AND: Token = { text: 'e', typed: 'e', cues: ['and'] };
 
 const meansAll = (token: Token) => is(token, 'all', 'both') || token.text === 'de tudo';
-const isMatter = (token: Token) => !isSlot(token) && is(token, 'income', 'bill', 'spend', 'expense');
+const isMatter = (token: Token) =>
+  !isSlot(token) && is(token, 'income', 'bill', 'spend', 'expense', 'leftOver', 'net');
+const isOfSubjects = (token: Token) => isSubject(token) || is(token, 'without', 'except');
 
 /** The tokens of each kind, with the "e" that lists them. */
 function sorted(tokens: Tokens): Partial<Loans> {
   const kinds = {
     periods: isPeriod,
-    subjects: isSubject,
+    subjects: isOfSubjects,
     accounts: isAccount,
     price: isNumber,
     matter: isMatter,
@@ -90,6 +92,7 @@ export function answerTo(doubt: Doubt, message: string, context: QuestionContext
     is(token, ...AROUND_A_NAME) || (is(token, 'not') && is(tokens[at + 1], 'pause'));
   const isName = (token: Token) =>
     isSlot(token) ||
+    (isOfSubjects(token) && tokens.some(isSubject)) ||
     (isNumber(token) && wanted.includes('price')) ||
     (isMatter(token) && wanted.includes('matter'));
   if (!picked && !tokens.every((token, at) => isName(token) || isIdle(token, at))) return undefined;

@@ -2,7 +2,7 @@ import type { Day } from '@pfa/core/calendar';
 import type { QuestionContext } from '../../calls.ts';
 import type { Question } from '../message/questions.ts';
 import type { Loans } from '../story/rivals.ts';
-import { is, isAccountName, isPeriod, isSubject, type Token, type Tokens } from '../token.ts';
+import { is, isAccountName, isPeriod, isSubject, ON, type Token, type Tokens } from '../token.ts';
 import { answerTo, type Answer } from './answer.ts';
 
 /** A message that was asked back about, what came before it, and the replies since, oldest first. */
@@ -49,15 +49,19 @@ function replacedBy(given: Tokens, kind: keyof Loans, own: Tokens, today: Day): 
 
 /** The question with a reply put where the doubt was: "sem bugiganga" and "mercado" make "sem mercado". */
 export function withAnswer(question: Question, { doubt, gives, settles }: Answer, today: Day): Question {
-  const isQuoted = ({ typed }: Token) => doubt.words?.includes(typed) ?? false;
+  const words = doubt.words ?? [];
+  const isOffered = (token: Token) =>
+    !is(token, 'preposition') && ` ${words.join(' ')} `.includes(` ${token.typed} `);
   const chosen = { ...question.chosen };
   let { tokens } = question;
-  const quoted = tokens.filter(isQuoted);
+  const quoted = tokens.filter(({ typed }) => words.includes(typed));
   for (const [kind, given] of Object.entries(gives) as [keyof Loans, Tokens][]) {
-    const gone = kind === settles && quoted.length > 0 ? quoted : replacedBy(given, kind, tokens, today);
+    const isAsked = kind === settles && (quoted.length > 0 || doubt.reason === 'choice');
+    const gone = isAsked ? quoted : replacedBy(given, kind, tokens, today);
     tokens = tokens.flatMap((token) => (token === gone[0] ? given : gone.includes(token) ? [] : token));
-    chosen[kind] = gone.length > 0 ? [] : given;
+    const lead = kind === 'accounts' && given.length > 0 ? [ON] : [];
+    chosen[kind] = gone.length > 0 ? [] : [...lead, ...given];
   }
-  const story = question.story.map((clause) => clause.filter((token) => !isQuoted(token)));
+  const story = question.story.map((clause) => clause.filter((token) => !isOffered(token)));
   return { ...question, tokens, story, chosen };
 }

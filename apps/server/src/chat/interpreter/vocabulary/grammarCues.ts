@@ -113,6 +113,7 @@ export const GRAMMAR_CUES = {
     dinheiros`,
   /** Filters that no tool has: a threshold, a time of day, a kind of day, an unnamed date. */
   unsupported: `(a|de|pela|na) (noite|manha|tarde|madrugada), (nos|aos|em) (fins|finais) de semana,
+    por (fim|final) de semana,
     (aos|nos) (sabados|domingos), (as|nas) (segundas|tercas|quartas|quintas|sextas), dias uteis, dia util,
     dias de semana, ferias, feriado, feriados, feriadao, aniversario, ultimos dias, ultimas semanas,
     esses dias, outro dia, verao, inverno, a vista, exterior, internacional, internacionais, pendente,

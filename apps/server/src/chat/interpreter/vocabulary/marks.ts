@@ -74,6 +74,8 @@ export const MARKS = {
   tagQuestion: 'ne sabe viu nao_e entende procede confere certo',
   /** Words after which an unknown word is an adjective. */
   copula: 'ser sou estou fiquei fico ando tao meio bem super fui',
+  /** Words after which a date tells when something began, and not when it took place. */
+  begins: 'comecei comecou parei mudei mudamos troquei assinei virei abri desde desde_que',
   /** Periods that are said in passing too often to be taken from a story, or to be set against another. */
   vagueTime: 'mes ano semana quinzena bimestre trimestre semestre mar set out dom',
   sinceThen: `desde_entao de_la_pra_ca depois_disso dai_pra_frente dai_em_diante nesse_tempo nesse_meio_tempo`,

@@ -144,7 +144,7 @@ export const MONEY_CUES = {
     mais do que [eu] (podia|devia|deveria), (o|do|no) (previsto|programado|permitido),
     (coloquei|botei|defini) (de limite|como limite|como meta|de teto), limite de (gasto|gastos),
     meta de (gasto|gastos), orcamentinho, cota, provisao, provisionado, provisionei, alocado, aloquei,
-    limite (mensal|estipulado|definido|planejado), me (propus|permiti), combinei comigo,
+    limite (mensal|estipulado|definido|planejado), me (propus|permiti), combinei comigo, gastar no maximo,
     tinha (separado|reservado|estipulado|definido)`,
   overrun: `estourei, estourou, estourar, estourado, estourada, estourando, estouradas, ultrapassei, extrapolei,
     excedi, passei (do|da), furei, furar, furou, ultrapassar, ultrapassou, extrapolar, extrapolou, estouro`,

@@ -24,7 +24,8 @@ function namedGrouping(ask: Ask): Grouping | undefined {
 
 /** "Pra onde foi meu dinheiro?", "com o que mais gastei?", "qual foi o vilão?". */
 function asksWhereItWent(ask: Ask): boolean {
-  if (asksForOneRow(ask)) return false;
+  if (asksForOneRow(ask) || (ask.has('whichOne') && ask.has('item') && !ask.has('share', 'shopping')))
+    return false;
   const wantsSum =
     (ask.has('howMuch') && isOfOneSubject(ask)) ||
     (ask.has('total') && !ask.has(...INTERROGATIVES, ...DEGREES));

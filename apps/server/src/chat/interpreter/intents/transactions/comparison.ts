@@ -98,7 +98,8 @@ export const comparison: Shape = (ask, { measure, ...filter }) => {
   const comparesTwoWays =
     ask.periods.length > 1 && ask.subjects.length > 1 && ask.has('or', 'each') && !ask.has('and');
   const isRanking = ask.has('byCategory', 'byMerchant') && ask.subjects.length < 2;
-  if (sides.length > MOST_SIDES || comparesTwoWays || isRanking) return clarify('unclear');
+  const wantsRow = ask.has('largest', 'smallest') && ask.has('item') && ask.subjects.length < 2;
+  if (sides.length > MOST_SIDES || comparesTwoWays || isRanking || wantsRow) return clarify('unclear');
   return ask.has('howMany')
     ? sides.map((side) => ({ tool: 'count', measure, ...side }))
     : { tool: 'compare', measure, sides };

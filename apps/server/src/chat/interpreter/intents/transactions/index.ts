@@ -121,7 +121,11 @@ export const transactions: Intent = (asked) => {
     subjects: asked.subjects.filter((subject) => measure === 'income' || !isSalary(subject)),
   };
   const isRunTogether = ask.has('income') && ask.has('iPaid') && !ask.has('and', 'or', 'than', 'comparative');
-  if (measure === 'net' && (hasSubject(ask) || isRunTogether)) return clarify('unclear');
+  if (
+    measure === 'net' &&
+    (hasSubject(ask) || isRunTogether || (ask.has('leftOver') && ask.excluded.some(isOnlySpent)))
+  )
+    return clarify('unclear');
   // Cards and kinds of merchant hold only what is spent: no income is "de escola".
   if (measure === 'income' && (namesCard(ask) || ask.subjects.some(isOnlySpent))) return clarify('unclear');
   if (measure === 'spending' && hasSubject(asked) && !hasSubject(ask) && asked.has('with'))
