@@ -69,8 +69,12 @@ export const canSpend: Intent = (ask) => {
     const call = { tool: 'can-spend' as const, ...ask.price };
     return namesCard(ask) ? withAccounts(ask, undefined, (accountIds) => ({ ...call, accountIds })) : call;
   }
+  // In "posso trocar por bicarbonato?" nothing says that anything is bought.
+  const mayBeOtherThing =
+    ask.has('unknown') &&
+    ask.tokens.some(({ text }) => /^(trocar|usar|passar|levar|pegar|pedir)$/.test(text));
   const asksRoom =
-    (ask.has('can') && ask.has('buy')) ||
+    (ask.has('can') && ask.has('buy') && !mayBeOtherThing) ||
     (ask.has('have', 'remaining') && ask.has('howMuch') && ask.has('toSpend'));
   return asksRoom && !hasAccount(ask) && !ask.has('when', 'limit', 'bill')
     ? { tool: 'can-spend' }

@@ -23,10 +23,11 @@ function leadOf(tokens: Tokens, at: number, period: Token): number {
   return isAround || (SHIFTS.test(word.text) && !isPeriod(word)) ? 2 : 0;
 }
 
-/** "Mês e meio", "semana sim, semana não", "na semana dela". */
+/** "Mês e meio", "mês passado e esse", "semana sim, semana não", "na semana dela". */
 function trailOf(tokens: Tokens, at: number, period: Token): number {
   const next = tokens[at + 1]?.text;
-  if (next === 'e' && /^mei[oa]$/.test(tokens[at + 2]?.text ?? '')) return 2;
+  const addsThis = is(tokens[at + 2], 'pointing') && (!tokens[at + 3] || is(tokens[at + 3], 'pause'));
+  if (next === 'e' && (addsThis || /^mei[oa]$/.test(tokens[at + 2]?.text ?? ''))) return 2;
   return /^(sim|del[ea]s?|disso)$/.test(next ?? '') && is(period, 'vagueTime') ? 1 : 0;
 }
 

@@ -65,7 +65,9 @@ export function lentMatter(own: Tokens, told: Story): Token[] {
   const isMatter = (token: Token) =>
     is(token, ...LENT_MATTERS) && !isGuessed(token) && !(countsVisits && is(token, 'income'));
   const named = nearest(story, (token) => isMatter(token) || is(token, 'overdoes')).filter(isMatter);
-  return holds(named, 'latest') ? named : named.slice(-1);
+  // "Da última vez veio alta. Como ela tá agora?"
+  const current = named.filter((token) => !is(token, 'latest') || !holds(own, 'present'));
+  return holds(current, 'latest') ? current : current.slice(-1);
 }
 
 export function lentPrice(own: Tokens, story: Story): Token[] {

@@ -95,7 +95,7 @@ export function lacksSubject(asked: Tokens, story: Story): boolean {
     );
   if (pointsBack(asked)) return true;
   if (asked.some(({ text }) => /\bgeral(zao)?$/.test(text))) return false;
-  if (asked.some(isAccount)) return false;
+  if (asked.some(isAccount) || (holds(asked, 'total') && holds(asked, 'thatTime'))) return false;
   if (holds(asked, 'latest') && holds(asked, 'outlay')) return false;
   if (isElliptical(asked) || holds(asked, 'howMany', 'latest', 'change')) return true;
   // "Dizem que gasto demais com iFood. Quanto gastei em maio?" goes on about iFood.

@@ -53,7 +53,10 @@ function isNarrowedBy(token: Token, call: ToolCall, own: Tokens, told: Tokens): 
   if (call.tool === 'can-spend') return !call.cents && holds(told, 'budget');
   if (call.tool === 'bill')
     return call.about === 'amount' && !holds([...own, ...told], 'bill', 'due', 'closing');
-  if (!('measure' in call) || call.measure === 'net') return false;
+  if (call.tool === 'budget') return !call.categories;
+  if (!('measure' in call)) return false;
+  if (call.measure === 'net')
+    return 'period' in call && call.period !== undefined && call.period.from === call.period.to;
   if (call.measure === 'income') return token.subject?.merchants !== undefined && !token.within;
   if (call.tool === 'breakdown') return holds(own, 'where') && token.subject?.merchants !== undefined;
   return !own.some(isAccount) && (isElliptical(own) || !('accountIds' in call && call.accountIds));

@@ -13,8 +13,12 @@ const isOfOneSubject = ({ subjects }: Ask) =>
 function namedGrouping(ask: Ask): Grouping | undefined {
   const ranks = ask.has(...DEGREES, 'share');
   if (ask.has('byMonth')) return 'month';
-  if (ask.has('byDay') || (ask.has('when') && ask.has('comparative') && !ask.has('item', 'latest')))
-    return 'day';
+  const isOfPeak =
+    ask.has('comparative') ||
+    ask.tokens.some(
+      (token, at) => is(token, 'largest') && is(ask.tokens[at - 1], 'of') && is(ask.tokens[at - 2], 'when'),
+    );
+  if (ask.has('byDay') || (ask.has('when') && isOfPeak && !ask.has('item', 'latest'))) return 'day';
   if (ask.has('byAccount') && !ask.has('latest')) return 'account';
   if (ask.has('byMerchant') && (ranks || ask.has('which', 'per'))) return 'merchant';
   return ask.has('byCategory') && (!hasSubject(ask) || (ranks && !isOfOneSubject(ask)))
