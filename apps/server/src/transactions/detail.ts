@@ -7,13 +7,13 @@ import type { UserScope } from '../db/scope.ts';
 import { ApiError, notFound } from '../http/apiError.ts';
 import { hasActiveConsent } from '../ledger/load.ts';
 import { rebuildLedger, refileRows } from '../ledger/rebuild.ts';
-import { transactionJson } from './columns.ts';
+import { SHOWN_COLUMNS } from './columns.ts';
 import { addRule, countSimilar } from './rules.ts';
 
 const selectRow = prepared((tx) =>
   tx
     .select({
-      shown: transactionJson(),
+      ...SHOWN_COLUMNS,
       institutionName: accounts.institutionName,
       editable: hasActiveConsent,
       merchant: transactions.merchant,
@@ -27,8 +27,7 @@ const selectRow = prepared((tx) =>
 async function findRow(scope: UserScope, rowId: string) {
   const [row] = await selectRow(scope, { rowId });
   if (!row) throw notFound();
-  const { shown, ...more } = row;
-  return { ...shown, ...more };
+  return row;
 }
 
 export async function readTransaction(scope: UserScope, rowId: string): Promise<TransactionDetail> {

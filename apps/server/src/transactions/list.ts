@@ -18,7 +18,7 @@ import {
   type Measure,
   type SelectionSlots,
 } from '../ledger/spending.ts';
-import { transactionJson } from './columns.ts';
+import { SHOWN_COLUMNS } from './columns.ts';
 import { filtersWhere, filterValues, type FilterSlots, type ListQuery } from './filters.ts';
 
 const PAGE_ROWS = 50;
@@ -43,7 +43,10 @@ const selectPage = preparedByShape((tx, measure: Measure | undefined, slots: Lis
   const { lastDay, lastId } = slots;
   const isOlder = lastDay && sql`(${postedAt}, ${id}) < (${lastDay}::date, ${lastId}::uuid)`;
   return tx
-    .select({ row: transactionJson(measure && countedIn(measure, slots)) })
+    .select({
+      ...SHOWN_COLUMNS,
+      ...(measure && { countedCents: sql`${countedIn(measure, slots)}`.mapWith(Number) }),
+    })
     .from(transactions)
     .where(and(selectionWhere(measure ?? 'amount', slots), filtersWhere(slots), isOlder))
     .orderBy(desc(postedAt), desc(id))
@@ -84,11 +87,10 @@ export async function listTransactions(scope: UserScope, query: ListQuery): Prom
     ...(cursor && cursorValues(cursor)),
     ...(await filterValues(scope, query)),
   };
-  const [found, summary] = await together([
+  const [rows, summary] = await together([
     selectPage(scope, selection?.measure, values),
     selection && !cursor ? summaryOf(scope, selection, values) : undefined,
   ]);
-  const rows = found.map(({ row }) => row);
   const last = rows.length > PAGE_ROWS ? rows[PAGE_ROWS - 1] : undefined;
   return {
     transactions: rows.slice(0, PAGE_ROWS),
