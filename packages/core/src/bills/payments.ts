@@ -7,6 +7,8 @@ import { isOldDebt } from './lines.ts';
 
 /** A boleto takes up to three business days to reach the card. */
 export const SHOWS_WITHIN_DAYS = 6;
+/** A card may date a payment on Saturday that the account dates on Monday or Tuesday. */
+export const SHOWS_AHEAD_DAYS = 3;
 
 export interface CardPayment extends BillPayment {
   /** The card's own line for it, where the bank lists one. */

@@ -1,4 +1,5 @@
 export * from './bankData.ts';
+export { withPaymentsByCard } from './classify/paymentsByCard.ts';
 export { paysUnlinkedCard } from './classify/billWording.ts';
 export { classifyRows, isOwnMove } from './classify/classifyRows.ts';
 export * from './coverage.ts';

@@ -54,7 +54,7 @@ export interface LedgerRow extends BankRow {
   role: RowRole;
   /** The other leg of an own transfer or bill payment, or the purchase that a refund reverses. */
   pairedRowId: string | null;
-  /** On an account's outflow, the linked card that it pays. It is still spending when we lack that bill's lines. */
+  /** On an account's outflow, the linked card that it pays, or the first of several. It is still spending when we lack that bill's lines. */
   paidCardId: string | null;
   /** Positive: the outflow less its refunds. Zero unless the row is spending that has happened. */
   spentCents: Cents;

@@ -8,7 +8,7 @@ const BANK_WORDS =
   pix ted doc tef transf transferencia enviado enviada envio recebido recebida emitida agendado agendada agendamento
   efetuado realizado pendente processamento compra compras cartao cartoes cart debito deb credito cred aut autom
   automatico automatica pag pagamento pagto pgto pg boleto titulo conta contas corrente cc poupanca poup entre mesma
-  titularidade propria banco bco sa s ltda fatura fat minimo antecipado antecipacao final visa master mastercard elo
+  titularidade propria banco bco sa s ltda fatura faturas fat minimo antecipado antecipacao final visa master mastercard elo
   amex gold platinum black infinite internacional nacional estorno estornado estornada est devolucao devolvido
   devolvida dev reembolso cancelamento cancelada chargeback app online internet ajuste confianca contestacao
   duplicidade duplicada cobranca indevida lancamento transacao valor`);
@@ -54,8 +54,10 @@ export const saysPayment = wording(/pag|pgto/i, /\b(pagamento|pagto|pgto|pag fat
 
 export const saysBillPayment = wording(
   /fat|cart|card/i,
-  /\b(fatura|fat cartao|(pagamento|pagto|pgto|pag|deb aut|debito automatico)( de| do)? (fat|cartao|cartoes|[a-z]+card))\b(?! (de )?deb)/,
+  /\b(faturas?|fat cartao|(pagamento|pagto|pgto|pag|deb aut|debito automatico)( de| do)? (fat|cartao|cartoes|[a-z]+card))\b(?! (de )?deb)/,
 );
+
+export const saysSeveralBills = wording(/faturas/i, /\bfaturas\b/);
 
 export const saysTransfer = wording(/pix|ted|doc|tef|transf/i, /\b(pix|ted|doc|tef|transf\w*)\b/);
 

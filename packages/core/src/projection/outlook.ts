@@ -1,6 +1,6 @@
 import { cardStates } from '../bills/index.ts';
 import { addMonths, firstDayOf, isWithin, monthOf, periodOfMonth, type Month } from '../calendar/index.ts';
-import { coverageOf, type Ledger } from '../ledger/index.ts';
+import { coverageOf, withPaymentsByCard, type Ledger } from '../ledger/index.ts';
 import { sumCents } from '../money/index.ts';
 import { bookedItems } from './bookedItems.ts';
 import { findSeries } from './detect.ts';
@@ -32,7 +32,8 @@ function totalsOf({ accounts, rows }: Ledger, month: Month): Pick<Outlook, 'spen
 }
 
 /** Works out the present and the days ahead from everything that a user's banks have told us. */
-export function analyse(ledger: Ledger, choices: Choice[], calendar: Calendar): Analysis {
+export function analyse(stored: Ledger, choices: Choice[], calendar: Calendar): Analysis {
+  const ledger = withPaymentsByCard(stored);
   const month = monthOf(calendar.today);
   const cards = cardStates(ledger, calendar.today);
   const movements = movementsOf(ledger, cards, firstDayOf(addMonths(month, -HISTORY_MONTHS)));
@@ -62,7 +63,7 @@ export function analyse(ledger: Ledger, choices: Choice[], calendar: Calendar): 
       balanceCents: projection?.balanceCents ?? null,
       projection,
       recurring: recurringItems(series),
-      ...totalsOf(ledger, month),
+      ...totalsOf(stored, month),
     },
     recurringRowIds: new Set(
       found.series

@@ -1,133 +1,113 @@
-import { cardHistories, type CardHistory } from '../../bills/history.ts';
-import { paymentOf, SHOWS_WITHIN_DAYS, type CardPayment } from '../../bills/payments.ts';
-import { addDays } from '../../calendar/index.ts';
-import type { Cents } from '../../money/index.ts';
-import type { BillPayment, RowNature } from '../bankData.ts';
+import { paymentOf, SHOWS_AHEAD_DAYS, SHOWS_WITHIN_DAYS, type CardPayment } from '../../bills/payments.ts';
+import { sumCents } from '../../money/index.ts';
+import type { RowNature } from '../bankData.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
 import type { Ledger, LedgerRow } from '../types.ts';
-import { isWithCompany, namesPerson, nameWords, saysBillPayment } from '../wording.ts';
-import { namesIssuer, namesShop, saysCardBill, saysOnlyCardBill } from './billWording.ts';
-import { chargesSinceClosing, isCovered, owedOn } from './cardDebts.ts';
+import { saysBillPayment } from '../wording.ts';
+import { BY_AMOUNT, BY_TEXT, type JointTest, type Rule, type Test } from './billRules.ts';
+import { isCovered, owedOn } from './cardDebts.ts';
+import { isOpenOn, jointDues } from './jointShares.ts';
+import { payableCards, type Card, type Share } from './payableCards.ts';
 import { inStableOrder, type Verdicts } from './verdicts.ts';
-
-/** A card during the search for its payments. */
-interface Card extends CardHistory {
-  /** The accounts at the same institution. */
-  issuerAccountIds: Set<string>;
-  /** Payments that it shows and that no outflow has been found for. */
-  unmatched: Set<CardPayment>;
-  /** Outflows found to pay it that it does not show yet. */
-  unshown: BillPayment[];
-}
-
-type Test = (row: LedgerRow, card: Card) => boolean;
-
-/** Tests for an outflow whose amount the card shows as a payment, and for one that it does not. Surest first. */
-interface Rules {
-  shown: Test[];
-  unshown: Test[];
-}
 
 const PAYING_NATURES: RowNature[] = ['boleto', 'card', 'transfer', 'utility', 'other'];
 
-const isAtIssuer: Test = (row, card) => card.issuerAccountIds.has(row.accountId);
-/** A PIX to the user's own account at the issuer only brings the money there. */
-const goesToIssuer: Test = (row, card) =>
-  namesIssuer(row, card.account) && (row.counterparty !== 'self' || saysBillPayment(row));
-const saysThisCard: Test = (row, card) =>
-  saysOnlyCardBill(row) ? isAtIssuer(row, card) : goesToIssuer(row, card);
-/** Two payments of R$ 900,00 in a week are common; two of R$ 913,47 are not. */
-const isTellingAmount = (row: LedgerRow) => row.amountCents % 100 !== 0;
-const owedFor = (row: LedgerRow, card: Card): Cents => owedOn(card, row.postedAt, card.unshown);
-const paysWhatIsOwed: Test = (row, card) => owedFor(row, card) === -row.amountCents;
-
-const isTooRecentToShow: Test = (row, { account }) =>
-  row.postedAt >= addDays(account.coverage?.to ?? account.syncedAt.slice(0, 10), -SHOWS_WITHIN_DAYS);
-
-/** It says that it pays this card, which has had no chance to show it, or never shows payments. */
-const isAwaited: Test = (row, card) =>
-  (card.payments.length === 0 || isTooRecentToShow(row, card)) &&
-  saysBillPayment(row) &&
-  saysThisCard(row, card);
-
-const paysAhead: Test = (row, card) =>
-  row.status === 'scheduled' ||
-  owedFor(row, card) + chargesSinceClosing(card, row.postedAt) >= -row.amountCents;
-
-const BY_TEXT: Rules = {
-  shown: [goesToIssuer, (row, card) => saysCardBill(row) && isAtIssuer(row, card), saysCardBill],
-  unshown: [
-    (row, card) => saysThisCard(row, card) && paysWhatIsOwed(row, card),
-    (row, card) =>
-      (saysOnlyCardBill(row) || (saysCardBill(row) && isTellingAmount(row))) && paysWhatIsOwed(row, card),
-    (row, card) => isAwaited(row, card) && owedFor(row, card) >= -row.amountCents,
-    (row, card) => card.account.active && isAwaited(row, card) && paysAhead(row, card),
-  ],
-};
-
-const isPlainBoleto = (row: LedgerRow) => row.nature === 'boleto' && !namesShop(row);
-
-const isToPerson = (row: LedgerRow) => (row.counterparty === null ? namesPerson(row) : !isWithCompany(row));
-const isDebitPurchase = (row: LedgerRow) => row.nature === 'card' && nameWords(row.description).length > 0;
-
-const BY_AMOUNT: Rules = {
-  shown: [
-    isPlainBoleto,
-    (row) => !namesShop(row) && (isTellingAmount(row) || !(isToPerson(row) || isDebitPurchase(row))),
-    // Shops and insurers issue cards too.
-    (row) => isTellingAmount(row) && (row.nature === 'boleto' || isWithCompany(row)),
-  ],
-  unshown: [
-    (row, card) =>
-      isPlainBoleto(row) &&
-      (isTellingAmount(row) || nameWords(row.description).length === 0) &&
-      paysWhatIsOwed(row, card),
-    (row, card) =>
-      isPlainBoleto(row) &&
-      goesToIssuer(row, card) &&
-      isTooRecentToShow(row, card) &&
-      owedFor(row, card) >= -row.amountCents,
-  ],
-};
-
-function mark(row: LedgerRow, card: Card, verdicts: Verdicts, line?: LedgerRow): void {
-  const role = row.ownTransferOverride || isCovered(card, row) ? 'bill-payment' : 'spending';
-  verdicts.set(row, { role, paidCardId: card.account.id, pairedRowId: line?.id });
-  if (line && verdicts.has(line)) verdicts.set(line, { role: 'bill-payment', pairedRowId: row.id });
+interface Search {
+  cards: Card[];
+  outflows: LedgerRow[];
+  /** The outflows that could pay a single card, oldest first. */
+  candidates: LedgerRow[];
+  verdicts: Verdicts;
+  found: Map<LedgerRow, Share[]>;
 }
 
-function findShown(rows: LedgerRow[], card: Card, test: Test, verdicts: Verdicts): void {
-  const open = rows.filter((row) => !verdicts.has(row) && row.status !== 'scheduled');
-  const pairs = pairOff<LedgerRow, CardPayment>(new Set(open), card.unmatched, {
-    keyOf: (item) => ('cents' in item ? item.cents : -item.amountCents),
-    dayOf: (item) => ('cents' in item ? item.paidAt : item.postedAt),
-    gaps: nearestFirst(3, SHOWS_WITHIN_DAYS),
-    accepts: (row) => test(row, card),
+function mark(row: LedgerRow, shares: Share[], { verdicts, found }: Search): void {
+  const covered = shares.filter(({ card, cents }) => isCovered(card, row, cents));
+  const coveredCents = sumCents(covered, ({ cents }) => cents);
+  const role = row.ownTransferOverride || coveredCents === -row.amountCents ? 'bill-payment' : 'spending';
+  const [first] = shares;
+  found.set(row, shares);
+  verdicts.set(row, {
+    role,
+    coveredCents,
+    paidCardId: first?.card.account.id,
+    pairedRowId: first?.shown?.line?.id,
   });
-  for (const [row, { line }] of pairs) mark(row, card, verdicts, line);
-}
-
-function findUnshown(rows: LedgerRow[], cards: Card[], test: Test, verdicts: Verdicts): void {
-  for (const row of rows) {
-    const card = verdicts.has(row) ? undefined : cards.find((each) => test(row, each));
-    if (!card) continue;
-    mark(row, card, verdicts);
-    if (row.status !== 'scheduled') card.unshown.push(paymentOf(row));
+  for (const { card, cents, shown } of shares) {
+    if (shown) card.unmatched.delete(shown);
+    else if (row.status !== 'scheduled') card.unshown.push({ ...paymentOf(row), cents });
+    if (shown?.line && verdicts.has(shown.line))
+      verdicts.set(shown.line, { role: 'bill-payment', pairedRowId: row.id });
   }
 }
 
-/** The outflows that could pay a card at all: a boleto, by their text, or by an amount that a card knows. */
-function candidatesAmong(accountRows: LedgerRow[], cards: Card[]): LedgerRow[] {
+const happenedAndOpen = ({ candidates, verdicts }: Search) =>
+  candidates.filter((row) => !verdicts.has(row) && row.status !== 'scheduled');
+
+function findShown(test: Test, search: Search): void {
+  for (const card of search.cards) {
+    const pairs = pairOff<LedgerRow, CardPayment>(new Set(happenedAndOpen(search)), card.unmatched, {
+      keyOf: (item) => ('cents' in item ? item.cents : -item.amountCents),
+      dayOf: (item) => ('cents' in item ? item.paidAt : item.postedAt),
+      gaps: nearestFirst(SHOWS_AHEAD_DAYS, SHOWS_WITHIN_DAYS),
+      accepts: (row) => test(row, card),
+    });
+    for (const [row, shown] of pairs) mark(row, [{ card, cents: shown.cents, shown }], search);
+  }
+}
+
+function findUnshown(test: Test, search: Search): void {
+  for (const row of search.candidates) {
+    const card = search.verdicts.has(row) ? undefined : search.cards.find((each) => test(row, each));
+    if (card) mark(row, [{ card, cents: -row.amountCents }], search);
+  }
+}
+
+function findJoint(test: JointTest, search: Search): void {
+  const bySum = jointDues(search.cards);
+  if (bySum.size === 0) return;
+  const rows = search.outflows.filter((row) => bySum.has(-row.amountCents) && !search.verdicts.has(row));
+  for (const row of inStableOrder(rows)) {
+    const shares = bySum
+      .get(-row.amountCents)
+      ?.find(
+        (dues) =>
+          dues.every((due) => isOpenOn(due, row.postedAt) && !(due.shown && row.status === 'scheduled')) &&
+          test(row, dues),
+      );
+    if (shares) mark(row, shares, search);
+  }
+}
+
+function findInPart(test: Test, search: Search): void {
+  for (const row of happenedAndOpen(search)) {
+    const shares = search.cards
+      .filter((card) => test(row, card))
+      .flatMap((card) =>
+        [...card.unmatched]
+          .filter(({ paidAt }) => paidAt === row.postedAt)
+          .map((shown) => ({ card, cents: shown.cents, shown })),
+      );
+    if (shares.length > 0 && sumCents(shares, ({ cents }) => cents) <= -row.amountCents)
+      mark(row, shares, search);
+  }
+}
+
+function apply(rule: Rule, search: Search): void {
+  if ('shown' in rule) findShown(rule.shown, search);
+  else if ('unshown' in rule) findUnshown(rule.unshown, search);
+  else if ('joint' in rule) findJoint(rule.joint, search);
+  else findInPart(rule.inPart, search);
+}
+
+/** The outflows that could pay one card: a boleto, by their text, or by an amount that a card knows. */
+function candidatesAmong(outflows: LedgerRow[], cards: Card[]): LedgerRow[] {
   const amounts = new Set(
     cards.flatMap((card) => [
       ...card.payments.map(({ cents }) => cents),
       ...card.closed.flatMap(({ totalCents, closingDate }) => [totalCents, owedOn(card, closingDate)]),
     ]),
   );
-  const outflows =
-    cards.length > 0
-      ? accountRows.filter((row) => row.amountCents < 0 && PAYING_NATURES.includes(row.nature))
-      : [];
   return inStableOrder(
     outflows.filter(
       (row) => amounts.has(-row.amountCents) || row.nature === 'boleto' || saysBillPayment(row),
@@ -135,24 +115,15 @@ function candidatesAmong(accountRows: LedgerRow[], cards: Card[]): LedgerRow[] {
   );
 }
 
-/** Finds the outflows of checking and savings accounts that pay a linked card, in two passes. */
+/** Finds the outflows of checking and savings accounts that pay linked cards, in two passes. */
 export function billPaymentFinder(ledger: Ledger, accountRows: LedgerRow[], verdicts: Verdicts) {
-  const cards = cardHistories(ledger).map((card): Card => {
-    const atIssuer = ledger.accounts.filter(
-      ({ institutionId }) => institutionId === card.account.institutionId,
-    );
-    return {
-      ...card,
-      issuerAccountIds: new Set(atIssuer.map(({ id }) => id)),
-      unmatched: new Set(card.payments),
-      unshown: [],
-    };
-  });
-  const rows = candidatesAmong(accountRows, cards);
-
-  function find({ shown, unshown }: Rules): void {
-    for (const test of shown) for (const card of cards) findShown(rows, card, test, verdicts);
-    for (const test of unshown) findUnshown(rows, cards, test, verdicts);
-  }
-  return { findByText: () => find(BY_TEXT), findByAmountAlone: () => find(BY_AMOUNT) };
+  const cards = payableCards(ledger);
+  const outflows =
+    cards.length > 0
+      ? accountRows.filter((row) => row.amountCents < 0 && PAYING_NATURES.includes(row.nature))
+      : [];
+  const candidates = candidatesAmong(outflows, cards);
+  const search: Search = { cards, outflows, candidates, verdicts, found: new Map() };
+  const find = (rules: Rule[]) => rules.forEach((rule) => apply(rule, search));
+  return { found: search.found, findByText: () => find(BY_TEXT), findByAmountAlone: () => find(BY_AMOUNT) };
 }

@@ -11,6 +11,17 @@ const ISSUER_ALIASES = new Map([
   ['itau', ['itaucard', 'credicard']],
 ]);
 
+/** What an issuer's legal name adds to its brand. */
+const ISSUER_TRADES = new Set([
+  'pagamentos',
+  'financeira',
+  'instituicao',
+  'ip',
+  'cfi',
+  'holding',
+  'multiplo',
+]);
+
 /** Phone and power companies send a "fatura" too, and supermarkets issue cards. */
 export function namesShop(row: LedgerRow): boolean {
   if (!saysBillPayment(row)) return row.merchantKind !== null;
@@ -25,11 +36,14 @@ export const saysCardBill = (row: LedgerRow): boolean => saysBillPayment(row) &&
 export const saysOnlyCardBill = (row: LedgerRow): boolean =>
   saysBillPayment(row) && nameWords(row.description).length === 0;
 
+const issuerWords = (card: LedgerAccount): string[] =>
+  nameWords(card.institutionName).flatMap((word) => [word, ...(ISSUER_ALIASES.get(word) ?? [])]);
+
+export const namesIssuerAlone = (row: LedgerRow, card: LedgerAccount): boolean =>
+  nameWords(row.description).every((word) => ISSUER_TRADES.has(word) || issuerWords(card).includes(word));
+
 export function namesIssuer(row: LedgerRow, card: LedgerAccount): boolean {
-  const issuer = nameWords(card.institutionName).flatMap((word) => [
-    word,
-    ...(ISSUER_ALIASES.get(word) ?? []),
-  ]);
+  const issuer = issuerWords(card);
   const words = nameWords(row.description);
   if (saysBillPayment(row)) return [...issuer, ...nameWords(card.name)].some((word) => words.includes(word));
   // A shop may share a word with the bank: "Padaria Aurora".

@@ -30,7 +30,7 @@ export function owedOn(card: CardHistory, day: Day, unshown: BillPayment[] = [])
 }
 
 /** Whether we hold the purchases that a payment is for. If not, the payment is their only trace. */
-export function isCovered(card: CardHistory, { status, postedAt, amountCents }: LedgerRow): boolean {
+export function isCovered(card: CardHistory, { status, postedAt }: LedgerRow, cents: Cents): boolean {
   if (status === 'scheduled' || billPaidOn(card, postedAt)?.lines.some(isCharge)) return true;
   // A later bill that still asks for all its lines shows that the payment was not for them.
   const unpaidLines = new Set(
@@ -39,5 +39,5 @@ export function isCovered(card: CardHistory, { status, postedAt, amountCents }: 
       .flatMap(({ lines }) => lines),
   );
   const rows = card.rows.filter((row) => !unpaidLines.has(row));
-  return chargesBetween(rows, addDays(postedAt, -BILLING_DAYS), postedAt) >= -amountCents;
+  return chargesBetween(rows, addDays(postedAt, -BILLING_DAYS), postedAt) >= cents;
 }

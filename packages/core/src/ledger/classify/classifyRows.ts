@@ -67,9 +67,10 @@ export function classifyRows<Row extends LedgerRow>(ledger: Ledger & { rows: Row
   const refunded = findRefunds(credits, happened.get('spending') ?? [], verdicts);
 
   return rows.map((row) => {
-    const { role, pairedRowId = null, paidCardId = null } = verdictOf(row);
+    const { role, pairedRowId = null, paidCardId = null, coveredCents = 0 } = verdictOf(row);
     const counted = row.status === 'scheduled' ? 0 : Math.abs(row.amountCents);
-    const spentCents = role === 'spending' ? counted - (refunded.get(row) ?? 0) : 0;
+    const spentCents =
+      role === 'spending' ? Math.max(0, counted - coveredCents - (refunded.get(row) ?? 0)) : 0;
     const incomeCents = role === 'income' ? counted : 0;
     const isRight =
       row.role === role &&

@@ -1,10 +1,13 @@
 import { ascending } from '../../collections/index.ts';
+import type { Cents } from '../../money/index.ts';
 import type { LedgerRow, RowRole } from '../types.ts';
 
 export interface Verdict {
   role: RowRole;
   pairedRowId?: string;
   paidCardId?: string;
+  /** Of spending, the part that pays bills whose purchases are counted already. */
+  coveredCents?: Cents;
 }
 
 /** The rows that a pass has settled. Later passes leave them alone. */
