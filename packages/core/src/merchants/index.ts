@@ -1,3 +1,4 @@
+export { brandOf } from './brandOf.ts';
 export { BRANDS, type Brand } from './brands.ts';
 export { categorise } from './categorise.ts';
 export { MERCHANT_KINDS, MERCHANT_KIND_IDS, type MerchantKind } from './kinds.ts';

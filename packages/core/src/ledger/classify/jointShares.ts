@@ -2,6 +2,7 @@ import { SHOWS_AHEAD_DAYS, SHOWS_WITHIN_DAYS } from '../../bills/payments.ts';
 import { addDays, addMonthsToDay, isWithin, type Day, type Period } from '../../calendar/index.ts';
 import { ascending, groupBy } from '../../collections/index.ts';
 import { sumCents, type Cents } from '../../money/index.ts';
+import { subsetsOf } from '../subsets.ts';
 import { owedOn } from './cardDebts.ts';
 import type { Card, Share } from './payableCards.ts';
 
@@ -28,11 +29,6 @@ function duesOf(card: Card): Due[] {
   return [...shown, ...owed].filter(({ cents }) => cents > 0);
 }
 
-const subsetsOf = (dues: Due[]): Due[][] =>
-  dues.length >= MOST_DUES_COMBINED
-    ? [dues]
-    : dues.reduce<Due[][]>((sets, due) => [...sets, ...sets.map((set) => [...set, due])], [[]]);
-
 /** Dues of two or more cards that have a day in common. */
 function combinationsOf(dues: Due[]): Due[][] {
   let running: Due[] = [];
@@ -40,7 +36,7 @@ function combinationsOf(dues: Due[]): Due[][] {
     running = running.filter(({ to }) => to >= due.from);
     const others = running.filter(({ card }) => card !== due.card);
     running.push(due);
-    return subsetsOf(others)
+    return (others.length < MOST_DUES_COMBINED ? subsetsOf(others) : [others])
       .map((set) => [...set, due])
       .filter((set) => set.length > 1 && new Set(set.map(({ card }) => card)).size === set.length);
   });

@@ -2,6 +2,7 @@ import { isInstalment, owedBy } from '../../bills/lines.ts';
 import { listedPlans } from '../../bills/plans.ts';
 import { dayIndex } from '../../calendar/index.ts';
 import { ascending, groupBy } from '../../collections/index.ts';
+import { brandOf } from '../../merchants/index.ts';
 import type { Cents } from '../../money/index.ts';
 import { onceBy } from '../onceBy.ts';
 import type { LedgerRow } from '../types.ts';
@@ -63,6 +64,7 @@ export function purchaseIndex(spending: LedgerRow[]) {
     }),
     ({ stem }) => stem,
   );
+  let byBrand: Map<string | null, { merchant: string }[]> | undefined;
   const ofMerchant = onceBy(String, (merchant: string) => purchasesOf(byMerchant.get(merchant) ?? []));
   const ofMerchants = (named: { merchant: string }[]) =>
     [...new Set(named.map(({ merchant }) => merchant))].sort().flatMap(ofMerchant);
@@ -79,17 +81,29 @@ export function purchaseIndex(spending: LedgerRow[]) {
       .sort(newestFirst);
   }
 
+  /** Under any of the brand's spellings. Few credits get this far, so brands are read only then. */
+  function fromSameBrand(credit: LedgerRow): Purchase[] {
+    const brand = brandOf(credit.merchant);
+    if (brand === null) return [];
+    byBrand ??= groupBy(
+      [...byMerchant.keys()].map((merchant) => ({ merchant })),
+      ({ merchant }) => brandOf(merchant),
+    );
+    return ofMerchants(byBrand.get(brand) ?? [])
+      .filter(({ first }) => isFromSeller(credit, first, true))
+      .sort(newestFirst);
+  }
+
   function ofEqualAmount({ amountCents }: LedgerRow): Purchase[] {
     return ofMerchants(byAmount.get(amountCents) ?? [])
       .filter(({ priceCents }) => priceCents === amountCents)
       .sort(newestFirst);
   }
 
+  const sellerOf = ({ nature, counterparty, merchant }: LedgerRow) => `${nature} ${counterparty} ${merchant}`;
   return {
-    fromSameSeller: onceBy(
-      ({ nature, counterparty, merchant }) => `${nature} ${counterparty} ${merchant}`,
-      fromSameSeller,
-    ),
+    fromSameSeller: onceBy(sellerOf, fromSameSeller),
+    fromSameBrand: onceBy(sellerOf, fromSameBrand),
     ofEqualAmount: onceBy(({ amountCents }) => amountCents, ofEqualAmount),
   };
 }
