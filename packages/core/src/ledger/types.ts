@@ -29,6 +29,8 @@ export interface LedgerAccount {
   active: boolean;
   /** Null when the bank has not told us. For a card, minus the limit used. */
   balanceCents: Cents | null;
+  /** The bank reports automatically invested money, which `balanceCents` includes. */
+  holdsInvested?: boolean;
   creditLimitCents: Cents | null;
   availableLimitCents: Cents | null;
   /** The days whose rows we hold. Null when transactions are not shared. */

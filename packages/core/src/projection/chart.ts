@@ -5,14 +5,17 @@ import type { Ledger, LedgerRow } from '../ledger/index.ts';
 import { sumCents, type Cents } from '../money/index.ts';
 import { labelOf } from './describe.ts';
 import { cashDayOf } from './items.ts';
-import { isCounted, isSweep } from './movements.ts';
+import { isCounted } from './movements.ts';
+import { sweepsOf } from './sweeps.ts';
 
 const PAST_EVENTS = 3;
 
 /** The rows that have changed today's balance. */
-export function cashRowsOf({ accounts, rows }: Ledger): LedgerRow[] {
+export function cashRowsOf(ledger: Ledger): LedgerRow[] {
+  const { accounts, rows } = ledger;
+  const sweeps = sweepsOf(ledger);
   const counted = new Set(accounts.filter(isCounted).map(({ id }) => id));
-  return rows.filter((row) => counted.has(row.accountId) && row.status !== 'scheduled' && !isSweep(row));
+  return rows.filter((row) => counted.has(row.accountId) && row.status !== 'scheduled' && !sweeps.has(row));
 }
 
 function largestMovements(rows: LedgerRow[], cashIds: Set<string>): ProjectionPoint['events'] {

@@ -7,6 +7,7 @@ import { foldText } from '../text/index.ts';
 import { otherSideFinder } from './otherSide.ts';
 import { partyOf, stemsOf } from './parties.ts';
 import { daysApartInMonth } from './schedule.ts';
+import { sweepsOf } from './sweeps.ts';
 
 /** A row that may recur or add to the day-to-day flow. */
 export interface Movement {
@@ -36,15 +37,10 @@ export const accountLabel = ({ name, institutionName }: LedgerAccount): string =
     ? name
     : `${name} (${institutionName})`;
 
-const SWEEP = /\b(apl|res)\w*\.? (\w+ )?aut|rende facil|invest ?facil|contamax/;
 /** A thirteenth salary or a profit share comes from the employer, and is not that month's pay. */
 const EXTRA_PAY = /(?<![\d/.-])13[o°]?(?![\w/.:-])|decimo terc|\bplr\b|grat\w* natal/;
 const NEAR_DUE_DAYS = 7;
 const SAME_BILL_DAYS = 15;
-
-/** Automatically invested money is in the balance, so moving it in or out changes nothing. */
-export const isSweep = (row: LedgerRow): boolean =>
-  row.role === 'investment' && SWEEP.test(foldText(row.description));
 
 /** Whether an account's row reads like a payment of this card, whatever its amount. */
 export function readsAsPaymentOf(card: LedgerAccount, row: LedgerRow, from: LedgerAccount): boolean {
@@ -74,7 +70,6 @@ function paysUnseenBill(
 }
 
 function isAccountMovement(row: LedgerRow, account: LedgerAccount, cards: CardState[]): boolean {
-  if (isSweep(row)) return false;
   if (row.status === 'scheduled') return true;
   if (row.role === 'refund' || row.role === 'other-credit') return false;
   if (row.paidCardId) return !cards.some((card) => card.account.id === row.paidCardId);
@@ -105,7 +100,10 @@ const byWording = ascending(
 export function movementsOf(ledger: Ledger, cards: CardState[], since: Day): Movement[] {
   const accounts = new Map(ledger.accounts.map((account) => [account.id, account]));
   const planRowIds = new Set(cards.flatMap(({ plans }) => plans.flatMap(({ rowIds }) => rowIds)));
-  const rows = ledger.rows.filter((row) => row.postedAt >= since && row.amountCents !== 0);
+  const sweeps = sweepsOf(ledger);
+  const rows = ledger.rows.filter(
+    (row) => row.postedAt >= since && row.amountCents !== 0 && !sweeps.has(row),
+  );
   const otherSideOf = otherSideFinder(ledger.accounts.filter(isCounted), rows);
   const stems = stemsOf(rows.map(({ merchant }) => merchant));
 
