@@ -18,6 +18,8 @@ export interface MeteredCall<T> {
   resource: string;
   /** Nothing can be shown without it, so only the bank's own refusal stops it. */
   essential?: boolean;
+  /** It can wait, so like a pull it leaves the calls that the daily sync needs. */
+  spare?: boolean;
   run: () => Promise<T>;
 }
 
@@ -77,7 +79,9 @@ export function callMeter(
   }
 
   return async (call) => {
-    const ceiling = call.essential ? REFUSED_BY_BANK : allowance(call.endpoint, kind, today);
+    const ceiling = call.essential
+      ? REFUSED_BY_BANK
+      : allowance(call.endpoint, call.spare ? 'pull' : kind, today);
     try {
       // A call that fails costs nothing at the bank, so its retry is not counted.
       return (await take(call, 1, ceiling)) ? await withOneRetry(call.run) : undefined;

@@ -1,9 +1,17 @@
+import { instalmentDaysAfter } from '@pfa/core/bills';
 import { addDays, addMonthsToDay, formatDate, type Day, type Period } from '@pfa/core/calendar';
 import { ascending } from '@pfa/core/collections';
-import type { AccountSnapshot, BankAccount, BankBill, BankRow, RowBatch } from '@pfa/core/ledger';
+import {
+  withoutPostedCopies,
+  type AccountSnapshot,
+  type BankAccount,
+  type BankBill,
+  type BankRow,
+  type RowBatch,
+} from '@pfa/core/ledger';
 import { countOf } from '@pfa/core/text';
 import type { BankReader, Listing, RowFeed } from '../open-finance/index.ts';
-import type { CallMeter } from './callMeter.ts';
+import type { CallMeter, MeteredCall } from './callMeter.ts';
 import { NO_MARKS, type SyncMarks } from './marks.ts';
 
 const RECENT_DAYS = 6;
@@ -78,7 +86,9 @@ async function readBillLines({ reader, meter, snapshot, marks }: Reading, bills:
   }
 }
 
-async function readFeed(reading: Reading, feed: RowFeed, essential = false): Promise<RowBatch | undefined> {
+type Urgency = Pick<MeteredCall<unknown>, 'essential' | 'spare'>;
+
+async function readFeed(reading: Reading, feed: RowFeed, urgency?: Urgency): Promise<RowBatch | undefined> {
   const { reader, meter, today, snapshot } = reading;
   const { externalId: resource, type } = snapshot.account;
   const period: Period = {
@@ -87,7 +97,7 @@ async function readFeed(reading: Reading, feed: RowFeed, essential = false): Pro
   };
   const run = () =>
     type === 'credit' ? reader.cardRows(resource, feed, period) : reader.accountRows(resource, feed, period);
-  const rows = await meter({ endpoint: feed, resource, essential, run });
+  const rows = await meter({ endpoint: feed, resource, ...urgency, run });
   const batch = rows && batchOf({ period }, rows);
   if (batch) snapshot.batches.push(batch);
   return batch;
@@ -101,7 +111,32 @@ const oldestPendingDay = (batches: RowBatch[], today: Day): Day | undefined =>
     .sort()
     .find((day) => day > addMonthsToDay(today, -1));
 
-/** The seven-day feed every time. The history too: at first, after a gap, after a closing, for an old pending row, and weekly for late rows. */
+function isInstalmentDue({ today, marks, snapshot }: Reading): boolean {
+  const days = marks.instalmentDays ?? [today];
+  return snapshot.account.type === 'credit' && days.some((day) => day <= today);
+}
+
+async function readHistory(reading: Reading, urgency: Urgency): Promise<RowBatch | undefined> {
+  const { today, marks } = reading;
+  const history = await readFeed(reading, 'history', urgency);
+  if (!history) return undefined;
+  marks.historyReadOn = today;
+  marks.historyUnreadable = history.unreadable;
+  marks.instalmentDays = instalmentDaysAfter(today, history.rows);
+  return history;
+}
+
+function dropPostedCopies({ today, marks, snapshot }: Reading): void {
+  if (snapshot.batches.length === 0) return;
+  const { batches, note } = withoutPostedCopies(snapshot, marks.pending, today);
+  snapshot.batches = batches;
+  marks.pending = note;
+}
+
+/**
+ * The seven-day feed every time. The history too: at first, after a gap, after a closing, for an old pending row,
+ * weekly for late rows, and with calls to spare when an instalment is due.
+ */
 async function readRows(reading: Reading, hasNewBill: boolean): Promise<void> {
   const { today, marks, snapshot, problems } = reading;
   const recentFrom = addDays(today, -RECENT_DAYS);
@@ -110,9 +145,11 @@ async function readRows(reading: Reading, hasNewBill: boolean): Promise<void> {
   if (hasNewBill || (hasOldPending && marks.historyReadOn !== today)) marks.historyReadOn = null;
   const isHistoryDue = !marks.historyReadOn || marks.historyReadOn <= addDays(today, -HISTORY_EVERY_DAYS);
 
-  const history = hasGap || isHistoryDue ? await readFeed(reading, 'history', hasGap) : undefined;
-  if (history) Object.assign(marks, { historyReadOn: today, historyUnreadable: history.unreadable });
+  const urgency = { essential: hasGap, spare: !isHistoryDue };
+  const history =
+    hasGap || isHistoryDue || isInstalmentDue(reading) ? await readHistory(reading, urgency) : undefined;
   const recent = await readFeed(reading, 'recent');
+  dropPostedCopies(reading);
   if (history || (recent && !hasOldPending)) marks.pendingSince = oldestPendingDay(snapshot.batches, today);
 
   if (history || (recent && !hasGap)) marks.rowsThrough = today;
@@ -145,7 +182,7 @@ export async function readAccount(
     const newBills = snapshot.bills?.filter((bill) => !marks.billsWithLines.includes(bill.externalId)) ?? [];
     await readRows(reading, newBills.length > 0);
     await readBillLines(reading, newBills);
-  }
+  } else delete marks.pending;
   snapshot.problem = reading.problems.join(' ') || null;
   return { snapshot, marks };
 }
