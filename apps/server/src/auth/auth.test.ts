@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { sessions, users } from '../db/schema/index.ts';
 import { foundingInviteCode } from '../invites/queries.ts';
 import { clientOf, eventually } from '../testing/client.ts';
@@ -188,5 +189,60 @@ describe('password reset', () => {
     const late = await memberWithResetCode();
     advance(HOUR_MS);
     expect((await late.reset(late.code)).status).toBe(400);
+  });
+});
+
+describe('a mail that fails', () => {
+  const jobsOf = async (member) =>
+    world.services.unscoped
+      .select({ state: sql`state`, output: sql`output::text` })
+      .from(sql`pgboss.job`)
+      .where(sql`name = 'mail-code' and data->>'userId' = ${member.user.id}`);
+  const untilJobs = (member, ...states) =>
+    eventually('the mail jobs', async () => {
+      const found = (await jobsOf(member)).map(({ state }) => state);
+      return found.sort().join() === states.join();
+    });
+  const skipTheWait = () =>
+    world.services.unscoped.execute(sql`update pgboss.job set start_after = now() where state = 'retry'`);
+  const codeIn = ([{ text }]) => text.match(/: (\w{8})\n/)[1];
+
+  async function memberWhoseMailFailed() {
+    const mailer = vi
+      .spyOn(world.services, 'mailer')
+      .mockRejectedValueOnce(new Error('550 ana@example.test'));
+    onTestFinished(() => mailer.mockRestore());
+    const member = await world.signUp();
+    await untilJobs(member, 'retry');
+    const confirm = async (code) => (await member.call('POST', '/auth/email/confirm', { code })).status;
+    return { member, tries: mailer.mock.calls, confirm };
+  }
+
+  test('is sent again with the same code, and the queue keeps nothing of the error', async () => {
+    const { member, tries, confirm } = await memberWhoseMailFailed();
+    expect(JSON.stringify(await jobsOf(member))).not.toContain('example.test');
+    await skipTheWait();
+    const code = await mailedCode(member.user.email, /Confirme/);
+    expect(tries.map(codeIn)).toEqual([code, code]);
+    expect(await confirm(code)).toBe(200);
+  });
+
+  test('never replaces a newer code', async () => {
+    const { member, tries, confirm } = await memberWhoseMailFailed();
+    await member.post('/auth/email/send');
+    const code = await mailedCode(member.user.email, /Confirme/);
+    await skipTheWait();
+    await untilJobs(member, 'completed', 'completed');
+    expect(tries).toHaveLength(2);
+    expect([await confirm(codeIn(tries[0])), await confirm(code)]).toEqual([400, 200]);
+  });
+
+  test('gives no wrong try back', async () => {
+    const { member, confirm } = await memberWhoseMailFailed();
+    for (let tries = 0; tries < 4; tries += 1) await confirm('22222222');
+    await skipTheWait();
+    const code = await mailedCode(member.user.email, /Confirme/);
+    await confirm('22222222');
+    expect(await confirm(code)).toBe(400);
   });
 });

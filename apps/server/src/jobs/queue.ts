@@ -10,13 +10,21 @@ const STOP_GRACE_MS = 8000;
 /** Payloads hold ids only, since finished jobs are kept for days. */
 export type JobPayload = Record<string, string>;
 
-/** What is owed lives in the tables and a sweep finds it again, so jobs are never retried and must be safe to repeat. */
+/** One run of a job. Its retries have the same id. */
+export interface Attempt {
+  jobId: string;
+  isRetry: boolean;
+}
+
+/** Jobs must be safe to repeat. */
 export interface Job<Payload extends JobPayload = JobPayload> {
   name: string;
   /** A sweep: runs on this schedule, and once when a worker starts. */
   cron?: string;
   concurrency?: number;
-  run(services: Services, payload: Payload): Promise<void>;
+  /** Only for what no sweep would find again. The wait doubles each time, and is up to twice as long at random. */
+  retries?: { times: number; firstAfterSeconds: number };
+  run(services: Services, payload: Payload, attempt?: Attempt): Promise<void>;
 }
 
 export interface JobQueue {
@@ -46,9 +54,16 @@ export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQue
     declared.add(name);
   }
 
-  async function send({ name }: Job, payload: JobPayload) {
+  async function send({ name, retries }: Job, payload: JobPayload) {
     await declare(name);
-    await boss.send(name, payload, { singletonKey: Object.values(payload).join() || name });
+    await boss.send(name, payload, {
+      singletonKey: Object.values(payload).join() || name,
+      ...(retries && {
+        retryLimit: retries.times,
+        retryDelay: retries.firstAfterSeconds,
+        retryBackoff: true,
+      }),
+    });
     wake(name);
   }
 
@@ -56,16 +71,19 @@ export async function startJobQueue(engine: Engine, log: Logger): Promise<JobQue
     send,
     async work(job, services) {
       await declare(job.name);
-      const handle = async (batch: PgBoss.Job<JobPayload>[]) => {
-        // Caught here because the queue would store the error's message.
-        for (const { data } of batch) {
-          await job
-            .run(services, data)
-            .catch((err: unknown) => log.error({ err, job: job.name }, 'job failed'));
+      const handle = async (batch: PgBoss.JobWithMetadata<JobPayload>[]) => {
+        try {
+          for (const { id, data, retryCount } of batch)
+            await job.run(services, data, { jobId: id, isRetry: retryCount > 0 });
+        } catch (err) {
+          log.error({ err, job: job.name }, 'job failed');
+          // The queue stores what is thrown, and an error's message may hold anything.
+          throw new Error('The job failed');
+        } finally {
+          wake(job.name);
         }
-        wake(job.name);
       };
-      const polling = { pollingIntervalSeconds: job.cron ? 10 : 2 };
+      const polling = { pollingIntervalSeconds: job.cron ? 10 : 2, includeMetadata: true } as const;
       const workers = Array.from({ length: job.concurrency ?? 1 }, () =>
         boss.work(job.name, polling, handle),
       );
