@@ -9,7 +9,7 @@ import { loadLedger } from '../ledger/load.ts';
 import { loadChoices } from './choices.ts';
 
 /** Raise it when the outlook's shape or rules change: stored ones are then worked out again. */
-const VERSION = 2;
+const VERSION = 3;
 
 interface Stored {
   outlook: Outlook;
