@@ -117,12 +117,12 @@ function stateOf(book: CardBook): CardState {
 }
 
 /** The cards of active consents, by institution and name. */
-export function cardStates(ledger: Ledger, today: Day): CardState[] {
+export function cardStates(ledger: Ledger, today: Day, histories = cardHistories(ledger)): CardState[] {
   const accountLegs = groupBy(
     ledger.rows.filter(({ paidCardId }) => paidCardId),
     (row) => row.paidCardId,
   );
-  return cardHistories(ledger)
+  return histories
     .filter(({ account }) => account.active)
     .map((card) => stateOf(cardBook(card, accountLegs.get(card.account.id) ?? [], today)));
 }

@@ -1,3 +1,4 @@
+import { cardHistories } from '../bills/history.ts';
 import { cardStates } from '../bills/index.ts';
 import { addMonths, firstDayOf, isWithin, monthOf, periodOfMonth, type Month } from '../calendar/index.ts';
 import { coverageOf, withPaymentsByCard, type Ledger } from '../ledger/index.ts';
@@ -33,9 +34,10 @@ function totalsOf({ accounts, rows }: Ledger, month: Month): Pick<Outlook, 'spen
 
 /** Works out the present and the days ahead from everything that a user's banks have told us. */
 export function analyse(stored: Ledger, choices: Choice[], calendar: Calendar): Analysis {
-  const ledger = withPaymentsByCard(stored);
+  const histories = cardHistories(stored);
+  const ledger = withPaymentsByCard(stored, histories);
   const month = monthOf(calendar.today);
-  const cards = cardStates(ledger, calendar.today);
+  const cards = cardStates(ledger, calendar.today, histories);
   const movements = movementsOf(ledger, cards, firstDayOf(addMonths(month, -HISTORY_MONTHS)));
 
   const found = findSeries(movements, { fit: scheduleFitter(calendar.isHoliday), month });

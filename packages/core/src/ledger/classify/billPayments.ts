@@ -2,12 +2,12 @@ import { paymentOf, SHOWS_AHEAD_DAYS, SHOWS_WITHIN_DAYS, type CardPayment } from
 import { sumCents } from '../../money/index.ts';
 import type { RowNature } from '../bankData.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
-import type { Ledger, LedgerRow } from '../types.ts';
+import type { LedgerRow } from '../types.ts';
 import { saysBillPayment } from '../wording.ts';
 import { BY_AMOUNT, BY_TEXT, type JointTest, type Rule, type Test } from './billRules.ts';
 import { isCovered, owedOn } from './cardDebts.ts';
 import { isOpenOn, jointDues } from './jointShares.ts';
-import { payableCards, type Card, type Share } from './payableCards.ts';
+import type { Card, Share } from './payableCards.ts';
 import { inStableOrder, type Verdicts } from './verdicts.ts';
 
 const PAYING_NATURES: RowNature[] = ['boleto', 'card', 'transfer', 'utility', 'other'];
@@ -116,8 +116,7 @@ function candidatesAmong(outflows: LedgerRow[], cards: Card[]): LedgerRow[] {
 }
 
 /** Finds the outflows of checking and savings accounts that pay linked cards, in two passes. */
-export function billPaymentFinder(ledger: Ledger, accountRows: LedgerRow[], verdicts: Verdicts) {
-  const cards = payableCards(ledger);
+export function billPaymentFinder(cards: Card[], accountRows: LedgerRow[], verdicts: Verdicts) {
   const outflows =
     cards.length > 0
       ? accountRows.filter((row) => row.amountCents < 0 && PAYING_NATURES.includes(row.nature))

@@ -1,9 +1,11 @@
 import { groupBy } from '../../collections/index.ts';
+import { cardHistories } from '../../bills/history.ts';
 import { isCardPayment, isOldDebt } from '../../bills/lines.ts';
 import type { Ledger, LedgerRow, RowRole } from '../types.ts';
 import { saysCashback, saysInvestment } from '../wording.ts';
 import { billPaymentFinder } from './billPayments.ts';
 import { findOwnTransfers } from './ownTransfers.ts';
+import { payableCards } from './payableCards.ts';
 import { findRefunds, isRefund } from './refunds.ts';
 import { inStableOrder, type Verdict, type Verdicts } from './verdicts.ts';
 
@@ -38,7 +40,8 @@ function findOwnMoves(ledger: Ledger, cardIds: Set<string>, verdicts: Verdicts):
     if (role) verdicts.set(row, { role });
     if (!onCard) accountRows.push(row);
   }
-  const billPayments = billPaymentFinder(ledger, accountRows, verdicts);
+  const cards = payableCards(cardHistories(ledger), ledger.accounts);
+  const billPayments = billPaymentFinder(cards, accountRows, verdicts);
   billPayments.findByText();
   findOwnTransfers(accountRows, ledger.accounts, verdicts);
   billPayments.findByAmountAlone();

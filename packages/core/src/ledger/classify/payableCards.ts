@@ -1,8 +1,8 @@
-import { cardHistories, type CardHistory } from '../../bills/history.ts';
+import type { CardHistory } from '../../bills/history.ts';
 import type { CardPayment } from '../../bills/payments.ts';
 import type { Cents } from '../../money/index.ts';
 import type { BillPayment } from '../bankData.ts';
-import type { Ledger } from '../types.ts';
+import type { LedgerAccount } from '../types.ts';
 
 /** A card during the search for its payments. */
 export interface Card extends CardHistory {
@@ -22,11 +22,9 @@ export interface Share {
   shown?: CardPayment;
 }
 
-export const payableCards = (ledger: Ledger): Card[] =>
-  cardHistories(ledger).map((card) => {
-    const atIssuer = ledger.accounts.filter(
-      ({ institutionId }) => institutionId === card.account.institutionId,
-    );
+export const payableCards = (histories: CardHistory[], accounts: LedgerAccount[]): Card[] =>
+  histories.map((card) => {
+    const atIssuer = accounts.filter(({ institutionId }) => institutionId === card.account.institutionId);
     return {
       ...card,
       issuerAccountIds: new Set(atIssuer.map(({ id }) => id)),

@@ -1,7 +1,8 @@
+import type { CardHistory } from '../../bills/history.ts';
 import { sumCents } from '../../money/index.ts';
 import type { Ledger, LedgerRow } from '../types.ts';
 import { billPaymentFinder } from './billPayments.ts';
-import type { Share } from './payableCards.ts';
+import { payableCards, type Share } from './payableCards.ts';
 
 function partsOf(row: LedgerRow, shares: Share[]): LedgerRow[] {
   const parts = shares.map(({ card, cents }) => ({
@@ -18,10 +19,10 @@ function partsOf(row: LedgerRow, shares: Share[]): LedgerRow[] {
  * need it. The shares are not stored: the search finds them again among the rows that it chose. Only amounts are
  * divided, so add up spending from the ledger itself.
  */
-export function withPaymentsByCard(ledger: Ledger): Ledger {
+export function withPaymentsByCard(ledger: Ledger, histories: CardHistory[]): Ledger {
   const payments = ledger.rows.filter(({ paidCardId }) => paidCardId !== null);
   if (payments.length === 0) return ledger;
-  const finder = billPaymentFinder(ledger, payments, new Map());
+  const finder = billPaymentFinder(payableCards(histories, ledger.accounts), payments, new Map());
   finder.findByText();
   finder.findByAmountAlone();
 
