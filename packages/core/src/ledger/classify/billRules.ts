@@ -83,7 +83,8 @@ const goesOnlyToIssuer: JointTest = (row, shares) =>
 
 /** Sums coincide more often than single amounts, so they need more: one payee, and centavos or no other name. */
 const paysJointlyByAmount: JointTest = (row, shares) => {
-  if (!haveOneIssuer(shares) || !mayBeToIssuer(row)) return false;
+  const mayBeToPerson = row.nature === 'transfer' && !isWithCompany(row);
+  if (!haveOneIssuer(shares) || !mayBeToIssuer(row) || mayBeToPerson) return false;
   const isBareDebit = isNameless(row) && (row.nature === 'boleto' || row.nature === 'other');
   if (areShown(shares)) return isBareDebit || isTellingAmount(row);
   return (

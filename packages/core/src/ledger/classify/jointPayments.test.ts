@@ -33,7 +33,6 @@ function story(cards, rows) {
     spent: outlook.spentCents,
     owed: sumCents(outlook.cards, ({ closedBills }) => closedBills[0].remainingCents),
     projected: outlook.projection.cents,
-    projection: outlook.projection,
   };
 }
 const SETTLED = { spent: 0, owed: 0, projected: 300_000 };
@@ -91,6 +90,11 @@ describe('one debit for several cards', () => {
     expect(story(shownOn('06-17', 90_000, 60_000), twice).spent).toBe(150_000);
     const early = debit(150_000, 'PAG BOLETO', boleto, '06-05');
     expect(story(shownOn('06-17', 90_000, 60_000), [early]).spent).toBe(150_000);
+  });
+
+  it('is never a PIX to an unknown name', () => {
+    const pix = debit(150_033, 'PIX ENVIADO AURORA LIMA', { nature: 'transfer' });
+    expect(story(shownOn('06-17', 90_013, 60_020), [pix]).spent).toBe(150_033);
   });
 
   it("follows the user's switch", () => {

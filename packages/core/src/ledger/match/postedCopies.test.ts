@@ -97,14 +97,12 @@ describe('any habit of equal purchases', () => {
     const shops = ['PADARIA', 'POSTO', 'FARMACIA', 'MERCADO'];
     fc.assert(
       fc.property(habit, (any) => {
-        const purchases = any
-          .slice(0, shops.length)
-          .map((each, index) => ({
-            ...each,
-            waits: each.waits || 1,
-            cents: 700 * 2 ** index,
-            shop: shops[index],
-          }));
+        const purchases = any.slice(0, shops.length).map((each, index) => ({
+          ...each,
+          waits: each.waits || 1,
+          cents: 700 * 2 ** index,
+          shop: shops[index],
+        }));
         const reads = DAYS.map((day) => [day, costOf(rowsOn(day, purchases)), rowsOn(day, purchases, 3)]);
         expect(counted(...reads)).toEqual(reads.map(([, cents]) => cents));
       }),
