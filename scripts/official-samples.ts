@@ -77,7 +77,7 @@ const READERS: Record<string, Reader> = {
     type: item.type === 'CONTA_POUPANCA' ? 'savings' : 'checking',
   })),
   'accounts/get-accounts-accountid-balances': whole(
-    (body) => ({ cents: parseBalance(body) }),
+    (body) => ({ cents: parseBalance(body).balanceCents }),
     expectedBalance,
   ),
   'accounts/get-accounts-accountid-transactions': accountRows,

@@ -99,7 +99,7 @@ test('an instalment billed in mid-cycle is spending on that day', async () => {
   expect((await visit('06-15', cards(first, second))).spentCents).toBe(10_000);
 });
 
-test('a fixed monthly automatic investment that the balance does not hold is expected', async () => {
+test('a fixed monthly automatic investment is expected unless the balance holds it', async () => {
   const { member, visit } = await visitor();
   const rows = ['03', '04', '05'].map((month) => ({
     day: `2026-${month}-25`,
@@ -109,4 +109,7 @@ test('a fixed monthly automatic investment that the balance does not hold is exp
   }));
   await visit('06-18', { accounts: [checking(balanceItem(300_000), rows)] });
   expect((await member.get('/projection')).projection).toMatchObject({ cents: 250_000 });
+
+  await visit('06-19', { accounts: [checking(balanceItem(300_000, { investedCents: 150_000 }), rows)] });
+  expect((await member.get('/projection')).projection).toMatchObject({ cents: 450_000 });
 });

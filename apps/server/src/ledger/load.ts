@@ -25,6 +25,7 @@ const ACCOUNT_FIELDS = {
   name: accounts.name,
   active: sql<boolean>`not accounts.withdrawn and ${hasActiveConsent}`,
   balanceCents: accounts.balanceCents,
+  holdsInvested: accounts.holdsInvested,
   creditLimitCents: accounts.creditLimitCents,
   availableLimitCents: accounts.availableLimitCents,
   from: accounts.coveredFrom,

@@ -21,8 +21,8 @@ export interface SyncedConsent {
 
 type StoredAccount = typeof accounts.$inferSelect;
 
-function figuresOf({ balanceCents, limits }: AccountSnapshot) {
-  if (!limits) return balanceCents === undefined ? undefined : { balanceCents };
+function figuresOf({ balanceCents, holdsInvested, limits }: AccountSnapshot) {
+  if (!limits) return balanceCents === undefined ? undefined : { balanceCents, holdsInvested };
   const { usedCents, creditLimitCents, availableLimitCents } = limits;
   return { balanceCents: usedCents === null ? null : 0 - usedCents, creditLimitCents, availableLimitCents };
 }

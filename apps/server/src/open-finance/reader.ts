@@ -1,6 +1,5 @@
 import type { Period } from '@pfa/core/calendar';
-import type { BankAccount, BankBill, BankRow, CardLimits } from '@pfa/core/ledger';
-import type { Cents } from '@pfa/core/money';
+import type { BankAccount, BankBalance, BankBill, BankRow, CardLimits } from '@pfa/core/ledger';
 
 export type BankFault =
   /** Down, slow, busy or cut off. Worth another try later. */
@@ -57,7 +56,7 @@ export interface BankReader {
   resources(): Promise<BankResource[]>;
   accounts(): Promise<Listing<BankAccount>>;
   cards(): Promise<Listing<BankAccount>>;
-  balance(accountId: string): Promise<Cents>;
+  balance(accountId: string): Promise<BankBalance>;
   accountRows(accountId: string, feed: RowFeed, period: Period): Promise<Listing<BankRow>>;
   limits(cardId: string): Promise<CardLimits>;
   cardRows(cardId: string, feed: RowFeed, period: Period): Promise<Listing<BankRow>>;

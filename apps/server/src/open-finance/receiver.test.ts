@@ -112,7 +112,7 @@ describe('registration', () => {
     await Promise.all([...receivers, ...receivers].map((receiver) => receiver.bank('once')));
     for (const uri of REDIRECT_URIS.toReversed()) {
       const moved = await receiverWith({ redirectUris: [uri] });
-      expect(await (await readerAt(moved, 'once', uri)).balance('a')).toBe(100);
+      expect(await (await readerAt(moved, 'once', uri)).balance('a')).toMatchObject({ balanceCents: 100 });
     }
     expect(methods).toEqual(['POST', 'PUT', 'PUT']);
   });

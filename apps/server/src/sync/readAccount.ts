@@ -49,12 +49,9 @@ async function readFigures({ reader, meter, snapshot, problems }: Reading): Prom
     snapshot.limits = await meter({ endpoint: 'limits', resource, run: () => reader.limits(resource) });
     if (!snapshot.limits) problems.push('O banco não informou o limite.');
   } else {
-    snapshot.balanceCents = await meter({
-      endpoint: 'balance',
-      resource,
-      run: () => reader.balance(resource),
-    });
-    if (snapshot.balanceCents === undefined) problems.push('O banco não informou o saldo.');
+    const balance = await meter({ endpoint: 'balance', resource, run: () => reader.balance(resource) });
+    if (balance) Object.assign(snapshot, balance);
+    else problems.push('O banco não informou o saldo.');
   }
 }
 

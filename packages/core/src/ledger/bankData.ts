@@ -80,6 +80,12 @@ export interface BankAccount {
   name: string;
 }
 
+export interface BankBalance {
+  balanceCents: Cents;
+  /** Part of it is automatically invested. */
+  holdsInvested: boolean;
+}
+
 export interface CardLimits {
   usedCents: Cents | null;
   creditLimitCents: Cents | null;
@@ -95,9 +101,8 @@ export interface RowBatch {
 }
 
 /** One account in one sync. A part that is absent was not read, and what is stored of it stands. */
-export interface AccountSnapshot {
+export interface AccountSnapshot extends Partial<BankBalance> {
   account: BankAccount;
-  balanceCents?: Cents;
   limits?: CardLimits;
   bills?: BankBill[];
   /** In the order read. Batches may overlap. */

@@ -31,6 +31,7 @@ export const accounts = pgTable(
     name: text().notNull(),
     currency: text().notNull().default('BRL'),
     balanceCents: cents(),
+    holdsInvested: boolean().notNull().default(false),
     creditLimitCents: cents(),
     availableLimitCents: cents(),
     coveredFrom: date(),

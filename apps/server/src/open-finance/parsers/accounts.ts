@@ -1,5 +1,4 @@
-import type { BankAccount, BankRow, RowNature } from '@pfa/core/ledger';
-import type { Cents } from '@pfa/core/money';
+import type { BankAccount, BankBalance, BankRow, RowNature } from '@pfa/core/ledger';
 import { z } from 'zod';
 import {
   codeAs,
@@ -36,11 +35,12 @@ const balance = z.object({
 });
 
 /** Some banks count the available money inside the invested figure and some do not. This reading errs low. */
-export function parseBalance(body: unknown): Cents {
+export function parseBalance(body: unknown): BankBalance {
   const { availableAmount: available, automaticallyInvestedAmount } = parseOrFail(balance, body).data;
   const invested = automaticallyInvestedAmount ?? 0;
   const investedIncludesAvailable = available === invested || (available > 0 && available < invested);
-  return investedIncludesAvailable ? invested : available + invested;
+  const balanceCents = investedIncludesAvailable ? invested : available + invested;
+  return { balanceCents, holdsInvested: balanceCents !== available };
 }
 
 const STATUSES = {

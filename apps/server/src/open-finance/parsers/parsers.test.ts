@@ -43,9 +43,9 @@ describe('accounts', () => {
     [-30_000, 0, -30_000],
     [-30_000, 50_000, 20_000],
   ])('%i available and %i invested is %i', (available, investedCents, total) => {
-    expect(parseBalance({ data: served.balanceItem(available, { investedCents, blockedCents: 777 }) })).toBe(
-      total,
-    );
+    expect(
+      parseBalance({ data: served.balanceItem(available, { investedCents, blockedCents: 777 }) }),
+    ).toEqual({ balanceCents: total, holdsInvested: total !== available });
   });
 
   test('a balance in another currency is refused, not taken for reais', () => {
