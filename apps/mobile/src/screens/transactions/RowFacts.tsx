@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function RowFacts({ row, categoryId, account, isWaiting }: Props) {
-  const refundedCents = row.role === 'spending' ? -row.amountCents - row.spentCents : 0;
+  // After a refund, or when part of it pays a linked card's bill.
+  const countsInPart = row.role === 'spending' && row.spentCents < -row.amountCents;
   return (
     <Card style={{ paddingBottom: 4 }}>
       <Row gap="ms">
@@ -44,8 +45,8 @@ export function RowFacts({ row, categoryId, account, isWaiting }: Props) {
         )}
         {row.pending && <FactRow icon="time-outline" label="Situação" value="Pendente no banco" />}
         {row.isRecurring && <FactRow icon="repeat-outline" label="Frequência" value="Todo mês" />}
-        {refundedCents > 0 && (
-          <FactRow icon="return-down-back-outline" label="Estornado" value={formatMoney(refundedCents)} />
+        {countsInPart && (
+          <FactRow icon="calculator-outline" label="Conta como gasto" value={formatMoney(row.spentCents)} />
         )}
       </RuledRows>
     </Card>
