@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { errorBody } from '@pfa/core/contracts/common';
@@ -47,7 +47,17 @@ const FEATURES: Routes[] = [
   chatRoutes,
 ];
 
-function registerApi(api: Api, services: Services): void {
+/** A small reply takes less time to compress than to hand to another thread. */
+const GZIP = {
+  encodings: ['gzip'],
+  threshold: 8192,
+  syncThreshold: 131_072,
+  globalDecompression: false,
+} satisfies FastifyCompressOptions;
+
+async function registerApi(api: Api, services: Services): Promise<void> {
+  // A reply is compressed for one reader, so speed counts for more than size.
+  await api.register(compress, { ...GZIP, zlibOptions: { level: 1 } });
   api.decorateRequest('userId', '');
   api.addHook('onRoute', (route) => {
     const response = { ...(route.schema?.response as object), default: errorBody };
@@ -101,14 +111,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     crossOriginOpenerPolicy: { policy: 'unsafe-none' },
     strictTransportSecurity: isHttps,
   });
-  // A reply that small takes less time to compress than to hand to another thread.
-  await app.register(compress, {
-    encodings: ['gzip'],
-    threshold: 8192,
-    syncThreshold: 131_072,
-    globalDecompression: false,
-    zlibOptions: { level: 1 },
-  });
   await registerRateLimits(app, services);
   await app.register(swagger, {
     openapi: {
@@ -118,7 +120,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     },
     transform: jsonSchemaTransform,
   });
-  await app.register(async (api: Api) => registerApi(api, services), { prefix: '/api' });
+  await app.register((api: Api) => registerApi(api, services), { prefix: '/api' });
+  await app.register(compress, GZIP);
   await serveWebApp(app, settings.webDir);
   return app;
 }

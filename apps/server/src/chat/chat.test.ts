@@ -1,3 +1,4 @@
+import { chatThread } from '@pfa/core/contracts/chat';
 import { accountItem, balanceItem, billItem, cardItem, cardLineItem, limitItem } from '@pfa/stand-in-bank';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { loadAccounts } from '../ledger/load.ts';
@@ -270,6 +271,19 @@ describe('the thread', () => {
       status: 400,
       body: { error: { message: expect.stringContaining('1.000') } },
     });
+  });
+
+  test('the thread holds each answer as it was given, and nothing that its contract does not name', async () => {
+    await ana.delete('/chat');
+    const questions = ['Onde mais gastei?', 'Monte um orçamento', 'A fatura está mais alta que o normal?'];
+    const expected = [];
+    for (const text of [...questions, 'aspas " barra \\ chave } linha\n😀']) {
+      const { questionId, ...answer } = await ask(ana, text);
+      expected.push({ id: questionId, role: 'user', text, createdAt: answer.createdAt }, answer);
+    }
+    const thread = await ana.get('/chat');
+    expect(thread.messages).toEqual(expected);
+    expect(chatThread.parse(thread)).toEqual(thread);
   });
 
   test('the last 200 messages are kept, until the user clears them', async () => {

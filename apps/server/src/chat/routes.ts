@@ -1,5 +1,7 @@
 import { chatAnswer, chatQuestion, chatThread } from '@pfa/core/contracts/chat';
 import { noContent } from '@pfa/core/contracts/common';
+import type { FastifyReply } from 'fastify';
+import type { UserScope } from '../db/scope.ts';
 import { together } from '../db/together.ts';
 import type { Routes } from '../http/api.ts';
 import { perUser } from '../http/rateLimit.ts';
@@ -7,7 +9,13 @@ import { loadAccounts } from '../ledger/load.ts';
 import { ask } from './ask.ts';
 import { factsOf } from './facts/index.ts';
 import { suggestQuestions } from './suggestions.ts';
-import { clearThread, readMessages } from './thread.ts';
+import { clearThread, readMessagesJson } from './thread.ts';
+
+async function threadJson(scope: UserScope): Promise<string> {
+  const [accounts, messages] = await together([loadAccounts(scope), readMessagesJson(scope)]);
+  const suggestions = JSON.stringify(await suggestQuestions(factsOf(scope, accounts)));
+  return `{"messages":${messages},"suggestions":${suggestions},"hasAccounts":${accounts.length > 0}}`;
+}
 
 export const chatRoutes: Routes = (api, services) => {
   api.post(
@@ -26,12 +34,8 @@ export const chatRoutes: Routes = (api, services) => {
   api.get(
     '/chat',
     { schema: { summary: 'The last 200 messages and suggested questions', response: { 200: chatThread } } },
-    ({ userId }) =>
-      services.read(userId, async (scope) => {
-        const [accounts, messages] = await together([loadAccounts(scope), readMessages(scope)]);
-        const suggestions = await suggestQuestions(factsOf(scope, accounts));
-        return { messages, suggestions, hasAccounts: accounts.length > 0 };
-      }),
+    async ({ userId }, reply: FastifyReply) =>
+      reply.type('application/json').send(await services.read(userId, threadJson)),
   );
 
   api.delete(

@@ -1,7 +1,14 @@
-import type { ChatAnswer, ChatMessage, ChatQuestion, Reply } from '@pfa/core/contracts/chat';
+import {
+  reply as replyShape,
+  type ChatAnswer,
+  type ChatMessage,
+  type ChatQuestion,
+  type Reply,
+} from '@pfa/core/contracts/chat';
 import { LIMITS } from '@pfa/core/inputs';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import { fixedLimit, prepared, THE_USER } from '../db/prepared.ts';
 import { chatExchanges } from '../db/schema/chat.ts';
 import type { UserScope } from '../db/scope.ts';
@@ -28,20 +35,23 @@ const answerOf = ({
 const selectThread = prepared((tx) => {
   const { id, questionId, question, createdAt, reply, position } = chatExchanges;
   return tx
-    .select({ id, questionId, question, createdAt, reply })
+    .select({ id, questionId, question, createdAt, replyJson: sql<string>`${reply}::text` })
     .from(chatExchanges)
     .where(eq(chatExchanges.userId, THE_USER))
     .orderBy(position);
 });
 
-export async function readMessages(scope: UserScope): Promise<ChatMessage[]> {
-  return (await selectThread(scope)).flatMap((exchange) => {
-    const answer = answerOf(exchange);
-    return [
-      { id: answer.questionId, role: 'user', text: exchange.question, createdAt: answer.createdAt },
-      answer,
-    ];
+/**
+ * The messages as JSON text. Replies were checked when they were stored, and are passed on as they are: reading and
+ * writing them again would double the time of a full thread.
+ */
+export async function readMessagesJson(scope: UserScope): Promise<string> {
+  const exchanges = (await selectThread(scope)).map(({ id, questionId, question, createdAt, replyJson }) => {
+    const moment = createdAt.toISOString();
+    const asked: ChatMessage = { id: questionId, role: 'user', text: question, createdAt: moment };
+    return `${JSON.stringify(asked)},{"id":"${id}","role":"assistant","createdAt":"${moment}",${replyJson.slice(1)}`;
   });
+  return `[${exchanges.join()}]`;
 }
 
 const selectRecent = prepared((tx) => {
@@ -80,6 +90,8 @@ interface NewExchange extends ChatQuestion {
   accountIds: string[];
 }
 
+const storableReply = z.compile(replyShape);
+
 const insertExchange = prepared((tx) => {
   const given = sql.placeholder;
   const added = tx.$with('added', { position: sql`position`.as('position') }).as(sql`
@@ -97,7 +109,8 @@ const insertExchange = prepared((tx) => {
 
 /** Adds an exchange and drops the one that it pushes out, in one statement. A repeated request gets its first answer. */
 export async function storeExchange(scope: UserScope, exchange: NewExchange): Promise<ChatAnswer> {
-  const { requestId, calls, reply } = exchange;
+  const { requestId, calls } = exchange;
+  const reply = storableReply.parse(exchange.reply);
   const stamp = { id: randomUUID(), questionId: randomUUID(), createdAt: scope.now };
   const added = await insertExchange(scope, {
     ...exchange,
