@@ -59,12 +59,13 @@ const accountOf = ({ from, to, syncedAt, merchants: _, ...account }: AccountRow)
 export const loadAccounts = async (scope: UserScope): Promise<LedgerAccount[]> =>
   (await selectAccounts(scope)).map(accountOf);
 
-/** The accounts, and the distinct merchants of their rows. */
+/** The accounts, and the merchants of their rows, once for each account. */
 export async function loadAccountsAndMerchants(scope: UserScope) {
   const rows = await selectWithMerchants(scope);
   return {
     accounts: rows.map(accountOf),
-    merchants: [...new Set(rows.flatMap(({ merchants }) => merchants ?? []))],
+    // `flatMap` takes a millisecond over a large user's names.
+    merchants: Array<string>().concat(...rows.map(({ merchants }) => merchants ?? [])),
   };
 }
 

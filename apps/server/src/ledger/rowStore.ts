@@ -1,9 +1,11 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import type { Day } from '@pfa/core/calendar';
 import { onceBy, type LedgerRow } from '@pfa/core/ledger';
 import { searchTextOf } from '@pfa/core/merchants';
 import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { PLAN_EACH_TIME } from '../db/handles.ts';
+import { fixedLimit, preparedByShape, THE_USER, type Slots } from '../db/prepared.ts';
 import { transactions } from '../db/schema/ledger.ts';
 import type { UserScope } from '../db/scope.ts';
 
@@ -39,21 +41,35 @@ async function inBatches<Item>(items: Item[], work: (batch: Item[]) => Promise<u
   }
 }
 
-export async function loadRows({ tx, userId }: UserScope): Promise<StoredRow[]> {
-  const fields = list(
-    Object.entries(rowColumns).map(([field, column]) => sql`${nameOf(column)} as ${sql.identifier(field)}`),
-  );
+const BLANK_ROW = Object.fromEntries(ROW_FIELDS.map((field) => [field, null]));
+
+/** Rows that start with all their fields share one layout. Given them one by one, each becomes a slow hash table. */
+export const blankRow = (): Record<string, unknown> => ({ ...BLANK_ROW });
+
+/** A batch comes as one array for each column, which the database writes twice as fast as JSON rows. */
+const selectBatch = preparedByShape(
+  (tx, _: null, { lastDay, lastId }: Slots<{ lastDay: Day; lastId: string }>) => {
+    const after = lastDay && sql`and (posted_at, id) > (${lastDay}::date, ${lastId}::uuid)`;
+    const arrays = ROW_FIELDS.map((field) => sql`array_agg(${nameOf(rowColumns[field])})`);
+    return tx.select({ columns: sql<(unknown[] | null)[]>`json_build_array(${list(arrays)})` }).from(
+      sql`(select * from ${transactions} where user_id = ${THE_USER} ${after}
+      order by posted_at, id limit ${fixedLimit(BATCH_ROWS)}) as batch`,
+    );
+  },
+);
+
+export async function loadRows(scope: UserScope): Promise<StoredRow[]> {
   const rows: StoredRow[] = [];
   for (;;) {
     const last = rows.at(-1);
-    const after = last ? sql`and (posted_at, id) > (${last.postedAt}::date, ${last.id}::uuid)` : sql``;
-    const [batch] = await tx
-      .select({ rows: sql<StoredRow[] | null>`json_agg(batch)` })
-      .from(
-        sql`(select ${fields} from ${transactions} where user_id = ${userId} ${after} order by posted_at, id limit ${BATCH_ROWS}) as batch`,
-      );
-    rows.push(...(batch?.rows ?? []));
-    if ((batch?.rows?.length ?? 0) < BATCH_ROWS) return rows;
+    const [found] = await selectBatch(scope, null, { lastDay: last?.postedAt, lastId: last?.id });
+    const batch = (found?.columns[0] ?? []).map(blankRow);
+    ROW_FIELDS.forEach((field, column) => {
+      const values = found?.columns[column] ?? [];
+      batch.forEach((row, at) => (row[field] = values[at]));
+    });
+    rows.push(...(batch as unknown as StoredRow[]));
+    if (batch.length < BATCH_ROWS) return rows;
   }
 }
 

@@ -12,7 +12,7 @@ import type { UserScope } from '../db/scope.ts';
 import { loadFiler, type Filer } from './categories.ts';
 import { loadAccounts, loadBills } from './load.ts';
 import { saveLedger } from './rebuild.ts';
-import { loadRows, type StoredRow } from './rowStore.ts';
+import { blankRow, loadRows, type StoredRow } from './rowStore.ts';
 import { storeAccount, storeBills, storeRowSummary, type SyncedConsent } from './storeAccount.ts';
 
 function isUnchanged(bank: BankRow, stored: StoredRow): boolean {
@@ -36,7 +36,7 @@ function rowBuilder(account: { id: string; type: AccountType }, file: Filer) {
       ...UNCLASSIFIED,
     };
     // Several times faster than spreading objects this large.
-    return Object.assign({}, ours, bank, { merchant, merchantKind, categoryId, categorySource });
+    return Object.assign(blankRow(), ours, bank, { merchant, merchantKind, categoryId, categorySource });
   };
 }
 
