@@ -1,6 +1,8 @@
 import { saoPauloDay, type Day, type IsHoliday } from '@pfa/core/calendar';
+import { onceBy } from '@pfa/core/ledger';
 import pg from 'pg';
 import { isBankHoliday } from '../bankHolidays.ts';
+import { HOUR_MS } from '../time.ts';
 import type { Db, Engine } from './engine.ts';
 import { together } from './together.ts';
 
@@ -40,10 +42,13 @@ const toWrite = (userId: string) =>
 const START_READING = 'savepoint reading; set transaction read only';
 const END_READING = 'release savepoint reading';
 
+/** Asking for the time zone takes as long as a query, and days there change on the hour. */
+const dayAt = onceBy((now: Date) => Math.floor(now.getTime() / HOUR_MS), saoPauloDay);
+
 export function userScopes(engine: Engine, clock: () => Date): UserScopes {
   function scopeOf(tx: Db, userId: string): UserScope {
     const now = clock();
-    return { tx, userId, now, today: saoPauloDay(now), isHoliday: isBankHoliday };
+    return { tx, userId, now, today: dayAt(now), isHoliday: isBankHoliday };
   }
   return {
     read: (userId, work) => engine.transaction(toRead(userId), async ({ tx }) => work(scopeOf(tx, userId))),

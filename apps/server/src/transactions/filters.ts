@@ -19,13 +19,16 @@ const selectDescribed = (condition: SQL) =>
       .where(and(eq(descriptions.userId, THE_USER), condition)),
   );
 
-const withWords = selectDescribed(sql`${descriptions.searchText} like all(${sql.placeholder('patterns')})`);
+/** `strpos` turns most descriptions away sooner than `like` would. */
+const withWords = selectDescribed(sql`strpos(${descriptions.searchText}, ${sql.placeholder('word')}) > 0
+  and ${descriptions.searchText} like all(${sql.placeholder('patterns')})`);
 const withSigns = selectDescribed(sql`strpos(${descriptions.description}, ${sql.placeholder('typed')}) > 0`);
 
 /** Every word typed, or the start of it, in any order; or the amount typed, in either direction. */
 async function searchFor(scope: UserScope, typed: string) {
-  const patterns = wordsOf(typed).map((word) => `%${word}%`);
-  const found = await (patterns.length > 0 ? withWords(scope, { patterns }) : withSigns(scope, { typed }));
+  const [word, ...others] = wordsOf(typed);
+  const patterns = others.map((other) => `%${other}%`);
+  const found = await (word ? withWords(scope, { word, patterns }) : withSigns(scope, { typed }));
   return {
     described: [...new Set(found.map(({ description }) => description))],
     typedCents: parseTypedMoney(typed.replace(/^-/, '')) ?? undefined,

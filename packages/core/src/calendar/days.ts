@@ -20,7 +20,11 @@ export const makeMonth = (year: number, month: number): Month => `${pad(year, 4)
 
 /** Days since 1970-01-01, for arithmetic in hot loops. */
 export const dayIndex = (day: Day): number => Date.parse(day) / DAY_MS;
-export const dayAtIndex = (index: number): Day => new Date(index * DAY_MS).toISOString().slice(0, 10);
+
+export function dayAtIndex(index: number): Day {
+  const date = new Date(index * DAY_MS);
+  return `${makeMonth(date.getUTCFullYear(), date.getUTCMonth() + 1)}-${pad(date.getUTCDate())}`;
+}
 
 export const addDays = (day: Day, days: number): Day => dayAtIndex(dayIndex(day) + days);
 export const daysBetween = (from: Day, to: Day): number => dayIndex(to) - dayIndex(from);
