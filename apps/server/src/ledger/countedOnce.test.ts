@@ -67,18 +67,21 @@ test('one debit pays two bills that the cards do not show as paid, on later days
   expect((await member.get('/projection')).projection).toMatchObject({ cents: 300_000, lines: [] });
 });
 
-test('a pending row that stays listed beside its posting counts once, and hands over its category', async () => {
+test('two equal purchases both count while one is pending, however late it or the balance is', async () => {
   const { member, visit } = await visitor();
-  const bar = { day: '2026-06-17', cents: -10_000, description: 'BAR DO ZECA', type: 'CARTAO' };
-  const rows = [{ ...bar, status: 'pending' }];
+  const fuel = { day: '2026-06-17', cents: -10_000, description: 'POSTO SHELL', type: 'CARTAO' };
+  const rows = [{ ...fuel, status: 'pending' }];
   await visit('06-17', { accounts: [checking(balanceItem(50_000), rows)] });
   const [{ id }] = await member.transactions();
   await member.patch(`/transactions/${id}`, { categoryId: 'lazer' });
 
-  const accounts = [checking(balanceItem(50_000), [...rows, { ...bar, day: '2026-06-18' }])];
-  for (const day of ['06-18', '06-19', '06-24', '06-30']) {
-    expect((await visit(day, { accounts })).spentCents).toBe(10_000);
-    expect(await member.transactions()).toMatchObject([{ id, pending: false, categoryId: 'lazer' }]);
+  const both = [...rows, { ...fuel, day: '2026-06-18' }];
+  for (const [day, balance] of Object.entries({ '06-18': 50_000, '06-19': 40_000, '06-23': 40_000 })) {
+    expect((await visit(day, { accounts: [checking(balanceItem(balance), both)] })).spentCents).toBe(20_000);
+    expect(await member.transactions()).toMatchObject([
+      { pending: false, categoryId: 'transporte' },
+      { id, pending: true, categoryId: 'lazer' },
+    ]);
   }
 });
 

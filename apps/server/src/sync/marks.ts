@@ -1,5 +1,4 @@
 import type { Day } from '@pfa/core/calendar';
-import type { PendingNote } from '@pfa/core/ledger';
 
 /** What earlier syncs have read of one account, from which the next one plans its calls. */
 export interface SyncMarks {
@@ -12,7 +11,6 @@ export interface SyncMarks {
   historyUnreadable: number;
   /** The oldest pending row's day. Once the recent feed has passed it, only the history tells its fate. */
   pendingSince?: Day;
-  pending?: PendingNote;
   /** When a card should next list an instalment, which only the history shows. Absent until it is first worked out. */
   instalmentDays?: Day[];
   billsWithLines: string[];

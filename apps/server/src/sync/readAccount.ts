@@ -1,14 +1,7 @@
 import { instalmentDaysAfter } from '@pfa/core/bills';
 import { addDays, addMonthsToDay, formatDate, type Day, type Period } from '@pfa/core/calendar';
 import { ascending } from '@pfa/core/collections';
-import {
-  withoutPostedCopies,
-  type AccountSnapshot,
-  type BankAccount,
-  type BankBill,
-  type BankRow,
-  type RowBatch,
-} from '@pfa/core/ledger';
+import type { AccountSnapshot, BankAccount, BankBill, BankRow, RowBatch } from '@pfa/core/ledger';
 import { countOf } from '@pfa/core/text';
 import type { BankReader, Listing, RowFeed } from '../open-finance/index.ts';
 import type { CallMeter, MeteredCall } from './callMeter.ts';
@@ -123,13 +116,6 @@ async function readHistory(reading: Reading, urgency: Urgency): Promise<RowBatch
   return history;
 }
 
-function dropPostedCopies({ today, marks, snapshot }: Reading): void {
-  if (snapshot.batches.length === 0) return;
-  const { batches, note } = withoutPostedCopies(snapshot, marks.pending, today);
-  snapshot.batches = batches;
-  marks.pending = note;
-}
-
 /**
  * The seven-day feed every time. The history too: at first, after a gap, after a closing, for an old pending row,
  * weekly for late rows, and with calls to spare when an instalment is due.
@@ -146,7 +132,6 @@ async function readRows(reading: Reading, hasNewBill: boolean): Promise<void> {
   const history =
     hasGap || isHistoryDue || isInstalmentDue(reading) ? await readHistory(reading, urgency) : undefined;
   const recent = await readFeed(reading, 'recent');
-  dropPostedCopies(reading);
   if (history || (recent && !hasOldPending)) marks.pendingSince = oldestPendingDay(snapshot.batches, today);
 
   if (history || (recent && !hasGap)) marks.rowsThrough = today;
@@ -179,7 +164,7 @@ export async function readAccount(
     const newBills = snapshot.bills?.filter((bill) => !marks.billsWithLines.includes(bill.externalId)) ?? [];
     await readRows(reading, newBills.length > 0);
     await readBillLines(reading, newBills);
-  } else delete marks.pending;
+  }
   snapshot.problem = reading.problems.join(' ') || null;
   return { snapshot, marks };
 }

@@ -5,7 +5,6 @@ export { classifyRows, isOwnMove } from './classify/classifyRows.ts';
 export * from './coverage.ts';
 export { matchBills } from './match/matchBills.ts';
 export { matchRows } from './match/matchRows.ts';
-export { withoutPostedCopies, type PendingNote } from './match/postedCopies.ts';
 export * from './newRows.ts';
 export { onceBy } from './onceBy.ts';
 export * from './statement.ts';

@@ -7,13 +7,13 @@ import {
   type Day,
 } from '../calendar/index.ts';
 import { groupBy } from '../collections/index.ts';
-import { digestOf } from '../ledger/digest.ts';
 import type { Bill, CardState, LedgerAccount } from '../ledger/index.ts';
 import { namesNobody } from '../ledger/wording.ts';
 import { formatMoney } from '../money/index.ts';
 import { isMissedIncome, kindOf, labelOf } from './describe.ts';
 import type { Item, Items } from './items.ts';
 import { accountLabel, isCounted, readsAsPaymentOf, type Movement } from './movements.ts';
+import { digestOf } from './parties.ts';
 import type { Calendar, Choice } from './types.ts';
 
 // What a bank has already put a date on: card bills, and rows that it has scheduled.

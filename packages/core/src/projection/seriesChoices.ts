@@ -1,8 +1,7 @@
 import { daysBetween, type Month } from '../calendar/index.ts';
 import { ascending, groupBy } from '../collections/index.ts';
-import { digestOf } from '../ledger/digest.ts';
 import type { Movement } from './movements.ts';
-import { partyOf } from './parties.ts';
+import { digestOf, partyOf } from './parties.ts';
 import { daysApartInMonth } from './schedule.ts';
 import type { Occurrence, Series } from './series.ts';
 import { isWithinPercent } from '../statistics/index.ts';

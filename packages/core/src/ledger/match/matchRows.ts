@@ -15,7 +15,7 @@ import { isSameParty, namesNobody } from '../wording.ts';
 import { bankKey, mergeBatches, withKnownBill } from './mergeBatches.ts';
 
 /** How long a pending row may take to post, and a booked payment to be made. */
-export const SETTLING_DAYS = 7;
+const SETTLING_DAYS = 7;
 /** A hotel's hold may stand for a month, and a booked payment that failed is made by hand. */
 const LATE_GAPS = nearestFirst(3, 31);
 /** A payment booked for a Saturday before Carnaval is made on Wednesday. */
@@ -43,10 +43,6 @@ const isBookedPayment = (row: BankRow) => row.status === 'scheduled' && row.inst
 const isBilledAlready = (old: BankRow, row: BankRow) =>
   row.status === 'scheduled' && old.status === 'posted' && old.billExternalId !== null;
 const mayBeSameParty = (a: BankRow, b: BankRow) => isSameParty(a, b) || namesNobody(a) || namesNobody(b);
-
-/** A tip or a final price. */
-export const isNearAmount = (old: BankRow, row: BankRow): boolean =>
-  Math.abs(old.amountCents - row.amountCents) * 2 <= Math.abs(old.amountCents);
 
 /** An instalment whose billing day the bank told in advance counts from that day, read again or not. */
 const asOf = (today: Day, row: BankRow): BankRow =>
@@ -92,6 +88,8 @@ function rewritings(isGone: (row: BankRow) => boolean): Rule[] {
   const maySettleAs = (old: BankRow, row: BankRow) =>
     isGone(old) ||
     (old.status !== 'posted' && row.status !== 'scheduled' && old.occurredAt <= row.occurredAt);
+  const isNearAmount = (old: BankRow, row: BankRow) =>
+    Math.abs(old.amountCents - row.amountCents) * 2 <= Math.abs(old.amountCents);
   const bySign = (row: BankRow) => `${Math.sign(row.amountCents)} ${row.instalmentNumber}`;
   const rule = (keyOf: Rule['keyOf'], accepts: NonNullable<Rule['accepts']>, gaps = usualGaps): Rule => ({
     keyOf,
