@@ -21,6 +21,10 @@ describe('a fixed monthly automatic investment', () => {
     expect(linesOn('06-18', [...monthly(), ...back])).toEqual([]);
   });
 
+  it('changes nothing on the day that one payment empties the sweep', () => {
+    expect(linesOn('06-18', [...monthly(), ...on('06-18', 150_000, 'RESGATE AUTOMATICO')])).toEqual([]);
+  });
+
   it("shows on the month's chart only when it left the balance", () => {
     const rows = monthly('03-10 04-10 05-10 06-10');
     expect(projectionOn('06-18', rows).points[0].cents).toBe(350_000);
