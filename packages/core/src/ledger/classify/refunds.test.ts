@@ -24,6 +24,13 @@ describe('a refund larger than any one purchase', () => {
     expect(sumCents(spent(...order, refund(25000, 'ESTORNO SHOPEE')), (cents) => cents)).toBe(13000);
   });
 
+  it('is not a rent deposit that comes back', () => {
+    const pix = (day, cents, text) => row('checking', day, cents, text, { nature: 'transfer' });
+    const rents = ['04-05', '05-05', '06-05'].map((day) => pix(day, -150_000, 'PIX IMOBILIARIA LOPES'));
+    const deposit = pix('06-15', 450_000, 'DEVOLUCAO CAUCAO IMOBILIARIA LOPES');
+    expect(spent(...rents, deposit)).toEqual([150_000, 150_000, 150_000, 0]);
+  });
+
   it('leaves purchases that cannot explain it', () => {
     const rides = ['06-01', '06-02', '06-03'].map((day) => line(day, -2000, 'UBER *TRIP'));
     expect(spent(...rides, refund(5300, 'ESTORNO UBER'))).toEqual([2000, 2000, 2000, 0]);
@@ -45,6 +52,22 @@ describe("a refund under another name than the shop's", () => {
   });
 
   it.each([
+    [
+      'a name that only starts like the brand',
+      [line('06-01', -9000, 'AMAZONAS GRILL')],
+      refund(3000, 'ESTORNO AMZN MKTP'),
+    ],
+    ['a fee', [line('06-01', -1603, 'BELLA MODAS')], refund(1603, 'ESTORNO DE JUROS')],
+    [
+      "a health plan's repayment",
+      [row('checking', '06-01', -62_000, 'PAG BOLETO UNIMED CAMPINAS', { nature: 'boleto' })],
+      row('checking', '06-15', 25_000, 'REEMBOLSO UNIMED SEGUROS'),
+    ],
+    [
+      'a boleto of that amount',
+      [row('checking', '06-01', -18743, 'PAG BOLETO', { nature: 'boleto' })],
+      row('checking', '06-15', 18743, 'ESTORNO JK COMERCIO', { nature: 'card' }),
+    ],
     ['a common price', [line('06-01', -4990, 'BELLA MODAS')], refund(4990, 'ESTORNO JK COMERCIO')],
     ['another brand', [line('06-01', -18743, 'MAGALU')], refund(18743, 'ESTORNO DECOLAR')],
     [

@@ -1,6 +1,6 @@
 import { dayIndex } from '../../calendar/index.ts';
 import { groupBy } from '../../collections/index.ts';
-import { brandOf } from '../../merchants/index.ts';
+import { brandOf, MERCHANT_KINDS } from '../../merchants/index.ts';
 import { sumCents, type Cents } from '../../money/index.ts';
 import { subsetsOf } from '../subsets.ts';
 import type { LedgerRow } from '../types.ts';
@@ -11,7 +11,7 @@ import type { Verdicts } from './verdicts.ts';
 /** Among more, some of them add up to almost any amount. */
 const MOST_PURCHASES_COMBINED = 6;
 
-/** A credit on a debit card can only undo a purchase. */
+/** A credit on a debit card can only undo a purchase. Words alone may be about a rent deposit or a health claim. */
 const isTypedRefund = (row: LedgerRow) => row.nature === 'refund' || row.nature === 'card';
 
 export const isRefund = (row: LedgerRow): boolean =>
@@ -61,16 +61,24 @@ const isUncommonAmount = ({ amountCents }: LedgerRow) => amountCents % 5 !== 0 &
 
 const differ = <Value>(a: Value | null, b: Value | null) => a !== null && b !== null && a !== b;
 
-const mayBeSameSeller = (a: LedgerRow, b: LedgerRow) =>
-  !differ(a.counterparty, b.counterparty) &&
-  !differ(a.mcc, b.mcc) &&
-  !differ(brandOf(a.merchant), brandOf(b.merchant));
+/** Not the row's category, which the user may change. */
+const tradeOf = ({ merchantKind }: LedgerRow) => merchantKind && MERCHANT_KINDS[merchantKind].categoryId;
+
+/** "Outros" holds fees, interest and insurance, which come back with no purchase behind them. */
+const mayBeSameSeller = (bought: LedgerRow, credit: LedgerRow) =>
+  tradeOf(credit) !== 'outros' &&
+  !differ(tradeOf(bought), tradeOf(credit)) &&
+  !differ(bought.counterparty, credit.counterparty) &&
+  !differ(bought.mcc, credit.mcc) &&
+  !differ(brandOf(bought.merchant), brandOf(credit.merchant));
+
+const isByCard = ({ nature }: LedgerRow) => nature === 'purchase' || nature === 'card';
 
 /** A refund may come under the shop's legal name, or its processor's. */
 const onlyOne: Choice = (purchases, credit) => {
   const [only, ...others] = purchases;
   const fits = only && others.length === 0 && only.refundedCents === 0;
-  return fits && only.first.nature !== 'transfer' && mayBeSameSeller(only.first, credit) ? [only] : undefined;
+  return fits && isByCard(only.first) && mayBeSameSeller(only.first, credit) ? [only] : undefined;
 };
 
 interface RefundRule {
@@ -85,17 +93,12 @@ interface RefundRule {
 const RULES: RefundRule[] = [
   { among: 'fromSameSeller', withinDays: 365, takes: whole },
   { among: 'fromSameSeller', withinDays: 120, takes: whole, anyAccount: true },
-  { among: 'fromSameBrand', withinDays: 120, takes: whole, applies: isRefund },
+  { among: 'fromSameBrand', withinDays: 120, takes: whole, applies: isTypedRefund },
   { among: 'fromSameSeller', withinDays: 120, takes: part, applies: isRefund },
-  { among: 'fromSameSeller', withinDays: 120, takes: severalWhole, applies: isRefund },
+  { among: 'fromSameSeller', withinDays: 120, takes: severalWhole, applies: isTypedRefund },
   { among: 'fromSameSeller', withinDays: 120, takes: nearWhole, applies: isRefund },
-  { among: 'fromSameSeller', withinDays: 120, takes: oneOrder, applies: isRefund },
-  ...[part, severalWhole, nearWhole, oneOrder].map((takes): RefundRule => ({
-    among: 'fromSameBrand',
-    withinDays: 120,
-    takes,
-    applies: isRefund,
-  })),
+  { among: 'fromSameSeller', withinDays: 120, takes: oneOrder, applies: isTypedRefund },
+  { among: 'fromSameBrand', withinDays: 120, takes: part, applies: isTypedRefund },
   {
     among: 'ofEqualAmount',
     withinDays: 60,
