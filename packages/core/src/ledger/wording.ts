@@ -54,7 +54,7 @@ export const saysPayment = wording(/pag|pgto/i, /\b(pagamento|pagto|pgto|pag fat
 
 export const saysBillPayment = wording(
   /fat|cart|card/i,
-  /\b(faturas?|fat cartao|(pagamento|pagto|pgto|pag|deb aut|debito automatico)( de| do)? (fat|cartao|cartoes|[a-z]+card))\b(?! (de )?deb)/,
+  /\b(fatura|fat cartao|(pagamento|pagto|pgto|pag|deb aut|debito automatico)( de| do| das)? (fat|faturas|cartao|cartoes|[a-z]+card))\b(?! (de )?deb)/,
 );
 
 export const saysSeveralBills = wording(/faturas/i, /\bfaturas\b/);

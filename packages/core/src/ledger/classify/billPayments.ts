@@ -3,7 +3,7 @@ import { sumCents } from '../../money/index.ts';
 import type { RowNature } from '../bankData.ts';
 import { nearestFirst, pairOff } from '../pairing.ts';
 import type { LedgerRow } from '../types.ts';
-import { saysBillPayment } from '../wording.ts';
+import { isWithCompany, saysBillPayment } from '../wording.ts';
 import { BY_AMOUNT, BY_TEXT, type JointTest, type Rule, type Test } from './billRules.ts';
 import { isCovered, owedOn } from './cardDebts.ts';
 import { isOpenOn, jointDues } from './jointShares.ts';
@@ -56,9 +56,14 @@ function findShown(test: Test, search: Search): void {
   }
 }
 
+/** Its text may hold the payer's note, or the other person's bank. */
+const isToAnotherPerson = (row: LedgerRow) =>
+  row.counterparty !== null && row.counterparty !== 'self' && !isWithCompany(row);
+
 function findUnshown(test: Test, search: Search): void {
   for (const row of search.candidates) {
-    const card = search.verdicts.has(row) ? undefined : search.cards.find((each) => test(row, each));
+    if (search.verdicts.has(row) || isToAnotherPerson(row)) continue;
+    const card = search.cards.find((each) => test(row, each));
     if (card) mark(row, [{ card, cents: -row.amountCents }], search);
   }
 }

@@ -2,7 +2,14 @@ import { SHOWS_WITHIN_DAYS } from '../../bills/payments.ts';
 import { addDays } from '../../calendar/index.ts';
 import type { Cents } from '../../money/index.ts';
 import type { LedgerRow } from '../types.ts';
-import { isWithCompany, namesPerson, nameWords, saysBillPayment, saysSeveralBills } from '../wording.ts';
+import {
+  isWithCompany,
+  namesPerson,
+  nameWords,
+  saysBillPayment,
+  saysSeveralBills,
+  saysTransfer,
+} from '../wording.ts';
 import { namesIssuer, namesIssuerAlone, namesShop, saysCardBill, saysOnlyCardBill } from './billWording.ts';
 import { chargesSinceClosing, owedOn } from './cardDebts.ts';
 import type { Card, Share } from './payableCards.ts';
@@ -35,11 +42,12 @@ const paysWhatIsOwed: Test = (row, card) => owedFor(row, card) === -row.amountCe
 const isTooRecentToShow: Test = (row, { account }) =>
   row.postedAt >= addDays(account.coverage?.to ?? account.syncedAt.slice(0, 10), -SHOWS_WITHIN_DAYS);
 
-/** The card has had no chance to show it, or never shows payments. */
-const mayGoUnshown: Test = (row, card) => card.payments.length === 0 || isTooRecentToShow(row, card);
-
+/** It says that it pays this one card, which has had no chance to show it, or never shows payments. */
 const isAwaited: Test = (row, card) =>
-  mayGoUnshown(row, card) && saysBillPayment(row) && saysThisCard(row, card);
+  (card.payments.length === 0 || isTooRecentToShow(row, card)) &&
+  saysBillPayment(row) &&
+  !saysSeveralBills(row) &&
+  saysThisCard(row, card);
 
 const paysAhead: Test = (row, card) =>
   row.status === 'scheduled' ||
@@ -49,8 +57,11 @@ const areShown = (shares: Share[]) => shares.every(({ shown }) => shown);
 const haveOneIssuer = (shares: Share[]) =>
   new Set(shares.map(({ card }) => card.account.institutionId)).size === 1;
 const goesToEach: JointTest = (row, shares) => shares.every(({ card }) => goesToIssuer(row, card));
+/** People send the bills' total to their own other account, or to whoever pays them, and call it "faturas". */
+const mayOnlyMoveMoney = (row: LedgerRow) =>
+  (row.nature === 'transfer' || saysTransfer(row)) && !isWithCompany(row);
 const saysTheseCards: JointTest = (row, shares) =>
-  saysOnlyCardBill(row) || (saysBillPayment(row) && goesToEach(row, shares));
+  !mayOnlyMoveMoney(row) && (saysOnlyCardBill(row) || (saysBillPayment(row) && goesToEach(row, shares)));
 
 /** Surest first. */
 export const BY_TEXT: Rule[] = [
@@ -64,7 +75,7 @@ export const BY_TEXT: Rule[] = [
       (saysOnlyCardBill(row) || (saysCardBill(row) && isTellingAmount(row))) && paysWhatIsOwed(row, card),
   },
   { joint: saysTheseCards },
-  { inPart: (row, card) => saysSeveralBills(row) && saysThisCard(row, card) },
+  { inPart: (row, card) => saysSeveralBills(row) && !mayOnlyMoveMoney(row) && saysThisCard(row, card) },
   { unshown: (row, card) => isAwaited(row, card) && owedFor(row, card) >= -row.amountCents },
   { unshown: (row, card) => card.account.active && isAwaited(row, card) && paysAhead(row, card) },
 ];
@@ -81,16 +92,16 @@ const goesOnlyToIssuer: JointTest = (row, shares) =>
   goesToEach(row, shares) &&
   shares.every(({ card }) => namesIssuerAlone(row, card.account));
 
-/** Sums coincide more often than single amounts, so they need more: one payee, and centavos or no other name. */
-const paysJointlyByAmount: JointTest = (row, shares) => {
-  const mayBeToPerson = row.nature === 'transfer' && !isWithCompany(row);
-  if (!haveOneIssuer(shares) || !mayBeToIssuer(row) || mayBeToPerson) return false;
-  const isBareDebit = isNameless(row) && (row.nature === 'boleto' || row.nature === 'other');
-  if (areShown(shares)) return isBareDebit || isTellingAmount(row);
-  return (
-    isBareDebit && isTellingAmount(row) && shares.every(({ card, shown }) => shown || mayGoUnshown(row, card))
-  );
-};
+const isBareDebit = (row: LedgerRow) =>
+  isNameless(row) && (row.nature === 'boleto' || row.nature === 'other');
+
+/** Sums coincide more often than single amounts: two round payments may well add up to the rent. */
+const paysJointlyByAmount: JointTest = (row, shares) =>
+  isTellingAmount(row) &&
+  haveOneIssuer(shares) &&
+  mayBeToIssuer(row) &&
+  !mayOnlyMoveMoney(row) &&
+  (areShown(shares) || isBareDebit(row));
 
 /** Surest first. */
 export const BY_AMOUNT: Rule[] = [

@@ -88,13 +88,55 @@ describe('one debit for several cards', () => {
   it('pays them once, and not from another week', () => {
     const twice = [debit(150_000, 'PAGAMENTO FATURA'), debit(150_000, 'PAG BOLETO', boleto)];
     expect(story(shownOn('06-17', 90_000, 60_000), twice).spent).toBe(150_000);
-    const early = debit(150_000, 'PAG BOLETO', boleto, '06-05');
-    expect(story(shownOn('06-17', 90_000, 60_000), [early]).spent).toBe(150_000);
+    const early = debit(150_033, 'PAG BOLETO', boleto, '06-05');
+    expect(story(shownOn('06-17', 90_013, 60_020), [early]).spent).toBe(150_033);
   });
 
   it('is never a PIX to an unknown name', () => {
     const pix = debit(150_033, 'PIX ENVIADO AURORA LIMA', { nature: 'transfer' });
     expect(story(shownOn('06-17', 90_013, 60_020), [pix]).spent).toBe(150_033);
+  });
+
+  it('is never a PIX that only says what the money is for', () => {
+    const sent = (text, counterparty) => debit(150_033, text, { nature: 'transfer', counterparty });
+    const boletos = [90_013, 60_020].map((cents) => row('other', '06-17', -cents, 'PAG BOLETO', boleto));
+    const received = row('other', '06-17', 150_033, 'PIX RECEBIDO', { nature: 'transfer' });
+    const cards = shownOn('06-17', 90_013, 60_020);
+    for (const text of ['PIX ENVIADO FATURA', 'PIX PAGAMENTO FATURAS']) {
+      expect(story(cards, [sent(text, 'ana')]).spent).toBe(150_033);
+      for (const to of ['self', null]) {
+        expect(story(cards, [sent(text, to), received, ...boletos])).toMatchObject(SETTLED);
+        expect(story(unshown(90_013, 60_020), [sent(text, to), received]).owed).toBe(150_033);
+      }
+    }
+  });
+
+  it('leaves a bill owed when its amount goes to another person, or other "faturas" are paid', () => {
+    const toAna = { nature: 'transfer', counterparty: 'ana' };
+    for (const text of ['PIX PAGAMENTO FATURAS', 'PIX ENVIADO FATURA', 'PIX ENVIADO BANCO AURORA'])
+      expect(story(unshown(90_000), [debit(90_000, text, toAna)])).toMatchObject({
+        spent: 90_000,
+        owed: 90_000,
+      });
+    expect(story(unshown(90_000), [debit(41_280, 'PAGAMENTO FATURAS')])).toMatchObject({
+      spent: 41_280,
+      owed: 90_000,
+    });
+  });
+
+  it('is never a round boleto that two round payments add up to', () => {
+    const rent = debit(150_000, 'PAG BOLETO', boleto);
+    expect(story(shownOn('06-17', 100_000, 50_000), [rent]).spent).toBe(150_000);
+  });
+
+  it('stays their payment when they are slow to show it', () => {
+    const cards = [card(90_013), card(60_020)];
+    const earlier = line('05-10', 20_000, 'PAGAMENTO RECEBIDO', {
+      accountId: 'credit-card-0',
+      nature: 'bill-payment',
+    });
+    const weekAgo = debit(150_033, 'PAG BOLETO', boleto, '06-10');
+    expect(story(cards, [weekAgo, earlier])).toMatchObject({ spent: 0, owed: 0 });
   });
 
   it("follows the user's switch", () => {
