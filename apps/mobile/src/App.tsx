@@ -2,15 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { FlashHost } from './components/common';
 import { COLUMN_WIDTH } from './constants/theme';
-import { SessionProvider } from './contexts/SessionContext';
 import { themedStyles, ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { useAppFonts } from './hooks/useAppFonts';
-import { RootNavigator } from './navigation/RootNavigator';
-import { watchConnectivity } from './services/connectivity';
-
-watchConnectivity();
+import { useSaved } from './start/saved';
+import { StagedStart } from './start/StagedStart';
 
 /** Keeps the app a phone's width on a wide screen. */
 function Frame({ children }: PropsWithChildren) {
@@ -19,23 +15,22 @@ function Frame({ children }: PropsWithChildren) {
     <View style={styles.surround}>
       <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />
       <View role="main" style={styles.column}>
-        {useAppFonts() && children}
-        <FlashHost />
+        {children}
       </View>
     </View>
   );
 }
 
 export function App() {
+  const saved = useSaved();
+  const hasFonts = useAppFonts();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeProvider>
-        <Frame>
-          <SessionProvider>
-            <RootNavigator />
-          </SessionProvider>
-        </Frame>
-      </ThemeProvider>
+      {saved && (
+        <ThemeProvider savedChoice={saved.theme}>
+          <Frame>{hasFonts && <StagedStart savedHome={saved.home} />}</Frame>
+        </ThemeProvider>
+      )}
     </SafeAreaProvider>
   );
 }

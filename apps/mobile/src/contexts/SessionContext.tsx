@@ -1,8 +1,8 @@
 import type { Session, User } from '@pfa/core/contracts/auth';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { setBearer } from '../services/api';
-import { CACHE_KEY } from '../services/queryCache';
 import { eraseSession, loadSession, onSessionChangeElsewhere, saveSession } from '../services/savedSession';
+import { CACHE_KEY } from '../services/storedCache';
 import { openUserStorage, type UserStorage } from '../services/userStorage';
 import { notify } from '../utils/notify';
 

@@ -14,25 +14,21 @@ const ThemeContext = createContext({
   choose: (_choice: ThemeChoice) => {},
 });
 
-export function ThemeProvider({ children }: PropsWithChildren) {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [choice, setChoice] = useState<ThemeChoice>();
+export async function loadThemeChoice(): Promise<ThemeChoice> {
+  const saved = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  return saved === 'light' || saved === 'dark' ? saved : 'system';
+}
 
-  useEffect(() => {
-    AsyncStorage.getItem(STORAGE_KEY).then(
-      (saved) => setChoice(saved === 'light' || saved === 'dark' ? saved : 'system'),
-      () => setChoice('system'),
-    );
-  }, []);
+export function ThemeProvider({ savedChoice, children }: PropsWithChildren<{ savedChoice: ThemeChoice }>) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [choice, setChoice] = useState(savedChoice);
 
   // The system's own parts, such as the picker and the share sheet, must follow the choice too.
   useEffect(() => {
-    if (choice && Platform.OS !== 'web')
-      Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+    if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
   }, [choice]);
 
   const theme = useMemo(() => {
-    if (!choice) return null;
     const scheme = choice === 'system' ? systemScheme : choice;
     const choose = (next: ThemeChoice) => {
       setChoice(next);
@@ -41,7 +37,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     return { colors: palettes[scheme], scheme, choice, choose };
   }, [choice, systemScheme]);
 
-  return theme && <ThemeContext value={theme}>{children}</ThemeContext>;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export const useTheme = () => use(ThemeContext);

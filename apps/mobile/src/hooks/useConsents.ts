@@ -13,7 +13,8 @@ import {
   fetchReadOnlyProof,
   revokeConsent,
 } from '../services/consents';
-import { BANK_DATA, forgetBankData, refreshBankData } from '../services/queryCache';
+import { forgetBankData, refreshBankData } from '../services/queryCache';
+import { BANK_DATA, DEMO_KEY } from '../services/queryKeys';
 import { isOnFirstSync } from '../utils/consentStatus';
 
 const CONSENTS = ['consents'];
@@ -70,7 +71,7 @@ export const useInstitutions = () =>
 
 /** Set when the server's banks are fictitious. */
 export const useDemo = () =>
-  useQuery({ queryKey: ['demo'], queryFn: async () => (await fetchMeta()).demo }).data;
+  useQuery({ queryKey: DEMO_KEY, queryFn: async () => (await fetchMeta()).demo }).data;
 
 export const useReadOnlyProof = () =>
   useInfiniteQuery({

@@ -8,9 +8,10 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { CrashBoundary } from '../components/common';
+import { CrashBoundary, ErrorView } from '../components/common';
 import { APP_NAME } from '../constants/identity';
 import { useTheme } from '../contexts/ThemeContext';
+import { TakeOver } from '../start/TakeOver';
 
 interface Props<Routes extends object> {
   /** Addresses on the web, which make reloading and the browser's back button work. */
@@ -46,10 +47,11 @@ export function Container<Routes extends object>({
       documentTitle={{ formatter: () => APP_NAME }}
     >
       {children}
+      <TakeOver />
     </NavigationContainer>
   );
 }
 
 export const guardScreen = ({ children }: { children: ReactElement }) => (
-  <CrashBoundary>{children}</CrashBoundary>
+  <CrashBoundary fallback={(retry) => <ErrorView error={null} onRetry={retry} />}>{children}</CrashBoundary>
 );

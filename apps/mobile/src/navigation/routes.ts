@@ -40,6 +40,7 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 >;
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<SignedInRoutes>>();
+export type Navigate = ReturnType<typeof useAppNavigation>['navigate'];
 
 /** Closes whatever lies over the tabs and shows one of them. */
 export function useOpenTab() {

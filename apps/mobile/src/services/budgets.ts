@@ -2,7 +2,7 @@ import type { Month } from '@pfa/core/calendar';
 import type { Budget, BudgetEdit, BudgetSuggestion } from '@pfa/core/contracts/budgets';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA } from './queryKeys';
 
 export const budgetQuery = (month: Month) =>
   queryOptions({

@@ -1,7 +1,7 @@
 import type { CardList } from '@pfa/core/contracts/cards';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA } from './queryKeys';
 
 export const cardsQuery = queryOptions({
   queryKey: [BANK_DATA, 'cards'],

@@ -2,7 +2,7 @@ import type { ChatAnswer, ChatQuestion, ChatThread } from '@pfa/core/contracts/c
 import { LIMITS } from '@pfa/core/inputs';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA } from './queryKeys';
 
 const ANSWER_TIMEOUT_MS = 20_000;
 

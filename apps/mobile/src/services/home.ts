@@ -2,10 +2,10 @@ import type { Home } from '@pfa/core/contracts/home';
 import type { SyncReply } from '@pfa/core/contracts/sync';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA, HOME_KEY } from './queryKeys';
 
 export const homeQuery = queryOptions({
-  queryKey: [BANK_DATA, 'home'],
+  queryKey: HOME_KEY,
   queryFn: async () => (await api.get<Home>('/home')).data,
 });
 

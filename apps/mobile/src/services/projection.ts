@@ -1,7 +1,7 @@
 import type { ChoiceEdit, ChoiceKind, ProjectionDetail } from '@pfa/core/contracts/projection';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA } from './queryKeys';
 
 export const projectionQuery = queryOptions({
   queryKey: [BANK_DATA, 'projection'],

@@ -3,17 +3,13 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { ApiError } from './api';
+import { BANK_DATA } from './queryKeys';
+import { CACHE_KEY, CACHE_VERSION } from './storedCache';
 import type { UserStorage } from './userStorage';
 
-export const CACHE_KEY = 'cache';
-/** Raise it when a cached reply changes shape: older caches are then dropped instead of misread. */
-const CACHE_VERSION = '1';
 /** Android can't read back a stored value above 2 MB. */
 const MAX_CACHE_CHARS = 800_000;
 const MAX_QUERY_CHARS = MAX_CACHE_CHARS / 3;
-
-/** The first part of the key of every query whose reply is made from bank data. */
-export const BANK_DATA = 'bank-data';
 
 export const refreshBankData = (client: QueryClient) => client.invalidateQueries({ queryKey: [BANK_DATA] });
 export const forgetBankData = (client: QueryClient) => client.resetQueries({ queryKey: [BANK_DATA] });

@@ -14,7 +14,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { api } from './api';
-import { BANK_DATA } from './queryCache';
+import { BANK_DATA } from './queryKeys';
 
 export type RowFilter = Pick<TransactionQuery, 'month' | 'account' | 'category' | 'q'> & {
   selection?: Selection;

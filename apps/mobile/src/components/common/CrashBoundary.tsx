@@ -1,8 +1,9 @@
-import { Component, type PropsWithChildren } from 'react';
-import { ErrorView } from './States';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+type Props = PropsWithChildren<{ fallback?: (retry: () => void) => ReactNode }>;
 
 /** Keeps a screen that fails to draw, or whose code fails to arrive, from blanking the whole app. */
-export class CrashBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
+export class CrashBoundary extends Component<Props, { hasFailed: boolean }> {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -11,6 +12,6 @@ export class CrashBoundary extends Component<PropsWithChildren, { hasFailed: boo
 
   render() {
     if (!this.state.hasFailed) return this.props.children;
-    return <ErrorView error={null} onRetry={() => this.setState({ hasFailed: false })} />;
+    return this.props.fallback?.(() => this.setState({ hasFailed: false }));
   }
 }

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { space } from '../../constants/theme';
 import { themedStyles } from '../../contexts/ThemeContext';
@@ -7,32 +6,12 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { RefreshButton } from './Refresh';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 
 interface Props {
   title: string;
   /** Icon buttons on the right. */
   actions?: ReactNode;
-}
-
-export function BandHeader({ title, subtitle, actions }: Props & { subtitle?: string }) {
-  return (
-    <Row style={useStyles().band}>
-      {useIsFocused() && <StatusBar style="light" />}
-      <Column grow gap="xs">
-        <AppText variant="title" color="onBand" role="heading" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle && (
-          <AppText variant="label" color="onBand">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
-      <RefreshButton variant="band" />
-      {actions}
-    </Row>
-  );
 }
 
 /** For a tab's own screen. */
@@ -94,12 +73,6 @@ export function SectionHeading({
 }
 
 const useStyles = themedStyles((colors) => ({
-  band: {
-    backgroundColor: colors.band,
-    paddingHorizontal: space.md,
-    paddingTop: space.lg,
-    paddingBottom: space.xxl,
-  },
   bar: {
     minHeight: 56,
     paddingHorizontal: space.sm,

@@ -1,37 +1,9 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { createContext, use } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { messageOf } from '../../services/api';
-import { recheckConnectivity } from '../../services/connectivity';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { notify } from '../../utils/notify';
 import { IconButton } from './Button';
 
-const RefreshContext = createContext<{ refreshing: boolean; onRefresh: () => void } | null>(null);
-
-export function RefreshProvider({
-  onRefresh,
-  children,
-}: PropsWithChildren<{ onRefresh?: () => Promise<unknown> }>) {
-  const [refreshing, setRefreshing] = useState(false);
-  const isOnline = useIsOnline();
-
-  function refresh() {
-    if (!isOnline) {
-      recheckConnectivity();
-      notify('Sem conexão. Mostrando os últimos dados salvos.', 'caution');
-      return;
-    }
-    setRefreshing(true);
-    onRefresh?.()
-      .catch((error: unknown) => notify(messageOf(error), 'negative'))
-      .finally(() => setRefreshing(false));
-  }
-
-  return (
-    <RefreshContext value={onRefresh ? { refreshing, onRefresh: refresh } : null}>{children}</RefreshContext>
-  );
-}
+export const RefreshContext = createContext<{ refreshing: boolean; onRefresh: () => void } | null>(null);
 
 /** The `refreshControl` of a list inside a Screen that has `onRefresh`. */
 export function PullToRefresh(props: Partial<RefreshControlProps>) {

@@ -1,10 +1,11 @@
 export { AppText } from './AppText';
+export { BandHeader } from './BandHeader';
 export { Button, IconButton } from './Button';
 export { Card, Inset } from './Card';
 export { Chip } from './Chip';
 export { CrashBoundary } from './CrashBoundary';
 export { FlashHost } from './FlashHost';
-export { BandHeader, DetailHeader, ListHeader, SectionHeading } from './Headers';
+export { DetailHeader, ListHeader, SectionHeading } from './Headers';
 export { Icon, IconCircle, type IconName } from './Icon';
 export { Money } from './Money';
 export { Note } from './Note';

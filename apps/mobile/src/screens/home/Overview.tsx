@@ -1,16 +1,16 @@
-import { dayOfMonth, monthName, weekdayName } from '@pfa/core/calendar';
 import type { Home } from '@pfa/core/contracts/home';
-import { capitalise } from '@pfa/core/text';
 import { useQuery } from '@tanstack/react-query';
-import { BandHeader, Button, Card, QueryView, Screen } from '../../components/common';
+import { Button, Card, QueryView, Screen } from '../../components/common';
 import { useSession } from '../../contexts/SessionContext';
 import { useBankSync } from '../../hooks/useBankSync';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/routes';
 import { homeQuery } from '../../services/home';
 import { BillTiles } from './BillTiles';
 import { BudgetTile } from './BudgetTile';
 import { ConnectFirst } from './ConnectFirst';
+import { Greeting } from './Greeting';
 import { MonthEndCard } from './MonthEndCard';
 import { Notices } from './Notices';
 import { ReadOnlySeal } from './ReadOnlySeal';
@@ -18,6 +18,7 @@ import { Shortcuts } from './Shortcuts';
 import { TodayCard } from './TodayCard';
 
 function FirstSteps() {
+  const { navigate } = useAppNavigation();
   return (
     <Card raised>
       <ConnectFirst
@@ -25,17 +26,19 @@ function FirstSteps() {
         title="Conecte sua primeira conta"
         text="Veja seu saldo de hoje e quanto deve sobrar no fim do mês. A autorização é feita no seu banco, e sua senha não passa por aqui."
       >
-        <ReadOnlySeal />
+        <ReadOnlySeal navigate={navigate} />
       </ConnectFirst>
     </Card>
   );
 }
 
 function Figures({ home }: { home: Home }) {
-  const navigation = useAppNavigation();
+  const { navigate } = useAppNavigation();
+  const { today } = useCalendar();
+  const isOnline = useIsOnline();
   return (
     <>
-      <TodayCard home={home} />
+      <TodayCard home={home} today={today} isOnline={isOnline} navigate={navigate} />
       <Notices home={home} />
       <Shortcuts />
       {home.projection && (
@@ -45,7 +48,7 @@ function Figures({ home }: { home: Home }) {
             variant="tinted"
             icon="calculator"
             small
-            onPress={() => navigation.navigate('Projection')}
+            onPress={() => navigate('Projection')}
           />
         </MonthEndCard>
       )}
@@ -56,13 +59,12 @@ function Figures({ home }: { home: Home }) {
 }
 
 export function Overview() {
-  const [firstName] = useSession().user.displayName.trim().split(/\s/);
+  const { user } = useSession();
   const { today } = useCalendar();
   const query = useQuery(homeQuery);
-  const date = `${capitalise(weekdayName(today))}, ${dayOfMonth(today)}${dayOfMonth(today) === 1 ? 'º' : ''} de ${monthName(today)}`;
 
   return (
-    <Screen band={<BandHeader title={`Olá, ${firstName}`} subtitle={date} />} onRefresh={useBankSync()}>
+    <Screen band={<Greeting user={user} today={today} />} onRefresh={useBankSync()}>
       {query.data ? (
         <QueryView query={query}>
           {(home) => (home.linked ? <Figures home={home} /> : <FirstSteps />)}

@@ -1,13 +1,10 @@
-import { StatusBadge, Touchable } from '../../components/common';
-import { useAppNavigation } from '../../navigation/routes';
+import { StatusBadge } from '../../components/common/StatusBadge';
+import { Touchable } from '../../components/common/Touchable';
+import type { Navigate } from '../../navigation/routes';
 
-export function ReadOnlySeal() {
-  const navigation = useAppNavigation();
+export function ReadOnlySeal({ navigate }: { navigate: Navigate }) {
   return (
-    <Touchable
-      accessibilityHint="Mostra o que o app pode ler"
-      onPress={() => navigation.navigate('ReadOnly')}
-    >
+    <Touchable accessibilityHint="Mostra o que o app pode ler" onPress={() => navigate('ReadOnly')}>
       <StatusBadge label="Somente leitura" tone="positive" icon="shield-checkmark" />
     </Touchable>
   );

@@ -1,22 +1,16 @@
-import { firstDayOf, monthName, monthOf } from '@pfa/core/calendar';
+import { firstDayOf, monthName, monthOf, type Day } from '@pfa/core/calendar';
 import type { Home } from '@pfa/core/contracts/home';
 import { countOf } from '@pfa/core/text';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Card,
-  Column,
-  Icon,
-  IconCircle,
-  Money,
-  Row,
-  Rule,
-  Touchable,
-} from '../../components/common';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { Icon, IconCircle } from '../../components/common/Icon';
+import { Money } from '../../components/common/Money';
+import { Rule } from '../../components/common/Rows';
+import { Column, Row } from '../../components/common/Stack';
+import { Touchable } from '../../components/common/Touchable';
 import { space } from '../../constants/theme';
-import { useCalendar } from '../../hooks/useCalendar';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useAppNavigation } from '../../navigation/routes';
+import type { Navigate } from '../../navigation/routes';
 import { momentOf } from '../../utils/dates';
 import { balanceTitle } from './balanceTitle';
 import { ReadOnlySeal } from './ReadOnlySeal';
@@ -26,16 +20,21 @@ const FLOWS = {
   spending: { name: 'Gastos', field: 'spentCents', icon: 'arrow-down', tone: 'negative' },
 } as const;
 
-function MonthFlow({ home, measure }: { home: Home; measure: keyof typeof FLOWS }) {
-  const navigation = useAppNavigation();
+interface Props {
+  home: Home;
+  today: Day;
+  navigate: Navigate;
+}
+
+function MonthFlow({ home, today, navigate, measure }: Props & { measure: keyof typeof FLOWS }) {
   const { name, field, icon, tone } = FLOWS[measure];
   const title = `${name} de ${monthName(home.month)}`;
   // A long month's name would not fit beside the other figure.
-  const label = home.month === monthOf(useCalendar().today) ? `${name} do mês` : title;
+  const label = home.month === monthOf(today) ? `${name} do mês` : title;
   const selection = { measure, from: firstDayOf(home.month), to: home.today };
 
   return (
-    <Touchable onPress={() => navigation.navigate('FigureRows', { title, selection })} style={styles.flow}>
+    <Touchable onPress={() => navigate('FigureRows', { title, selection })} style={styles.flow}>
       <IconCircle icon={icon} tone={tone} size={32} />
       <Column gap="none" style={styles.shrink}>
         <AppText variant="caption" color="muted">
@@ -55,11 +54,8 @@ function describeSource({ accounts, syncedAt }: Home, isSyncing: boolean): strin
     .join(' · ');
 }
 
-export function TodayCard({ home }: { home: Home }) {
-  const navigation = useAppNavigation();
-  const { today } = useCalendar();
-  const isOnline = useIsOnline();
-
+export function TodayCard({ isOnline, ...props }: Props & { isOnline: boolean }) {
+  const { home, today, navigate } = props;
   return (
     <Card raised style={styles.card}>
       <Column gap="none">
@@ -67,12 +63,9 @@ export function TodayCard({ home }: { home: Home }) {
           <AppText weight="medium" color="muted" role="heading">
             {balanceTitle(home.today, today)}
           </AppText>
-          <ReadOnlySeal />
+          <ReadOnlySeal navigate={navigate} />
         </Row>
-        <Touchable
-          accessibilityHint="Mostra o saldo por conta"
-          onPress={() => navigation.navigate('Balances')}
-        >
+        <Touchable accessibilityHint="Mostra o saldo por conta" onPress={() => navigate('Balances')}>
           <Row spread>
             <Money cents={home.balanceCents} variant="figure" style={styles.shrink} />
             <Icon name="chevron-forward" />
@@ -84,8 +77,8 @@ export function TodayCard({ home }: { home: Home }) {
       </Column>
       <Rule />
       <Row wrap style={styles.flows}>
-        <MonthFlow home={home} measure="income" />
-        <MonthFlow home={home} measure="spending" />
+        <MonthFlow {...props} measure="income" />
+        <MonthFlow {...props} measure="spending" />
       </Row>
     </Card>
   );
