@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from './constants/theme';
 import { themedStyles, ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { useAppFonts } from './hooks/useAppFonts';
-import { useSaved } from './start/saved';
+import { readSaved, type Saved } from './start/saved';
 import { StagedStart } from './start/StagedStart';
 
 /** Keeps the app a phone's width on a wide screen. */
@@ -21,17 +20,18 @@ function Frame({ children }: PropsWithChildren) {
   );
 }
 
-export function App() {
-  const saved = useSaved();
+export function App({ alreadyRead }: { alreadyRead?: Saved }) {
+  const [saved, setSaved] = useState(alreadyRead);
   const hasFonts = useAppFonts();
+  useEffect(() => {
+    if (!saved) void readSaved().then(setSaved);
+  }, [saved]);
+
+  if (!saved) return null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {saved && (
-        <ThemeProvider savedChoice={saved.theme}>
-          <Frame>{hasFonts && <StagedStart savedHome={saved.home} />}</Frame>
-        </ThemeProvider>
-      )}
-    </SafeAreaProvider>
+    <ThemeProvider savedChoice={saved.theme}>
+      <Frame>{hasFonts && <StagedStart savedHome={saved.home} />}</Frame>
+    </ThemeProvider>
   );
 }
 

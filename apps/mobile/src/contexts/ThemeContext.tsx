@@ -42,13 +42,12 @@ export function ThemeProvider({ savedChoice, children }: PropsWithChildren<{ sav
 
 export const useTheme = () => use(ThemeContext);
 
-/** Turns a style sheet written against the palette into a hook. Each theme's sheet is built once. */
+/** Turns a style sheet written against the palette into a hook. Each theme's sheet is built on first use. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: { light?: T; dark?: T } = {};
+  const sheetFor = (scheme: keyof typeof palettes) =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    return sheetFor(useTheme().scheme);
   };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../components/common/AppText';
+import { AppText } from '../components/common';
 import { space, type Tone } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/common/AppText';
-import { Icon } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
-import { themedStyles } from '../contexts/ThemeContext';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { AppText, Icon, Touchable } from '../components/common';
 import type { TabRoutes } from './routes';
+import { StatusStrip } from './StatusStrip';
+import { TabBarFrame } from './TabBarFrame';
 
 const TABS = {
   Home: { label: 'Início', icon: 'home' },
@@ -14,49 +13,45 @@ const TABS = {
   Budget: { label: 'Orçamento', icon: 'pie-chart' },
   Settings: { label: 'Ajustes', icon: 'settings' },
 } as const satisfies Record<keyof TabRoutes, unknown>;
-const NAMES = Object.keys(TABS) as (keyof TabRoutes)[];
 
-interface Props {
-  current: keyof TabRoutes;
-  strip: ReactNode;
-  onPress: (name: keyof TabRoutes) => void;
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const moment = Platform.OS === 'ios' ? 'Will' : 'Did';
+    const listeners = [
+      Keyboard.addListener(`keyboard${moment}Show`, () => setOpen(true)),
+      Keyboard.addListener(`keyboard${moment}Hide`, () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
 }
 
 /** Unlike the stock bar, it lets a long label widen its tab, so that none is cut at 320 points. */
-export function TabBar({ current, strip, onPress }: Props) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  if (useIsKeyboardOpen()) return null;
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {strip}
-      <View role="tablist" style={styles.tabs}>
-        {NAMES.map((name) => {
-          const { label, icon } = TABS[name];
-          const isCurrent = name === current;
-          const color = isCurrent ? 'brand' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isCurrent}
-              onPress={() => onPress(name)}
-              style={styles.tab}
-            >
-              <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />
-              <AppText variant="caption" weight="medium" color={color} maxFontSizeMultiplier={1.1}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </View>
+    <TabBarFrame strip={<StatusStrip />} bottomInset={insets.bottom}>
+      {state.routes.map((route, index) => {
+        const { label, icon } = TABS[route.name as keyof TabRoutes];
+        const isCurrent = index === state.index;
+        const color = isCurrent ? 'brand' : 'muted';
+        const open = () => {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isCurrent) navigation.navigate(route.name);
+        };
+        return (
+          <Touchable key={route.key} role="tab" aria-selected={isCurrent} onPress={open} style={styles.tab}>
+            <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />
+            <AppText variant="caption" weight="medium" color={color} maxFontSizeMultiplier={1.1}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </TabBarFrame>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  tabs: { flexDirection: 'row' },
-  tab: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', gap: 2 },
-}));
+const styles = StyleSheet.create({ tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 2 } });

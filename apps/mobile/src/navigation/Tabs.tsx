@@ -1,13 +1,11 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { accountScreens } from './accountScreens';
 import { guardScreen } from './Container';
 import { moneyTabs } from './moneyRoutes';
 import type { TabRoutes } from './routes';
-import { StatusStrip } from './StatusStrip';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -22,20 +20,10 @@ function TabPage(props: { children: ReactElement }) {
   );
 }
 
-function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
-  const current = state.routeNames[state.index] as keyof TabRoutes;
-  const open = (name: keyof TabRoutes) => {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (name !== current) navigation.navigate(name);
-  };
-  return useIsKeyboardOpen() ? null : <TabBar current={current} strip={<StatusStrip />} onPress={open} />;
-}
-
 export function Tabs() {
   return (
     <Tab.Navigator
-      tabBar={(props) => <NavigatorTabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >

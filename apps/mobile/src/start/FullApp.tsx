@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FlashHost } from '../components/common';
 import { SessionProvider } from '../contexts/SessionContext';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -5,13 +7,13 @@ import { watchConnectivity } from '../services/connectivity';
 
 watchConnectivity();
 
-export function FullApp() {
+export const FullApp = memo(function FullApp() {
   return (
-    <>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <SessionProvider>
         <RootNavigator />
       </SessionProvider>
       <FlashHost />
-    </>
+    </SafeAreaProvider>
   );
-}
+});

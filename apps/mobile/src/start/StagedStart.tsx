@@ -1,16 +1,14 @@
-import { memo, useCallback, useEffect, useState } from 'react';
-import { CrashBoundary } from '../components/common/CrashBoundary';
+import { useCallback, useEffect, useState } from 'react';
+import { CrashBoundary } from '../components/common';
+import { FullApp } from './FullApp';
 import { Glance } from './Glance';
 import type { SavedHome } from './saved';
 import { TakeOverContext } from './TakeOver';
 
-const LateApp = memo(function LateApp() {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run these modules before the first frame.
-  const { FullApp } = require('./FullApp') as typeof import('./FullApp');
-  return <FullApp />;
-});
-
-/** Draws a returning user's balance first, and only then runs the code of the rest of the app. */
+/**
+ * Draws a returning user's balance first. The rest of the app's modules run after that frame, since
+ * metro.config.ts has each one wait for its first use.
+ */
 export function StagedStart({ savedHome }: { savedHome: SavedHome | null }) {
   const [stage, setStage] = useState<'glance' | 'both' | 'app'>(savedHome ? 'glance' : 'app');
   const takeOver = useCallback(() => setStage('app'), []);
@@ -23,7 +21,7 @@ export function StagedStart({ savedHome }: { savedHome: SavedHome | null }) {
   return (
     <TakeOverContext value={takeOver}>
       <CrashBoundary>{savedHome && stage !== 'app' && <Glance {...savedHome} />}</CrashBoundary>
-      {stage !== 'glance' && <LateApp />}
+      {stage !== 'glance' && <FullApp />}
     </TakeOverContext>
   );
 }

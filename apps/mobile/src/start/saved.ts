@@ -1,7 +1,6 @@
 import type { Day } from '@pfa/core/calendar';
 import type { User } from '@pfa/core/contracts/auth';
 import type { Home } from '@pfa/core/contracts/home';
-import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { loadThemeChoice, type ThemeChoice } from '../contexts/ThemeContext';
 import { DEMO_KEY, HOME_KEY } from '../services/queryKeys';
@@ -32,13 +31,13 @@ async function loadSavedHome(): Promise<SavedHome | null> {
   return { user, home: reply.data, today, isDemo: Boolean(replyTo(DEMO_KEY)?.data) };
 }
 
-/** All that the first frame needs from the device, in one step. Undefined until it is read. */
-export function useSaved() {
-  const [saved, setSaved] = useState<{ theme: ThemeChoice; home: SavedHome | null }>();
-  useEffect(() => {
-    // A damaged cache is dropped when the app proper restores it.
-    const reads = [loadThemeChoice(), loadSavedHome().catch(() => null)] as const;
-    void Promise.all(reads).then(([theme, home]) => setSaved({ theme, home }));
-  }, []);
-  return saved;
+export interface Saved {
+  theme: ThemeChoice;
+  home: SavedHome | null;
+}
+
+/** All that the first frame needs from the device. A damaged cache is passed over, and dropped later. */
+export async function readSaved(): Promise<Saved> {
+  const [theme, home] = await Promise.all([loadThemeChoice(), loadSavedHome().catch(() => null)]);
+  return { theme, home };
 }

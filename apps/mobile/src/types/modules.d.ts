@@ -7,3 +7,9 @@ declare module '*.png' {
   const source: import('react-native').ImageSourcePropType;
   export default source;
 }
+
+declare module '*.ttf' {
+  /** An address on the web, an asset's number on phones. */
+  const source: string | number;
+  export default source;
+}

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { radius, type Tone } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTextColor, type TextColor } from './AppText';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 /** Always decoration: the words beside it, or its button's label, say what it means. */
 export function Icon({
@@ -16,11 +16,7 @@ export function Icon({
   size?: number;
   color?: TextColor;
 }) {
-  return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={useTextColor(color)} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={useTextColor(color)} />;
 }
 
 interface CircleProps {

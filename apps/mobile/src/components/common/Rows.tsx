@@ -4,10 +4,9 @@ import { radius, space, type Tone } from '../../constants/theme';
 import { themedStyles } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, IconCircle, type IconName } from './Icon';
+import { Rule } from './Rule';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
-
-export const Rule = () => <View style={useStyles().rule} />;
 
 /** Puts a rule between its children. */
 export function RuledRows({ children }: PropsWithChildren) {
@@ -113,7 +112,6 @@ export function FactRow({ label, value, icon }: { label: string; value: ReactNod
 }
 
 const useStyles = themedStyles((colors) => ({
-  rule: { height: 1, backgroundColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.ms, paddingVertical: space.ms },
   fact: { paddingVertical: space.ms },
   factLabel: { maxWidth: '60%' },

@@ -1,7 +1,7 @@
 import { dayOfMonth, monthName, weekdayName, type Day } from '@pfa/core/calendar';
 import type { User } from '@pfa/core/contracts/auth';
 import { capitalise } from '@pfa/core/text';
-import { BandHeader } from '../../components/common/BandHeader';
+import { BandHeader } from '../../components/common';
 
 export function Greeting({ user, today }: { user: User; today: Day }) {
   const [firstName] = user.displayName.trim().split(/\s/);

@@ -1,6 +1,6 @@
 import { formatMoment } from '@pfa/core/calendar';
 import type { BankNotice, Home } from '@pfa/core/contracts/home';
-import { Note } from '../../components/common/Note';
+import { Note } from '../../components/common';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 

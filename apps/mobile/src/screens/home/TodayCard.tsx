@@ -2,13 +2,17 @@ import { firstDayOf, monthName, monthOf, type Day } from '@pfa/core/calendar';
 import type { Home } from '@pfa/core/contracts/home';
 import { countOf } from '@pfa/core/text';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { Icon, IconCircle } from '../../components/common/Icon';
-import { Money } from '../../components/common/Money';
-import { Rule } from '../../components/common/Rows';
-import { Column, Row } from '../../components/common/Stack';
-import { Touchable } from '../../components/common/Touchable';
+import {
+  AppText,
+  Card,
+  Column,
+  Icon,
+  IconCircle,
+  Money,
+  Row,
+  Rule,
+  Touchable,
+} from '../../components/common';
 import { space } from '../../constants/theme';
 import type { Navigate } from '../../navigation/routes';
 import { momentOf } from '../../utils/dates';
@@ -23,7 +27,8 @@ const FLOWS = {
 interface Props {
   home: Home;
   today: Day;
-  navigate: Navigate;
+  /** Without it, nothing can be tapped. */
+  navigate?: Navigate;
 }
 
 function MonthFlow({ home, today, navigate, measure }: Props & { measure: keyof typeof FLOWS }) {
@@ -34,7 +39,7 @@ function MonthFlow({ home, today, navigate, measure }: Props & { measure: keyof 
   const selection = { measure, from: firstDayOf(home.month), to: home.today };
 
   return (
-    <Touchable onPress={() => navigate('FigureRows', { title, selection })} style={styles.flow}>
+    <Touchable onPress={navigate && (() => navigate('FigureRows', { title, selection }))} style={styles.flow}>
       <IconCircle icon={icon} tone={tone} size={32} />
       <Column gap="none" style={styles.shrink}>
         <AppText variant="caption" color="muted">
@@ -65,7 +70,10 @@ export function TodayCard({ isOnline, ...props }: Props & { isOnline: boolean })
           </AppText>
           <ReadOnlySeal navigate={navigate} />
         </Row>
-        <Touchable accessibilityHint="Mostra o saldo por conta" onPress={() => navigate('Balances')}>
+        <Touchable
+          accessibilityHint="Mostra o saldo por conta"
+          onPress={navigate && (() => navigate('Balances'))}
+        >
           <Row spread>
             <Money cents={home.balanceCents} variant="figure" style={styles.shrink} />
             <Icon name="chevron-forward" />

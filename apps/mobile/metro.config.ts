@@ -1,0 +1,10 @@
+import { getDefaultConfig } from 'expo/metro-config.js';
+
+const config = getDefaultConfig(process.cwd());
+
+// A module runs when it is first used, not when it is imported, so a start pays only for what it draws.
+const getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+export default { ...config, transformer: { ...config.transformer, getTransformOptions } };
