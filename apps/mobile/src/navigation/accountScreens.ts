@@ -1,6 +1,6 @@
 import { onDemand } from './onDemand';
 
-const chunk = () => import('./accountChunk');
+const chunk = () => import('./laterScreens');
 
 export const accountScreens = {
   Connect: onDemand(async () => (await chunk()).ConnectScreen),

@@ -31,7 +31,7 @@ export type MoneyRoutes = {
   FigureRows: { title: string; selection: Selection };
 };
 
-const chunk = () => import('./moneyChunk');
+const chunk = () => import('./laterScreens');
 
 export const moneyTabs = {
   Home: Overview,

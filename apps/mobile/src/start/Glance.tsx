@@ -16,7 +16,7 @@ const ignore = () => {};
 const SCROLLER = {
   flex: 1,
   overflow: 'hidden',
-  ...(Platform.OS === 'web' && { scrollbarGutter: 'stable' }),
+  ...(Platform.OS === 'web' && { overflowY: 'scroll' }),
 } as const;
 
 /** The top of Home as it will open, drawn from the saved reply. Nothing in it can be tapped. */
