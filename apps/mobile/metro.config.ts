@@ -1,10 +1,10 @@
-import { getDefaultConfig } from 'expo/metro-config.js';
+import { getDefaultConfig, type MetroConfig } from 'expo/metro-config';
 
-const config = getDefaultConfig(process.cwd());
+const defaults: MetroConfig = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, not when it is imported, so a start pays only for what it draws.
 const getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-export default { ...config, transformer: { ...config.transformer, getTransformOptions } };
+export default { ...defaults, transformer: { ...defaults.transformer, getTransformOptions } };

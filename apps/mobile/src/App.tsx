@@ -2,18 +2,21 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH } from './constants/theme';
-import { themedStyles, ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { useAppFonts } from './hooks/useAppFonts';
 import { readSaved, type Saved } from './start/saved';
 import { StagedStart } from './start/StagedStart';
 
 /** Keeps the app a phone's width on a wide screen. */
 function Frame({ children }: PropsWithChildren) {
-  const styles = useStyles();
+  const { colors, scheme } = useTheme();
   return (
-    <View style={styles.surround}>
-      <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />
-      <View role="main" style={styles.column}>
+    <View style={[styles.surround, { backgroundColor: colors.inset }]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View
+        role="main"
+        style={[styles.column, { backgroundColor: colors.page, boxShadow: `0 0 0 1px ${colors.border}` }]}
+      >
         {children}
       </View>
     </View>
@@ -35,14 +38,7 @@ export function App({ alreadyRead }: { alreadyRead?: Saved }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  surround: { flex: 1, alignItems: 'center', backgroundColor: colors.inset },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    overflow: 'hidden',
-    backgroundColor: colors.page,
-    boxShadow: `0 0 0 1px ${colors.border}`,
-  },
-}));
+const styles = {
+  surround: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+} as const;

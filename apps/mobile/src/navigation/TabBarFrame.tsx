@@ -1,24 +1,22 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { themedStyles } from '../contexts/ThemeContext';
+import { useTheme } from '../contexts/ThemeContext';
 
+/** The tab bar's ground, which the first frame draws without its tabs. */
 export function TabBarFrame({
   strip,
   bottomInset,
   children,
 }: PropsWithChildren<{ strip: ReactNode; bottomInset: number }>) {
-  const styles = useStyles();
+  const { card, border } = useTheme().colors;
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+    <View
+      style={{ backgroundColor: card, borderTopWidth: 1, borderTopColor: border, paddingBottom: bottomInset }}
+    >
       {strip}
-      <View role={children ? 'tablist' : undefined} style={styles.tabs}>
+      <View role={children ? 'tablist' : undefined} style={{ flexDirection: 'row', minHeight: 60 }}>
         {children}
       </View>
     </View>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  tabs: { flexDirection: 'row', minHeight: 60 },
-}));

@@ -1,12 +1,14 @@
 import { space } from '../../constants/theme';
-import { themedStyles } from '../../contexts/ThemeContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { RefreshButton } from './Refresh';
 import { Column, Row } from './Stack';
 
+const PADDING = { paddingHorizontal: space.md, paddingTop: space.lg, paddingBottom: space.xxl };
+
 export function BandHeader({ title, subtitle }: { title: string; subtitle?: string }) {
   return (
-    <Row style={useStyles().band}>
+    <Row style={{ ...PADDING, backgroundColor: useTheme().colors.band }}>
       <Column grow gap="xs">
         <AppText variant="title" color="onBand" role="heading" numberOfLines={1}>
           {title}
@@ -21,12 +23,3 @@ export function BandHeader({ title, subtitle }: { title: string; subtitle?: stri
     </Row>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  band: {
-    backgroundColor: colors.band,
-    paddingHorizontal: space.md,
-    paddingTop: space.lg,
-    paddingBottom: space.xxl,
-  },
-}));

@@ -1,6 +1,5 @@
 import { formatMoney, type Cents } from '@pfa/core/money';
 import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
 interface Props extends ComponentProps<typeof AppText> {
@@ -41,4 +40,4 @@ export function Money({ cents, signed, variant = 'body', color, style, ...rest }
   );
 }
 
-const styles = StyleSheet.create({ digits: { maxWidth: '100%', flexShrink: 0 } });
+const styles = { digits: { maxWidth: '100%', flexShrink: 0 } } as const;

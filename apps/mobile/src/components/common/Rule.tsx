@@ -1,6 +1,4 @@
 import { View } from 'react-native';
-import { themedStyles } from '../../contexts/ThemeContext';
+import { useTheme } from '../../contexts/ThemeContext';
 
-export const Rule = () => <View style={useStyles().rule} />;
-
-const useStyles = themedStyles((colors) => ({ rule: { height: 1, backgroundColor: colors.border } }));
+export const Rule = () => <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;

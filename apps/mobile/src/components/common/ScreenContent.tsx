@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { space } from '../../constants/theme';
 
 /** The part of a screen that scrolls. */
@@ -12,7 +12,7 @@ export function ScreenContent({ band, children }: PropsWithChildren<{ band?: Rea
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   content: { flexGrow: 1, padding: space.md, paddingBottom: space.lg, gap: space.md },
   overBand: { marginTop: -space.lg, paddingTop: 0 },
-});
+} as const;

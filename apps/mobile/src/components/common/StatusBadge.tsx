@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { radius, space, type Tone } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
@@ -24,7 +23,7 @@ export function StatusBadge({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   badge: {
     borderRadius: radius.lg,
     paddingHorizontal: space.sm,
@@ -32,4 +31,4 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   label: { flexShrink: 1 },
-});
+} as const;

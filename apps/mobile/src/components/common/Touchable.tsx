@@ -1,12 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
@@ -27,8 +20,8 @@ export function Touchable({ style, disabled, ...rest }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
-});
+} as const;

@@ -1,7 +1,6 @@
 import { firstDayOf, monthName, monthOf, type Day } from '@pfa/core/calendar';
 import type { Home } from '@pfa/core/contracts/home';
 import { countOf } from '@pfa/core/text';
-import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
@@ -92,7 +91,7 @@ export function TodayCard({ isOnline, ...props }: Props & { isOnline: boolean })
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   card: { paddingTop: space.sm, paddingBottom: space.ms },
   flows: { rowGap: space.xs },
   flow: {
@@ -104,4 +103,4 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   shrink: { flexShrink: 1 },
-});
+} as const;
