@@ -85,3 +85,14 @@ test('a screen whose code fails to arrive can be tried again', async ({ phone })
   await phone.tap('Tentar novamente');
   await expect(phone.field('Sua pergunta')).toBeVisible();
 });
+
+test('after a start on another tab, Home and its chart open with the connection gone', async ({ phone }) => {
+  const { page } = phone;
+  await page.goto('/metadata.json');
+  const chart = page.waitForResponse('**/BalanceCurve-*.js');
+  await page.goto('/ajustes');
+  await (await chart).finished();
+  await page.route('**', (route) => route.abort());
+  await phone.openTab('Início');
+  await expect(page.getByRole('img', { name: 'Gráfico do saldo diário' })).toBeVisible();
+});

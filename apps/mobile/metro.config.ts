@@ -1,6 +1,6 @@
-import { getDefaultConfig, type MetroConfig } from 'expo/metro-config';
+import { getDefaultConfig, type MetroConfig } from 'expo/metro-config.js';
 
-const defaults: MetroConfig = getDefaultConfig(__dirname);
+const defaults: MetroConfig = getDefaultConfig(process.cwd());
 
 // A module runs when it is first used, not when it is imported, so a start pays only for what it draws.
 const getTransformOptions = async () => ({

@@ -35,6 +35,11 @@ export function onDemand<Props extends object>(
   };
 }
 
+// Declared here so that it is preloaded also before Home, whose modules wait for their first use, has opened.
+export const LateBalanceCurve = onDemand(() =>
+  import('../components/charts/BalanceCurve').then((code) => code.BalanceCurve),
+);
+
 const PRELOAD_DELAY_MS = 1_000;
 
 /** Fetches that code once the first screen is up, so that every screen opens if the connection drops. */

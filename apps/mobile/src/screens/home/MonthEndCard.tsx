@@ -5,11 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CURVE_HEIGHT } from '../../components/charts/curveLayout';
 import { AppText, Card, Column, Money, Note, Row, StatusBadge } from '../../components/common';
 import { useCalendar } from '../../hooks/useCalendar';
-import { onDemand } from '../../navigation/onDemand';
-
-const BalanceCurve = onDemand(() =>
-  import('../../components/charts/BalanceCurve').then((code) => code.BalanceCurve),
-);
+import { LateBalanceCurve } from '../../navigation/onDemand';
 
 export function MonthEndCard({ projection, children }: PropsWithChildren<{ projection: ProjectionSummary }>) {
   const { today } = useCalendar();
@@ -30,7 +26,7 @@ export function MonthEndCard({ projection, children }: PropsWithChildren<{ proje
         </AppText>
       </Column>
       <View style={styles.chart}>
-        <BalanceCurve points={points} today={today} />
+        <LateBalanceCurve points={points} today={today} />
       </View>
       {warning && <Note tone="caution">{warning.text}</Note>}
       {caveats.map((caveat) => (
