@@ -86,6 +86,10 @@ async function* linesOf(file: string): AsyncGenerator<string> {
   }
 }
 
+/** A "json" column can hold an escaped NUL or half of a surrogate pair, but no JSON function can read them back. */
+const readable = (json: string) =>
+  json.replace(/\\(?:\\|(u0000|ud[89a-f]..))/g, (escape, unreadable) => (unreadable ? '\uFFFD' : escape));
+
 async function checkHeader(tx: Db, line: string): Promise<void> {
   const made = header.parse(JSON.parse(line));
   if (made.migration !== (await lastMigration(tx))) {
@@ -110,7 +114,7 @@ export function restoreBackup(db: Db, file: string): Promise<number> {
     for await (const line of lines) {
       const space = line.indexOf(' ');
       const table = sql.identifier(line.slice(0, space));
-      const rows = sql`json_populate_recordset(null::${table}, ${line.slice(space)}::text::json)`;
+      const rows = sql`json_populate_recordset(null::${table}, ${readable(line.slice(space))}::text::json)`;
       total += (await texts(tx, sql`insert into ${table} select * from ${rows} returning '' as text`)).length;
     }
     await tx.execute(sql`analyze ${sql.join([...tables.values()], sql`, `)}`);
