@@ -14,6 +14,18 @@ test('adding days and measuring them agree', () => {
   );
 });
 
+test('an index is the day that the standard library writes, and what is no day is refused', () => {
+  const [first, last] = ['0001-01-01', '9999-12-31'].map(calendar.dayIndex);
+  fc.assert(
+    fc.property(fc.integer({ min: first, max: last }), (index) => {
+      expect(calendar.dayAtIndex(index)).toBe(new Date(index * 86_400_000).toISOString().slice(0, 10));
+    }),
+  );
+  expect(() => calendar.addDays('2026-13-01', 1)).toThrow(RangeError);
+  for (const days of [NaN, Infinity, 1e11])
+    expect(() => calendar.addDays('2026-06-18', days)).toThrow(RangeError);
+});
+
 test('a month ends the day before the next one starts', () => {
   fc.assert(
     fc.property(anyDay.map(calendar.monthOf), (month) => {

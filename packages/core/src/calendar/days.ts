@@ -23,6 +23,7 @@ export const dayIndex = (day: Day): number => Date.parse(day) / DAY_MS;
 
 export function dayAtIndex(index: number): Day {
   const date = new Date(index * DAY_MS);
+  if (Number.isNaN(date.getTime())) throw new RangeError('Not a day');
   return `${makeMonth(date.getUTCFullYear(), date.getUTCMonth() + 1)}-${pad(date.getUTCDate())}`;
 }
 
