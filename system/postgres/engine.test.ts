@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { POOL_SIZE, postgresEngine } from '../../apps/server/src/db/postgres.ts';
+import { userScopes } from '../../apps/server/src/db/scope.ts';
 import { createLogger } from '../../apps/server/src/log.ts';
 import { newDatabase } from '../support/database.ts';
 
@@ -38,6 +40,25 @@ test('more holders of locks than the pool has connections can all reach the data
     }),
   );
   expect(await Promise.all(ran)).not.toContain(false);
+});
+
+test("a user's waiting turns leave the pool to others, and go on after one fails", async () => {
+  const { read, write, readThenWrite } = userScopes(one, () => new Date());
+  const busy = randomUUID();
+  let fail;
+  const failure = new Promise((_, reject) => (fail = reject));
+  const first = write(busy, () => failure);
+  const order = [];
+  const waiting = Array.from({ length: 2 * POOL_SIZE }, (_, at) =>
+    readThenWrite(busy, nothing, async () => order.push(at)),
+  );
+  await write(randomUUID(), nothing);
+  await read(busy, nothing);
+
+  fail(new Error('failed'));
+  await expect(first).rejects.toThrow('failed');
+  await Promise.all(waiting);
+  expect(order).toEqual([...waiting.keys()]);
 });
 
 test('a transaction that cannot begin gives its connection back', async () => {

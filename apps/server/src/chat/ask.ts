@@ -38,7 +38,8 @@ function answer<Otherwise extends Referral>(
     const calls = choose({ today: scope.today, accounts, merchants, earlier });
     if (!Array.isArray(calls)) return { outcome: calls };
     const facts = factsOf(scope, accounts);
-    const [reply, accountIds] = [await replyTo(calls, facts), accountsBehind(calls, facts)];
+    const reply = await replyTo(calls, facts);
+    const accountIds = accountsBehind(calls, facts);
     return { exchange: { ...question, position: nextPosition, calls, reply, accountIds } };
   }
   return readThenWrite(userId, compose, async (scope, { exchange, outcome }) =>

@@ -7,7 +7,7 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 export interface Transaction {
   /** A connection always has the same handle, so it can keep prepared queries. */
   tx: Db;
-  /** Await it before writing. Reads may go ahead: if the opening fails, what they gave is never returned. */
+  /** Await it before writing. Reads may go ahead: if the opening fails, so do they. */
   opened: Promise<unknown>;
   /** Runs statements that have no parameters. */
   send(statements: string): Promise<unknown>;
@@ -17,7 +17,7 @@ export interface Transaction {
 export interface Engine {
   /** Connected as the tables' owner, which row-level security does not restrict. */
   db: Db;
-  /** Sends the `opening` statements with the BEGIN, and starts `work` without waiting for their reply. */
+  /** Sends BEGIN and the `opening` statements, and starts `work` without waiting for their replies. */
   transaction<T>(opening: string, work: (transaction: Transaction) => Promise<T>): Promise<T>;
   jobConnection: PgBoss.Db;
   /** Runs `work` unless some process is running work under that key, and tells whether it ran. */

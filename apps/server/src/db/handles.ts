@@ -54,10 +54,11 @@ export function handlesOn(lend: Lend): Pick<Engine, 'transaction'> & { db: NodeP
     transaction: (opening, work) =>
       lend(async (connection) => {
         try {
-          const opened = connection.query(`begin; ${opening}`);
           const send = (statements: string) => connection.query(statements);
+          // Sent with it, an opening that does not parse would stop the BEGIN too, and `work` would run as the owner.
+          const opened = together([send('begin'), send(opening)]);
           const [, result] = await together([opened, work({ tx: handleOf(connection), opened, send })]);
-          await connection.query('commit');
+          await send('commit');
           return result;
         } catch (error) {
           await connection.query('rollback');

@@ -16,6 +16,16 @@ export function localLocks(): TryExclusive {
   };
 }
 
+/** Runs this process's work under one key in the order of the calls, each after the last has ended. */
+export function localQueues() {
+  const lastOf = new Map<string, Promise<unknown>>();
+  return <T>(key: string, work: () => Promise<T>): Promise<T> => {
+    const turn = lastOf.get(key)?.then(work, work) ?? work();
+    lastOf.set(key, turn);
+    return turn.finally(() => lastOf.get(key) === turn && lastOf.delete(key));
+  };
+}
+
 /** Runs `work` as soon as no process is running work under that key. */
 export async function inTurn(
   { tryExclusive }: Pick<Engine, 'tryExclusive'>,

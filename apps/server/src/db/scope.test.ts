@@ -44,9 +44,20 @@ test("every part of a turn runs under the user's role", async () => {
   expect([...seen, await scopes.read(user, identity)]).toEqual(Array(3).fill({ role: 'app_user', id: user }));
 });
 
-test('what was read is not returned when the opening failed', async () => {
-  const read = ({ tx }) => tx.execute(sql`select 1`);
-  await expect(engine.transaction('not a statement', read)).rejects.toMatchObject({ code: '42601' });
+test('nothing runs after an opening that failed, even one that did not parse', async () => {
+  const before = await notes();
+  await expect(engine.transaction('not a statement', (scope) => note(scope, 4))).rejects.toMatchObject({
+    code: '42601',
+  });
+  await expect(scopes.read('\0', (scope) => note(scope, 5))).rejects.toThrow();
+  expect(await notes()).toEqual(before);
+});
+
+test('a prepared query works after it was first sent, twice, to a transaction that had failed', async () => {
+  const one = prepared((tx) => tx.select({ n: sql`1` }).from(sql`generate_series(1, 1)`));
+  const twice = (scope) => together([one(scope), one(scope)]);
+  await expect(engine.transaction('select 1 / 0', twice)).rejects.toMatchObject({ code: '22012' });
+  expect(await scopes.read(user, twice)).toEqual([[{ n: 1 }], [{ n: 1 }]]);
 });
 
 test('queries that were started together all end inside their transaction', async () => {

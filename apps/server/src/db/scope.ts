@@ -3,7 +3,8 @@ import { onceBy } from '@pfa/core/ledger';
 import pg from 'pg';
 import { isBankHoliday } from '../bankHolidays.ts';
 import { HOUR_MS } from '../time.ts';
-import type { Db, Engine } from './engine.ts';
+import type { Db, Engine, Transaction } from './engine.ts';
+import { localQueues } from './locks.ts';
 import { together } from './together.ts';
 
 /** One transaction under one user's row policy, at one moment. Never await a bank or a model inside it. */
@@ -50,15 +51,21 @@ export function userScopes(engine: Engine, clock: () => Date): UserScopes {
     const now = clock();
     return { tx, userId, now, today: dayAt(now), isHoliday: isBankHoliday };
   }
+
+  // Waiting here takes no connection. Waiting only for the database's lock, one user could take the whole pool.
+  const queued = localQueues();
+  const takeTurn = <T>(userId: string, opening: string, work: (transaction: Transaction) => Promise<T>) =>
+    queued(userId, () => engine.transaction(opening, work));
+
   return {
     read: (userId, work) => engine.transaction(toRead(userId), async ({ tx }) => work(scopeOf(tx, userId))),
     write: (userId, work) =>
-      engine.transaction(toWrite(userId), async ({ tx, opened }) => {
+      takeTurn(userId, toWrite(userId), async ({ tx, opened }) => {
         await opened;
         return work(scopeOf(tx, userId));
       }),
     readThenWrite: (userId, read, write) =>
-      engine.transaction(`${toWrite(userId)}; ${START_READING}`, async ({ tx, opened, send }) => {
+      takeTurn(userId, `${toWrite(userId)}; ${START_READING}`, async ({ tx, opened, send }) => {
         const scope = scopeOf(tx, userId);
         const found = await read(scope);
         await opened;
