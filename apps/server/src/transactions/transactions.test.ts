@@ -112,6 +112,15 @@ describe('the list', () => {
     });
   });
 
+  it("adds what the bank left out to a bill's total only while nothing narrows it", async () => {
+    const [card] = (await ana.member.get('/cards')).cards;
+    const total = async (more) =>
+      (await ana.behind({ measure: 'amount', billId: card.unpaidBill.id, ...more })).summary.totalCents;
+    expect(await total({ include: {}, exclude: { kinds: [] } })).toBe(10700);
+    expect(await total({ from: '2020-01-01' })).toBe(10000);
+    expect(await total({ accountIds: [] })).toBe(0);
+  });
+
   it.each([
     'month=junho',
     'cursor=x',
