@@ -126,7 +126,7 @@ export interface Turn {
 export interface QuestionContext {
   today: Day;
   accounts: AccountChoice[];
-  /** The `merchant` keys of the user's rows. Never shown to a model. Empty on a first reading: see `readQuestion`. */
+  /** The `merchant` keys of the user's rows. Never shown to a model. */
   merchants: string[];
   /** Oldest first. */
   earlier: Turn[];

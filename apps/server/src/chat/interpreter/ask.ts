@@ -3,6 +3,7 @@ import type { AccountChoice, CallOf, QuestionContext, ToolCall } from '../calls.
 import type { Cue } from './lexicon.ts';
 import { accountsOfType, resolveMentions } from './slots/accounts.ts';
 import { slotsOf, type Slots } from './slots/index.ts';
+import { cutTo } from './text/words.ts';
 import type { Tokens } from './token.ts';
 import type { AccountWord } from './vocabulary/subjects.ts';
 
@@ -37,7 +38,7 @@ export function firstReading<Args extends unknown[]>(
 }
 
 export function clarify(reason: CallOf<'clarify'>['reason'], tokens: Tokens = []): ToolCall {
-  const words = [...new Set(tokens.map(({ typed }) => typed.slice(0, 100)))].slice(0, 10);
+  const words = [...new Set(tokens.map(({ typed }) => cutTo(typed, 100)))].slice(0, 10);
   return words.length > 0 ? { tool: 'clarify', reason, words } : { tool: 'clarify', reason };
 }
 

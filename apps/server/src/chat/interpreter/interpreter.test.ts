@@ -131,3 +131,11 @@ describe('any text', () => {
     );
   });
 });
+
+test('a long word is never cut in the middle of a character', () => {
+  for (const lead of ['', 'x'])
+    for (const question of ['quanto gastei com #', 'quanto gastei # em maio?', 'qual a fatura do #?']) {
+      const { calls } = interpret(question.replace('#', lead + '𠀀'.repeat(70)), PERSON);
+      expect(JSON.stringify(calls)).not.toMatch(/\\ud/);
+    }
+});

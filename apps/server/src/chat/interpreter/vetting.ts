@@ -3,6 +3,7 @@ import type { Reading, ToolCall, ToolName } from '../calls.ts';
 import { clarify, hasSubject, namesBank, type Ask } from './ask.ts';
 import { ASKS_FIGURE, FLOWS } from './cueGroups.ts';
 import { rowCountIn } from './slots/amounts.ts';
+import { cutTo } from './text/words.ts';
 import {
   followsPreposition,
   is,
@@ -110,7 +111,7 @@ function lookedUp(ask: Ask, call: ToolCall, [name, ...others]: Token[]): ToolCal
   const isLoneName =
     is(name, 'unknown') && others.every((other) => other === name) && ask.tokens.includes(name);
   if (!isLoneName || !followsPreposition(ask.tokens, ask.tokens.indexOf(name))) return undefined;
-  return { ...call, include: { merchants: [capitalise(name.typed.toLowerCase().slice(0, LONGEST_NAME))] } };
+  return { ...call, include: { merchants: [capitalise(cutTo(name.typed.toLowerCase(), LONGEST_NAME))] } };
 }
 
 /** Lets a call through only when no word that might be a filter is left over. */

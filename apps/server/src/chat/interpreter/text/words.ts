@@ -62,3 +62,7 @@ export function splitWords(text: string): Word[] {
 }
 
 export const textsOf = (words: readonly Word[]): string[] => words.map((word) => word.text);
+
+/** Never in the middle of a character that takes two code units. */
+export const cutTo = (typed: string, length: number): string =>
+  typed.slice(0, length).replace(/\p{Surrogate}$/u, '');
