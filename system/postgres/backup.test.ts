@@ -75,16 +75,16 @@ test('a backup is for its owner alone, and none is made of a folder with no data
   });
 });
 
-test('a damaged, foreign or older file restores nothing', async () => {
+test('a damaged, foreign or newer file restores nothing', async () => {
   const whole = readFileSync(pathOf('embedded.gz'));
   writeFileSync(pathOf('short.gz'), whole.subarray(0, -100));
-  writeFileSync(pathOf('older.gz'), gzipSync('{"version":"0.0.1","migration":"other"}\n'));
+  writeFileSync(pathOf('newer.gz'), gzipSync('{"version":"9.0.1","migration":"other"}\n'));
   const env = await onPostgres();
   for (const [file, message] of [
     ['short.gz', /^Nothing was restored.*\n$/],
     ['ca.pem', /^Nothing was restored.*\n$/],
     ['missing.gz', /^Nothing was restored.*ENOENT.*\n$/],
-    ['older.gz', /version 0\.0\.1.*\n$/],
+    ['newer.gz', /version 9\.0\.1.*\n$/],
   ]) {
     expect(await command(['restore', file], env)).toEqual({
       code: 1,

@@ -3,8 +3,10 @@ import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { getTableName, is, sql, type SQL } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { getTableConfig, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import { migrationsFolder } from '../paths.ts';
 import { StartupError } from '../startupError.ts';
 import { version } from '../version.ts';
 import type { Db } from './engine.ts';
@@ -90,26 +92,39 @@ async function* linesOf(file: string): AsyncGenerator<string> {
 const readable = (json: string) =>
   json.replace(/\\(?:\\|(u0000|ud[89a-f]..))/g, (escape, unreadable) => (unreadable ? '\uFFFD' : escape));
 
-async function checkHeader(tx: Db, line: string): Promise<void> {
-  const made = header.parse(JSON.parse(line));
-  if (made.migration !== (await lastMigration(tx))) {
+/** The statements that make the tables as a backup has them, and those that bring them up to date. */
+function migrationsAround(headerLine: string): { before: string[]; after: string[] } {
+  const made = header.parse(JSON.parse(headerLine));
+  const migrations = readMigrationFiles({ migrationsFolder });
+  const count = migrations.findIndex(({ hash }) => hash === made.migration) + 1;
+  if (count === 0) {
     throw new StartupError(
-      `This backup has the tables of version ${made.version}. Restore it with that version, then upgrade.`,
+      `This backup has the tables of version ${made.version}, which this one does not know. Restore it with that version or a later one.`,
     );
   }
+  const statements = migrations.map((migration) => migration.sql);
+  return { before: statements.slice(0, count).flat(), after: statements.slice(count).flat() };
 }
 
-/** Fills a database that has no user yet, in one transaction, and returns the number of rows. */
+async function runAll(tx: Db, statements: string[]): Promise<void> {
+  for (const statement of statements) await tx.execute(sql.raw(statement));
+}
+
+/**
+ * Fills a database that has no user yet, in one transaction, and returns the number of rows.
+ * An earlier version's rows go through the same migrations as its database would.
+ */
 export function restoreBackup(db: Db, file: string): Promise<number> {
-  const tables = tablesByName();
+  const tables = sql.join([...tablesByName().values()], sql`, `);
   return db.transaction(async (tx) => {
     await tx.execute(sql`lock table ${schema.users}`);
     if ((await tx.$count(schema.users)) > 0)
       throw new StartupError('This database already has users. Restore into a new one.');
-    await tx.execute(sql`truncate ${sql.join([...tables.values()], sql`, `)}`);
 
     const lines = linesOf(file);
-    await checkHeader(tx, (await lines.next()).value ?? '');
+    const { before, after } = migrationsAround((await lines.next()).value ?? '');
+    await tx.execute(sql`drop table ${tables}`);
+    await runAll(tx, before);
     let total = 0;
     for await (const line of lines) {
       const space = line.indexOf(' ');
@@ -117,7 +132,8 @@ export function restoreBackup(db: Db, file: string): Promise<number> {
       const rows = sql`json_populate_recordset(null::${table}, ${readable(line.slice(space))}::text::json)`;
       total += (await texts(tx, sql`insert into ${table} select * from ${rows} returning '' as text`)).length;
     }
-    await tx.execute(sql`analyze ${sql.join([...tables.values()], sql`, `)}`);
+    await runAll(tx, after);
+    await tx.execute(sql`analyze ${tables}`);
     return total;
   });
 }

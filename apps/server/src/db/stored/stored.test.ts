@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,10 +11,13 @@ import { openRegistrationToken } from '../../open-finance/registration.ts';
 import { migrationsFolder } from '../../paths.ts';
 import { authenticatorAt } from '../../testing/authenticator.ts';
 import { clientOf } from '../../testing/client.ts';
+import { openTestEngine } from '../../testing/engine.ts';
 import { contentsOf } from '../../testing/tables.ts';
 import { startWorld } from '../../testing/world.ts';
+import { restoreBackup, writeBackup } from '../backup.ts';
 import { embeddedEngine } from '../embedded.ts';
-import { bankRegistrations, consents } from '../schema/index.ts';
+import { accounts, bankRegistrations, consents } from '../schema/index.ts';
+import { userScopes } from '../scope.ts';
 
 const FOLDER = new URL('./', import.meta.url);
 const DUMPS = readdirSync(FOLDER).filter((name) => name.endsWith('.sql'));
@@ -36,6 +40,7 @@ test('there is a stored database', () => expect(DUMPS).not.toEqual([]));
 describe.each(DUMPS)('the database of %s, after every migration', (name) => {
   const dump = readFileSync(new URL(name, FOLDER), 'utf8');
   const { migration, key, member } = JSON.parse(dump.slice('-- '.length, dump.indexOf('\n')));
+  const backup = join(tmpdir(), `${randomUUID()}.gz`);
   let world, phone, asStored;
 
   beforeAll(async () => {
@@ -44,11 +49,12 @@ describe.each(DUMPS)('the database of %s, after every migration', (name) => {
     // The dump's tables are in alphabetical order, so foreign keys are not checked while it loads.
     await lite.exec(`set session_replication_role = replica;\n${dump}\nreset session_replication_role`);
     asStored = await contentsOf(drizzle(lite));
+    await writeBackup(drizzle(lite), backup);
     const settings = { encryptionKey: Buffer.from(key, 'base64') };
     world = await startWorld({ engine: await embeddedEngine(lite), settings });
     phone = clientOf(world.url, member.token);
   });
-  afterAll(() => world.close());
+  afterAll(() => world.close().then(() => rmSync(backup)));
 
   test('had rows in every table, and has lost none', async () => {
     const migrated = await contentsOf(world.services.unscoped);
@@ -56,6 +62,17 @@ describe.each(DUMPS)('the database of %s, after every migration', (name) => {
       if (!SHORT_LIVED.includes(table)) expect(rows, table).not.toEqual([]);
       expect(migrated[table], table).toHaveLength(rows.length);
     }
+  });
+
+  test('has a backup that restores to the same rows, each for its owner alone', async () => {
+    const engine = await openTestEngine(world.services.log);
+    await restoreBackup(engine.db, backup);
+    expect(await contentsOf(engine.db)).toEqual(await contentsOf(world.services.unscoped));
+    const seenBy = (userId) =>
+      userScopes(engine, () => new Date()).read(userId, ({ tx }) => tx.$count(accounts));
+    const [{ userId }] = await engine.db.select().from(accounts);
+    expect([await seenBy(userId), await seenBy(randomUUID())]).toEqual([await engine.db.$count(accounts), 0]);
+    await engine.close();
   });
 
   test('lets its user in by session, password and passkey', async () => {
