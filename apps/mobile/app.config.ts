@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Finanças Pessoais',
   slug: 'personal-finance-ai',
   scheme: 'personalfinanceai',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   icon: './assets/icon.png',
   updates: { enabled: false },
