@@ -1,5 +1,6 @@
 import { SOL } from './support/banks.ts';
 import { expect, test } from './support/fixtures.ts';
+import { Phone } from './support/phone.ts';
 
 const BALANCE = 'R$ 1.000,00';
 const TOP_OF_HOME = /^(Olá, |Saldo de hoje|Receitas do mês|1 conta · |Gastos do mês)/;
@@ -12,6 +13,8 @@ new MutationObserver(() => {
     .map((node) => [node.textContent, node.getBoundingClientRect().y, getComputedStyle(node).color]);
   states.push({ top, hasTabs: !!document.querySelector('[role=tab]') });
 }).observe(document, { childList: true, subtree: true })`;
+
+const HOLD_FIRST_FRAME = 'window.setTimeout = () => 0';
 
 test.beforeEach(async ({ phone, memberWith }) => {
   await phone.open(await memberWith(SOL));
@@ -53,13 +56,34 @@ for (const width of [320, 390]) {
     await phone.button('Como calculamos').waitFor();
     const onHome = await boxes();
 
-    // With no next frame, the start stays at its first.
-    await page.addInitScript('window.requestAnimationFrame = () => 0');
+    await page.addInitScript(HOLD_FIRST_FRAME);
     await page.reload();
     expect(await boxes()).toEqual(onHome);
     await expect(page.getByRole('button')).toHaveCount(0);
   });
 }
+
+test('a background tab, which gets no frames, still starts and follows a sign-out', async ({ phone }) => {
+  const background = new Phone(await phone.page.context().newPage());
+  await background.page.addInitScript('window.requestAnimationFrame = () => 0');
+  await background.page.goto('/');
+  await background.sees('Como calculamos');
+  await phone.signOut();
+  await background.sees('Tenho um convite');
+  await expect(background.page.getByText(BALANCE)).toHaveCount(0);
+});
+
+test("in a later month, the first frame does not pass the saved figures off as today's", async ({
+  phone,
+  devices,
+}) => {
+  await phone.page.goto('/metadata.json');
+  await devices.setNow('2026-07-02T09:00:00-03:00');
+  await phone.page.addInitScript(HOLD_FIRST_FRAME);
+  await phone.page.goto('/');
+  for (const text of ['2 de julho', 'Saldo em 18 jun', 'Atualizado 18 jun', 'Gastos de junho'])
+    await phone.sees(text);
+});
 
 test('another address, or a visit after signing out, never shows Home', async ({ phone }) => {
   await phone.page.goto('/chat');

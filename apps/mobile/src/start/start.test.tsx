@@ -22,10 +22,10 @@ async function start(cache: string, routes = new Proxy({}, { get: () => silence 
   await AsyncStorage.setItem('user/ana/cache', cache);
   fakeServer(routes);
   const held = [];
-  const frames = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((run) => held.push(run));
+  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation((run) => held.push(run));
   render(<App />);
   await act(async () => {});
-  frames.mockRestore();
+  timers.mockRestore();
   return () => act(async () => held.forEach((run) => run()));
 }
 
