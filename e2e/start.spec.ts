@@ -85,6 +85,18 @@ test("in a later month, the first frame does not pass the saved figures off as t
     await phone.sees(text);
 });
 
+test("a revoked bank's figures leave the first frame without waiting for a new Home", async ({ phone }) => {
+  await phone.page.goto('/conexoes');
+  await phone.page.route('**/api/home', () => {});
+  await phone.tap('Revogar');
+  await phone.confirm('Revogar');
+  await expect.poll(phone.stored).not.toContain('bank-data\\",\\"home');
+  await phone.page.goto('/');
+  await phone.sees('Carregando…');
+  const texts = (await statesWithHome(phone)).flatMap(({ top }) => top.map(([text]) => text));
+  expect(new Set(texts)).toEqual(new Set(['Olá, Ana']));
+});
+
 test('another address, or a visit after signing out, never shows Home', async ({ phone }) => {
   await phone.page.goto('/chat');
   await expect(phone.field('Sua pergunta')).toBeVisible();
