@@ -7,6 +7,7 @@ import { sessionOf } from '../testing/renderSignedIn';
 import stored from '../testing/stored-0.1.0.json';
 
 jest.mock('../hooks/useAppFonts', () => ({ useAppFonts: () => true }));
+jest.useFakeTimers();
 
 const BALANCE = /10\.604,24/;
 const silence = () => new Promise(() => {});
@@ -21,12 +22,9 @@ function cacheWith(change = {}) {
 async function start(cache: string, routes = new Proxy({}, { get: () => silence })) {
   await AsyncStorage.setItem('user/ana/cache', cache);
   fakeServer(routes);
-  const held = [];
-  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation((run) => held.push(run));
   render(<App />);
   await act(async () => {});
-  timers.mockRestore();
-  return () => act(async () => held.forEach((run) => run()));
+  return () => act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 beforeEach(async () => {
