@@ -5,14 +5,17 @@ import { webBuildFolder } from '../apps/server/src/paths.ts';
 
 const root = join(webBuildFolder, '../../..');
 const SOURCE_FOLDERS = ['apps/mobile/src', 'apps/mobile/assets', 'packages/core/src'];
+const SOURCE_FILES = ['index.tsx', 'app.config.ts', 'babel.config.json', 'metro.config.ts', 'package.json'];
 
 function isOutdated(): boolean {
   const page = join(webBuildFolder, 'index.html');
   if (!existsSync(page)) return true;
   const builtAt = statSync(page).mtimeMs;
-  return SOURCE_FOLDERS.flatMap((folder) =>
+  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
     readdirSync(join(root, folder), { recursive: true, withFileTypes: true }),
-  ).some((entry) => statSync(join(entry.parentPath, entry.name)).mtimeMs > builtAt);
+  ).map((entry) => join(entry.parentPath, entry.name));
+  const files = SOURCE_FILES.map((name) => join(root, 'apps/mobile', name));
+  return [...inFolders, ...files].some((path) => statSync(path).mtimeMs > builtAt);
 }
 
 /** Builds aside and then swaps, so that demos started together never serve half a build. */
