@@ -5,16 +5,13 @@ import type { UserScope } from '../db/scope.ts';
 import { together } from '../db/together.ts';
 import type { Routes } from '../http/api.ts';
 import { perUser } from '../http/rateLimit.ts';
-import { loadAccounts } from '../ledger/load.ts';
 import { ask } from './ask.ts';
-import { factsOf } from './facts/index.ts';
-import { suggestQuestions } from './suggestions.ts';
+import { readSuggestions } from './suggestions.ts';
 import { clearThread, readMessagesJson } from './thread.ts';
 
-async function threadJson(scope: UserScope): Promise<string> {
-  const [accounts, messages] = await together([loadAccounts(scope), readMessagesJson(scope)]);
-  const suggestions = JSON.stringify(await suggestQuestions(factsOf(scope, accounts)));
-  return `{"messages":${messages},"suggestions":${suggestions},"hasAccounts":${accounts.length > 0}}`;
+async function threadJson(scope: UserScope): Promise<Buffer> {
+  const [messages, rest] = await together([readMessagesJson(scope), readSuggestions(scope)]);
+  return Buffer.from(`{"messages":${messages},${JSON.stringify(rest).slice(1)}`);
 }
 
 export const chatRoutes: Routes = (api, services) => {
@@ -35,7 +32,7 @@ export const chatRoutes: Routes = (api, services) => {
     '/chat',
     { schema: { summary: 'The last 200 messages and suggested questions', response: { 200: chatThread } } },
     async ({ userId }, reply: FastifyReply) =>
-      reply.type('application/json').send(await services.read(userId, threadJson)),
+      reply.type('application/json; charset=utf-8').send(await services.read(userId, threadJson)),
   );
 
   api.delete(
