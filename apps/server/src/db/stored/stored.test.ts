@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -67,7 +68,9 @@ describe.each(DUMPS)('the database of %s, after every migration', (name) => {
   test('has a backup that restores to the same rows, each for its owner alone', async () => {
     const engine = await openTestEngine(world.services.log);
     await restoreBackup(engine.db, backup);
-    expect(await contentsOf(engine.db)).toEqual(await contentsOf(world.services.unscoped));
+    const inUtc = (db) =>
+      db.transaction((tx) => tx.execute(sql`set local time zone 'UTC'`).then(() => contentsOf(tx)));
+    expect(await inUtc(engine.db)).toEqual(await inUtc(world.services.unscoped));
     const seenBy = (userId) =>
       userScopes(engine, () => new Date()).read(userId, ({ tx }) => tx.$count(accounts));
     const [{ userId }] = await engine.db.select().from(accounts);
